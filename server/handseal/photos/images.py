@@ -1,0 +1,81 @@
+"""Reduced copies of a photo, for the app's grids and for the report."""
+
+from io import BytesIO
+
+from PIL import ExifTags, Image, ImageCms
+from PIL.JpegImagePlugin import JpegImageFile
+
+THUMBNAIL_SIDE = 480
+PREVIEW_SIDE = 1280
+LARGE_SIDE = 2048
+
+JPEG_QUALITY = 70
+
+# libjpeg holds every coefficient of a progressive JPEG in memory, 2 bytes a sample, at any output scale.
+MAX_PROGRESSIVE_SAMPLE_COUNT = 200_000_000
+
+SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB"))
+
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+
+class UndecodableImageError(Exception):
+    """The bytes cannot be decoded as a JPEG within the memory limit."""
+
+
+def create_rendition(original: bytes, max_side: int) -> bytes:
+    """Return an upright sRGB JPEG without metadata whose long side is at most max_side pixels."""
+    try:
+        # Image.open would refuse a 200-megapixel photo, which draft() decodes at a fraction of its size.
+        source = JpegImageFile(BytesIO(original))
+        image = decode_reduced(source, max_side)
+    except (OSError, SyntaxError, ValueError) as error:
+        raise UndecodableImageError(f"cannot decode the JPEG of {len(original)} bytes: {error}") from error
+
+    image = convert_to_srgb(image, source.info.get("icc_profile"))
+    if (transpose := get_transpose(source)) is not None:
+        image = image.transpose(transpose)
+
+    image.info.clear()
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    return output.getvalue()
+
+
+def decode_reduced(source: JpegImageFile, max_side: int) -> Image.Image:
+    sample_count = source.width * source.height * len(source.getbands())
+    if source.info.get("progressive") and sample_count > MAX_PROGRESSIVE_SAMPLE_COUNT:
+        raise ValueError(f"progressive sample_count={sample_count} exceeds {MAX_PROGRESSIVE_SAMPLE_COUNT}")
+
+    scale = min(1, max_side / max(source.size))
+    size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))
+    source.draft(None, size)
+    return source.resize(size, Image.Resampling.BICUBIC)
+
+
+def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+    if not icc_profile:
+        return image.convert("RGB")
+    try:
+        transform = ImageCms.buildTransform(BytesIO(icc_profile), SRGB_PROFILE, image.mode, "RGB")
+    except ImageCms.PyCMSError:
+        # Viewers ignore a profile that is corrupt or made for another colour space.
+        return image.convert("RGB")
+    return transform.apply(image)
+
+
+def get_transpose(source: JpegImageFile) -> Image.Transpose | None:
+    try:
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
+    except (OSError, SyntaxError, ValueError):
+        # Viewers show a photo with corrupt EXIF as it is stored.
+        return None
+    return TRANSPOSE_BY_ORIENTATION.get(orientation)
