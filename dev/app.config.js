@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Handseal',
+  slug: 'handseal',
+  scheme: 'handseal',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+};

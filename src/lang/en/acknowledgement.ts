@@ -1,0 +1,1 @@
+export const acknowledgement = {} as const;
