@@ -1,0 +1,15 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+jest.mock('../../node_modules/@expo/ui/src/jetpack-compose/ExpoUIModule', () => ({
+  ExpoUIModule: { getMaterialColors: () => ({}) },
+}));
+
+// FlashList renders only the rows that fit its measured size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
