@@ -1,6 +1,9 @@
 """Renders a sealed manifest as the PDF report."""
 
+import gc
 from base64 import b64encode
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from pathlib import Path
 
@@ -55,5 +58,16 @@ def render_report(
         preview_side=PREVIEW_SIDE,
         thumbnail_side=THUMBNAIL_SIDE,
     )
-    pdf: bytes = HTML(string=html, url_fetcher=resources).write_pdf()
+    with pause_garbage_collection():
+        pdf: bytes = HTML(string=html, url_fetcher=resources).write_pdf()
     return pdf
+
+
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """Layout keeps nearly every object that it allocates, so collecting meanwhile costs time and frees little."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()

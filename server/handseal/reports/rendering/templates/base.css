@@ -14,12 +14,12 @@
 @page {
   size: A4;
   margin: 25mm 15mm 21mm;
-  font-family: Inter, "Noto Sans", sans-serif;
+  font-family: Inter, 'Noto Sans', sans-serif;
   font-variant-ligatures: no-contextual;
   color: var(--text-secondary);
 
   @top-left {
-    content: "Handseal";
+    content: 'Handseal';
     width: 30mm;
     margin: 12.5mm 0 5.5mm;
     padding-left: 9mm;
@@ -52,33 +52,95 @@
 }
 
 html {
-  font: 9.5pt/1.35 Inter, "Noto Sans", sans-serif;
+  font:
+    9.5pt/1.35 Inter,
+    'Noto Sans',
+    sans-serif;
   /* Inter's contextual alternates would print "->" as an arrow and "2x3" with a multiplication sign. */
   font-variant-ligatures: no-contextual;
   color: var(--text-primary);
-  overflow-wrap: break-word;
+  overflow-wrap: anywhere;
 }
 
-body, h1, h2, h3, p { margin: 0; }
-section { break-before: page; }
-a { color: inherit; text-decoration: none; }
-table { width: 100%; table-layout: fixed; border-spacing: 0; }
-th, td { padding: 0; text-align: left; vertical-align: top; font-weight: 400; }
+body,
+h1,
+h2,
+h3,
+p {
+  margin: 0;
+}
+section {
+  break-before: page;
+}
+a {
+  color: inherit;
+  text-decoration: none;
+}
+table {
+  width: 100%;
+  table-layout: fixed;
+  border-spacing: 0;
+}
+th,
+td {
+  padding: 0;
+  text-align: left;
+  vertical-align: top;
+  font-weight: 400;
+}
 
-h1 { margin-bottom: 4mm; font-size: 19pt; line-height: 1.2; letter-spacing: -0.02em; }
-h2 { font-size: 13pt; line-height: 1.25; bookmark-level: none; }
-h3 { font-size: 10.5pt; font-weight: 600; bookmark-level: none; }
+h1 {
+  margin-bottom: 4mm;
+  font-size: 19pt;
+  line-height: 1.2;
+  letter-spacing: -0.02em;
+}
+h1[data-bookmark] {
+  bookmark-label: attr(data-bookmark);
+}
+h2 {
+  font-size: 13pt;
+  line-height: 1.25;
+  bookmark-level: none;
+}
+h3 {
+  font-size: 10.5pt;
+  font-weight: 600;
+  bookmark-level: none;
+}
 
-.gutter { width: 6mm; }
-.strong { font-weight: 600; }
-.secondary { color: var(--text-secondary); }
-.label { font-size: 7.5pt; color: var(--text-secondary); }
-.spaced { margin-top: 3mm; }
-.note { white-space: pre-line; }
-.footnote { margin-top: 3mm; font-size: 7.5pt; color: var(--text-secondary); }
+.gutter {
+  width: 6mm;
+}
+.strong {
+  font-weight: 600;
+}
+.secondary {
+  color: var(--text-secondary);
+}
+.label {
+  font-size: 7.5pt;
+  color: var(--text-secondary);
+}
+.spaced {
+  margin-top: 3mm;
+}
+.note {
+  white-space: pre-line;
+}
+.footnote {
+  margin-top: 3mm;
+  font-size: 7.5pt;
+  color: var(--text-secondary);
+}
 
 /* A hash stays on one line, so that a reader can search for it and copy it. */
-.hash { font-family: "Noto Sans Mono", monospace; font-size: 6.7pt; color: var(--text-primary); white-space: nowrap; }
+.hash {
+  font-family: 'Noto Sans Mono', monospace;
+  font-size: 6.7pt;
+  color: var(--text-primary);
+  white-space: nowrap;
+}
 
 .badge {
   display: inline-block;
@@ -89,13 +151,46 @@ h3 { font-size: 10.5pt; font-weight: 600; bookmark-level: none; }
   font-weight: 600;
   white-space: nowrap;
 }
-.badge.good { color: var(--success); background-color: var(--success-surface); background-image: url(asset:good.svg); }
-.badge.worn { color: var(--warning); background-color: var(--warning-surface); background-image: url(asset:worn.svg); }
-.badge.damaged { color: var(--error); background-color: var(--error-surface); background-image: url(asset:damaged.svg); }
-.text-good, .outcome-agrees { color: var(--success); }
-.text-worn, .outcome-agrees_with_remarks { color: var(--warning); }
-.text-damaged, .outcome-declines_to_sign { color: var(--error); }
+.badge.good {
+  color: var(--success);
+  background-color: var(--success-surface);
+  background-image: url(asset:good.svg);
+}
+.badge.worn {
+  color: var(--warning);
+  background-color: var(--warning-surface);
+  background-image: url(asset:worn.svg);
+}
+.badge.damaged {
+  color: var(--error);
+  background-color: var(--error-surface);
+  background-image: url(asset:damaged.svg);
+}
+.text-good,
+.outcome-agrees {
+  color: var(--success);
+}
+.text-worn,
+.outcome-agrees_with_remarks {
+  color: var(--warning);
+}
+.text-damaged,
+.outcome-declines_to_sign {
+  color: var(--error);
+}
 
-.emblem { position: absolute; }
-.emblem svg { position: absolute; width: 100%; height: 100%; }
-.emblem img { position: absolute; top: 14%; left: 14%; width: 72%; height: 72%; }
+.emblem {
+  position: absolute;
+}
+.emblem svg {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+.emblem img {
+  position: absolute;
+  top: 14%;
+  left: 14%;
+  width: 72%;
+  height: 72%;
+}

@@ -3,6 +3,7 @@
 {% set max_finding_count = 3 %}
 {% set readings = manifest.items | selectattr("reading") | selectattr("reading.value") | list %}
 {% set findings = items | selectattr("is_finding") | selectattr("photos") | list %}
+{% set is_right_column_longer = readings | length + findings | length > 4 %}
 
 {% macro row(label, value) %}
   <tr><th>{{ label }}</th><td>{{ value }}</td></tr>
@@ -15,6 +16,15 @@
     {% if count %}{{ comma() }}{{ t(section ~ '.' ~ value, count=count) }}{% endif %}
   {% endfor %}
 {%- endmacro %}
+
+{% macro parties() %}
+  {% if file.parties %}
+    <h3>{{ t('cover.parties') }}</h3>
+    <table class="facts">
+      {% for party in file.parties %}{{ row(t('role.' ~ party.role), party.name) }}{% endfor %}
+    </table>
+  {% endif %}
+{% endmacro %}
 
 {% macro remainder(count) %}
   {% if count > 0 %}
@@ -72,15 +82,11 @@
         {{ row(t('photo.location'), t('cover.located', count=located_count) if located_count else t('photo.no_location')) }}
         {% if file.note %}{{ row(t('cover.reference'), file.note) }}{% endif %}
       </table>
-      {% if file.parties %}
-        <h3>{{ t('cover.parties') }}</h3>
-        <table class="facts">
-          {% for party in file.parties %}{{ row(t('role.' ~ party.role), party.name) }}{% endfor %}
-        </table>
-      {% endif %}
+      {% if is_right_column_longer %}{{ parties() }}{% endif %}
     </td>
     <td class="gutter"></td>
     <td>
+      {% if not is_right_column_longer %}{{ parties() }}{% endif %}
       {% if readings %}
         <h3>{{ t('cover.readings') }}</h3>
         <table class="facts short-values">

@@ -1,6 +1,6 @@
 {% from "macros.html" import seal_emblem with context %}
 <section id="disclosure">
-  <h1>{{ t('disclosure.title') }}</h1>
+  <h1 data-bookmark="{{ t('disclosure.title').split() | join(' ') }}">{{ t('disclosure.title') }}</h1>
 
   <div class="claims proven">
     <h2>{{ t('disclosure.proves') }}</h2>
