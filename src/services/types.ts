@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Location, Product, Store, User } from '@/inspection/types';
+import type { AppearancePreference } from '@/theme';
 
 export type Unsubscribe = () => void;
 
@@ -194,7 +195,14 @@ export interface ConfirmationOptions {
 
 export interface SheetProps {
   isOpen: boolean;
+  /** False ignores the swipe, the backdrop and Android's back button. Defaults to true. */
+  isDismissible?: boolean;
+  /** Must set `isOpen` to false if the sheet is dismissible: the system has then closed it already. */
   onClose(): void;
+  /** Called after the closing animation, when something else can be presented. */
+  onClosed?(): void;
+  /** Names the sheet for screen readers. */
+  label: string;
   backgroundColor: string;
   children: ReactNode;
 }
@@ -210,6 +218,8 @@ export interface Presentation {
   Tabs: ComponentType<{ tabs: TabDefinition[] }>;
   Sheet: ComponentType<SheetProps>;
   confirm(options: ConfirmationOptions): Promise<boolean>;
+  /** Applies the user's choice to what the system draws. */
+  setAppearance(appearance: AppearancePreference): void;
 }
 
 export interface StoredSession {

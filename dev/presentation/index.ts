@@ -1,0 +1,17 @@
+import type { Presentation } from '@/services/types';
+
+import { confirmWithDialog } from './ConfirmationHost';
+import { PreviewSheet } from './PreviewSheet';
+import { PreviewTabs } from './PreviewTabs';
+
+export { ConfirmationHost } from './ConfirmationHost';
+
+/** `confirm` needs a mounted `ConfirmationHost`. */
+export const previewPresentation: Presentation = {
+  Tabs: PreviewTabs,
+  Sheet: PreviewSheet,
+  confirm: confirmWithDialog,
+  setAppearance(appearance) {
+    document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
+};

@@ -1,0 +1,5 @@
+declare module '*.jpg' {
+  /** Metro's asset id, which `Image` accepts as its source. */
+  const assetId: number;
+  export default assetId;
+}

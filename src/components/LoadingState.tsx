@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { Spinner } from './Spinner';
+
+export function LoadingState({ message }: { message?: string }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={message ?? t('common.loading')} style={styles.container}>
+      <Spinner size={32} color="textPrimary" />
+      {!!message && (
+        <AppText variant="callout" color="textSecondary" align="center">
+          {message}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+});

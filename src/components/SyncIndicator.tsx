@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from './Icon';
+import { PillButton } from './PillButton';
+import { Spinner } from './Spinner';
+import type { PressHandler } from './Touchable';
+
+interface SyncIndicatorProps {
+  isOffline: boolean;
+  pendingCount: number;
+  onPress?: PressHandler;
+  variant?: 'surface' | 'overlay';
+}
+
+export function SyncIndicator({ isOffline, pendingCount, onPress, variant = 'surface' }: SyncIndicatorProps) {
+  const { t } = useTranslation();
+  const overlayColor = variant === 'overlay' ? 'textOnOverlay' : undefined;
+
+  function getLabel() {
+    if (pendingCount === 0) return t(isOffline ? 'common.sync.offline' : 'common.sync.synced');
+    return t(isOffline ? 'common.sync.offlinePending' : 'common.sync.pending', { count: pendingCount });
+  }
+
+  function renderIcon() {
+    if (isOffline) return <Icon name="cloud-offline-outline" size={20} color={overlayColor ?? 'warning'} />;
+    if (pendingCount > 0) return <Spinner color={overlayColor} trackColor={overlayColor && 'trackOnOverlay'} />;
+    return <Icon name="cloud-done-outline" size={20} color={overlayColor ?? 'success'} />;
+  }
+
+  return <PillButton label={getLabel()} leading={renderIcon()} variant={variant} onPress={onPress} />;
+}

@@ -1,0 +1,39 @@
+import { Toaster as SonnerToaster } from 'sonner-native';
+
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { maxFontScale, radii, typography, type StatusTone } from '@/theme';
+
+import { Icon } from './Icon';
+import { TONE_ICONS } from './Notice';
+
+function renderToneIcon(tone: StatusTone) {
+  return <Icon name={TONE_ICONS[tone]} size={20} color={tone} />;
+}
+
+/** Mount it once, below `GestureHandlerRootView` and the safe area provider. */
+export function Toaster() {
+  const { colors, colorScheme } = useAppTheme();
+  return (
+    <SonnerToaster
+      theme={colorScheme}
+      position="top-center"
+      maxFontSizeMultiplier={maxFontScale.text}
+      icons={{
+        info: renderToneIcon('info'),
+        success: renderToneIcon('success'),
+        warning: renderToneIcon('warning'),
+        error: renderToneIcon('error'),
+      }}
+      toastOptions={{
+        style: {
+          backgroundColor: colorScheme === 'dark' ? colors.surfaceStrong : colors.background,
+          borderColor: colors.separator,
+          borderWidth: 1,
+          borderRadius: radii.card,
+        },
+        titleStyle: { ...typography.calloutStrong, color: colors.textPrimary },
+        descriptionStyle: { ...typography.footnote, color: colors.textSecondary },
+      }}
+    />
+  );
+}
