@@ -1,0 +1,22 @@
+from fastapi import APIRouter, Request, status
+
+from handseal.auth import codes, sessions
+from handseal.auth.schemas import CodeRequest, CodeVerification, SignInResult
+from handseal.dependencies import AppContext, CurrentSession
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/code", status_code=status.HTTP_204_NO_CONTENT)
+def request_code(context: AppContext, request: Request, body: CodeRequest) -> None:
+    codes.send_code(context, body, request.client.host if request.client else "")
+
+
+@router.post("/verify")
+def verify_code(context: AppContext, body: CodeVerification) -> SignInResult:
+    return codes.verify_code(context, body)
+
+
+@router.delete("/session", status_code=status.HTTP_204_NO_CONTENT)
+def delete_session(context: AppContext, auth_session: CurrentSession) -> None:
+    sessions.delete_session(context, auth_session.id)

@@ -1,0 +1,34 @@
+"""A token is the signed id of a session row, so deleting the row revokes it."""
+
+import hashlib
+
+from itsdangerous import BadSignature, Signer
+from sqlmodel import Session, col, delete
+
+from handseal.auth.models import AuthSessionRow
+from handseal.context import Context
+
+
+def create_token_signer(context: Context) -> Signer:
+    return Signer(context.settings.secret_key.get_secret_value(), salt="session", digest_method=hashlib.sha256)
+
+
+def create_session(context: Context, session: Session, user_id: str) -> str:
+    """Return the new session's token."""
+    auth_session = AuthSessionRow(user_id=user_id)
+    session.add(auth_session)
+    return create_token_signer(context).sign(auth_session.id).decode()
+
+
+def find_session(context: Context, token: str) -> AuthSessionRow | None:
+    try:
+        session_id = create_token_signer(context).unsign(token).decode()
+    except BadSignature:
+        return None
+    with context.begin_transaction() as session:
+        return session.get(AuthSessionRow, session_id)
+
+
+def delete_session(context: Context, session_id: str) -> None:
+    with context.begin_transaction() as session:
+        session.exec(delete(AuthSessionRow).where(col(AuthSessionRow.id) == session_id))

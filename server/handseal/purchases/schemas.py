@@ -1,0 +1,73 @@
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import Field
+
+from handseal.files.enums import FileType
+from handseal.schemas import ApiModel, RequestModel, ServerTime
+
+
+class Store(StrEnum):
+    APP_STORE = "app_store"
+    GOOGLE_PLAY = "google_play"
+
+
+class Product(StrEnum):
+    HOME = "home"
+    VEHICLE = "vehicle"
+    PACK3 = "pack3"
+
+
+class PurchaseStatus(StrEnum):
+    PENDING = "pending"
+    PAID = "paid"
+    FAILED = "failed"
+    REFUNDED = "refunded"
+
+
+class CreditSource(StrEnum):
+    SINGLE = "single"
+    PACK3 = "pack3"
+
+
+class CreditState(StrEnum):
+    AVAILABLE = "available"
+    CONSUMED = "consumed"
+    REFUNDED = "refunded"
+
+
+@dataclass(frozen=True)
+class StoreTransaction:
+    """What a store has confirmed about a purchase, through a receipt or a webhook."""
+
+    store: Store
+    transaction_id: str
+    user_id: str
+    product: Product
+    status: PurchaseStatus
+    quantity: int = 1
+
+
+class PurchaseCreate(RequestModel):
+    store: Store
+    receipt: Annotated[str, Field(min_length=1, max_length=32_768)]
+
+
+class Purchase(ApiModel):
+    id: str
+    product: Product
+    amount_cents: int
+    currency: str
+    status: PurchaseStatus
+    created_at: ServerTime
+
+
+class Credit(ApiModel):
+    id: str
+    kind: FileType | None
+    source: CreditSource
+    state: CreditState
+    purchase_id: str
+    consumed_by_file_id: str | None
+    created_at: ServerTime

@@ -1,0 +1,108 @@
+"""Reads, writes and deletes encrypted objects, such that a crash at any point leaves no orphan and loses nothing."""
+
+from collections.abc import Generator, Iterable, Iterator, Sequence
+from contextlib import closing, contextmanager
+from datetime import datetime, timedelta
+
+import structlog
+from sqlmodel import Session, col, delete, insert, select, update
+
+from handseal.clock import get_utc_now
+from handseal.context import Context
+from handseal.errors import ApiError, ServiceUnavailableError
+from handseal.storage.encryption import ObjectCipher
+from handseal.storage.models import ObjectDeletionRow
+from handseal.storage.spool import EncryptedSpool
+
+RESERVATION_DURATION = timedelta(hours=1)
+DELETION_BATCH_SIZE = 1_000
+
+logger = structlog.get_logger()
+
+
+def stream_object(context: Context, data_key: bytes, storage_key: str) -> Generator[bytes, None, None]:
+    """Yield the plaintext in authenticated segments. Raises `ObjectNotFoundError` or `DecryptionError`."""
+    with closing(context.services.object_store.open_object(storage_key)) as stream:
+        yield from ObjectCipher(data_key, storage_key).decrypt_stream(stream)
+
+
+def read_object(context: Context, data_key: bytes, storage_key: str) -> bytes:
+    return b"".join(stream_object(context, data_key, storage_key))
+
+
+@contextmanager
+def spool_object(data_key: bytes, storage_key: str, chunks: Iterable[bytes]) -> Iterator[EncryptedSpool]:
+    with closing(EncryptedSpool(data_key, storage_key)) as spool:
+        for chunk in chunks:
+            spool.write(chunk)
+        yield spool
+
+
+@contextmanager
+def write_objects(context: Context, spools: Sequence[EncryptedSpool]) -> Iterator[Session]:
+    """Store the objects, then yield the transaction that must reference them or schedule their deletion.
+
+    Each key is reserved before the write, and the reservation is removed by that transaction. After a crash or a
+    failure whose outcome is unknown, the reservation expires and maintenance deletes the object.
+    """
+    storage_keys = [spool.storage_key for spool in spools]
+    reserved_until = get_utc_now() + RESERVATION_DURATION
+    with context.begin_transaction() as session:
+        reservations = [ObjectDeletionRow(storage_key=key, reserved_until=reserved_until) for key in storage_keys]
+        session.add_all(reservations)
+    remove_reservations = delete(ObjectDeletionRow).where(
+        col(ObjectDeletionRow.id).in_([reservation.id for reservation in reservations]),
+        col(ObjectDeletionRow.reserved_until).is_not(None),
+    )
+
+    for spool in spools:
+        context.services.object_store.put_object(spool.storage_key, spool.get_ciphertext())
+
+    try:
+        with context.begin_transaction() as session:
+            yield session
+            if session.exec(remove_reservations).rowcount != len(reservations):
+                raise ServiceUnavailableError(f"The reservation of {storage_keys} expired before the commit")
+    except ApiError:
+        # A refusal certainly rolled back, so nothing references the objects.
+        with context.begin_transaction() as session:
+            session.exec(remove_reservations)
+            schedule_object_deletion(session, storage_keys)
+        for storage_key in storage_keys:
+            delete_scheduled_objects(context, storage_key)
+        raise
+
+
+def schedule_object_deletion(session: Session, storage_keys: Iterable[str | None]) -> None:
+    """Call in the transaction that removes the objects' references, and `delete_scheduled_objects` after it."""
+    if rows := [{"storage_key": storage_key} for storage_key in storage_keys if storage_key is not None]:
+        session.exec(insert(ObjectDeletionRow), params=rows)
+
+
+def delete_scheduled_objects(context: Context, key_prefix: str = "") -> None:
+    """Delete the scheduled objects under `key_prefix`. If the object store fails, maintenance tries again."""
+    select_batch = (
+        select(ObjectDeletionRow.id, ObjectDeletionRow.storage_key)
+        .where(col(ObjectDeletionRow.reserved_until).is_(None))
+        .where(col(ObjectDeletionRow.storage_key).startswith(key_prefix))
+        .limit(DELETION_BATCH_SIZE)
+    )
+    while True:
+        with context.begin_transaction() as session:
+            storage_keys_by_id = dict(session.exec(select_batch).all())
+        if not storage_keys_by_id:
+            return
+        try:
+            context.services.object_store.delete_objects(list(storage_keys_by_id.values()))
+        except ServiceUnavailableError:
+            logger.warning("object_deletion_postponed", object_count=len(storage_keys_by_id), exc_info=True)
+            return
+        with context.begin_transaction() as session:
+            session.exec(delete(ObjectDeletionRow).where(col(ObjectDeletionRow.id).in_(storage_keys_by_id)))
+
+
+def expire_reservations(context: Context, now: datetime) -> None:
+    """This commits before any object is deleted, so that a late writer can no longer reference the object."""
+    with context.begin_transaction() as session:
+        is_expired = col(ObjectDeletionRow.reserved_until) <= now
+        session.exec(update(ObjectDeletionRow).where(is_expired).values(reserved_until=None))
