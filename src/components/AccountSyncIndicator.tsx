@@ -1,0 +1,19 @@
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useIsOffline, usePendingCount } from '@/hooks/useSyncStatus';
+
+import { SyncIndicator } from './SyncIndicator';
+
+/** The signed-in account's sync state. A tap retries at once. */
+export function AccountSyncIndicator({ variant }: { variant?: 'surface' | 'overlay' }) {
+  const { engine } = useWorkspace();
+  const isOffline = useIsOffline();
+  const pendingCount = usePendingCount();
+  return (
+    <SyncIndicator
+      isOffline={isOffline}
+      pendingCount={pendingCount}
+      variant={variant}
+      onPress={() => void engine.syncNow()}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** The first element of every key whose query reads SQLite. Each write invalidates them. */
+export const DATABASE_QUERY_KEY = 'database';
+
+export function createQueryClient(): QueryClient {
+  // Queries run offline too, and the sync engine does the retrying.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

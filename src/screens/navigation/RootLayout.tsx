@@ -1,0 +1,31 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router/react-navigation';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Toaster } from '@/components/Toaster';
+import { createQueryClient } from '@/contexts/queryClient';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { RootNavigator } from './RootNavigator';
+
+export function RootLayout() {
+  const [queryClient] = useState(createQueryClient);
+  const { colors, colorScheme } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  useEffect(() => void SystemUI.setBackgroundColorAsync(colors.background), [colors.background]);
+
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
+        <QueryClientProvider client={queryClient}>
+          <RootNavigator />
+        </QueryClientProvider>
+      </ThemeProvider>
+      <Toaster />
+    </GestureHandlerRootView>
+  );
+}

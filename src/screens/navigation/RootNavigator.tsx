@@ -1,0 +1,43 @@
+import { SplashScreen, Stack, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useSession, useSessionState } from '@/hooks/useSession';
+
+import { StartFailedScreen } from '../fallbacks/StartFailedScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootNavigator() {
+  const session = useSession();
+  const { status } = useSessionState();
+  const isCapturing = usePathname().endsWith('/capture');
+
+  useEffect(() => {
+    void session.restore();
+    // The keychain cannot be read while the phone is locked.
+    const subscription = AppState.addEventListener('change', () => void session.restore());
+    return () => subscription.remove();
+  }, [session]);
+
+  useEffect(() => {
+    if (status !== 'loading') SplashScreen.hide();
+  }, [status]);
+
+  if (status === 'loading') return null;
+  if (status === 'unreadable') return <StartFailedScreen onRetry={session.restore} />;
+
+  // A handover cannot wait for a sign-in, so an expired session lasts until the user leaves Capture.
+  const isAccountOpen = status === 'signedIn' || (status === 'expired' && isCapturing);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isAccountOpen}>
+        <Stack.Screen name="(account)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isAccountOpen}>
+        <Stack.Screen name="sign-in/index" />
+        <Stack.Screen name="sign-in/code" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

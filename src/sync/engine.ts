@@ -1,0 +1,187 @@
+import { ApiError } from '@/api/client';
+import * as api from '@/api/generated/sdk.gen';
+import { writeAccountValue } from '@/db/accountValues';
+import { AppError, getFailureReason } from '@/inspection/AppError';
+
+import { deleteObsoletePaths } from './cleanup';
+import { createCoalescedTask } from './coalescedTask';
+import type { AccountContext } from './context';
+import type { Downloads } from './downloads';
+import { listChangedSubjectIds, sendChanges } from './outbox';
+import { listLocallyChangedFileIds, listRemotelyChangedFileIds, pullCredits, pullFile, pullUser } from './pull';
+import { createRetrySchedule } from './retrySchedule';
+import { listUploadablePhotos, uploadPhoto } from './upload';
+
+const MAX_CONCURRENT_UPLOAD_COUNT = 3;
+
+export interface SyncEngine {
+  /** Starts whatever work is due. Work that failed keeps its backoff. */
+  requestSync(): void;
+  /** Also asks the server what changed: in one file, or in the whole account. */
+  requestPull(fileId?: string): void;
+  /** Retries everything at once and pulls. Resolves when the changes are exchanged, while uploads may go on. */
+  syncNow(): Promise<void>;
+  /** Resolves when nothing is in flight. */
+  waitUntilIdle(): Promise<void>;
+}
+
+/**
+ * Decides when to send changes, upload, pull and download. Sending and pulling alternate in one task, so a pull never
+ * races a change. Uploads run beside it, so a slow photo does not hold up an edit.
+ */
+export function createSyncEngine(context: AccountContext, downloads: Downloads): SyncEngine {
+  const { syncState, activeCaptures, signal } = context;
+  const activeUploads = new Map<string, { fileId: string; completion: Promise<void> }>();
+  const staleFileIds = new Set<string>();
+  let isAccountPullDue = true;
+  let isProbeDue = false;
+
+  const retries = createRetrySchedule(requestSync);
+  const exchangeTask = createCoalescedTask(exchangeChanges, reportUnexpectedError);
+  const uploadTask = createCoalescedTask(startUploads, reportUnexpectedError);
+  const downloadTask = createCoalescedTask(downloadImages, reportUnexpectedError);
+  const cleanupTask = createCoalescedTask(() => deleteObsoletePaths(context), reportUnexpectedError);
+  const tasks = [exchangeTask, uploadTask, downloadTask, cleanupTask];
+  signal.addEventListener('abort', retries.reset);
+
+  function reportUnexpectedError(error: unknown): void {
+    if (!signal.aborted && !(error instanceof AppError)) context.services.crashReporter.reportError(error);
+  }
+
+  function requestSync(): void {
+    if (!signal.aborted) for (const task of tasks) void task.request();
+  }
+
+  function canAttempt(key: string): boolean {
+    return !signal.aborted && !syncState.getState().isOffline && !retries.isDeferred(key);
+  }
+
+  /** Runs `work` unless it is backing off, and schedules its retry if it fails. */
+  async function attempt(key: string, work: () => Promise<void>): Promise<void> {
+    if (!canAttempt(key)) return;
+    try {
+      await work();
+      retries.recordSuccess(key);
+    } catch (error) {
+      if (signal.aborted) return;
+      retries.recordFailure(key);
+      reportUnexpectedError(error);
+      if (getFailureReason(error) === 'offline') {
+        isProbeDue = true;
+        void exchangeTask.request();
+      }
+    }
+  }
+
+  /** Only this request decides that the phone is offline, so that one request that always breaks blocks no other. */
+  async function probeServer(): Promise<void> {
+    const wasOffline = syncState.getState().isOffline;
+    if (signal.aborted || !(isProbeDue || wasOffline) || retries.isDeferred('probe')) return;
+    isProbeDue = false;
+    const isReachable = await api.getHealth({ client: context.client }).then(
+      () => true,
+      (error: unknown) => error instanceof ApiError,
+    );
+    if (signal.aborted) return;
+    syncState.setState({ isOffline: !isReachable });
+    if (!isReachable) return retries.recordFailure('probe');
+    if (wasOffline) {
+      retries.reset();
+      isAccountPullDue = true;
+    }
+  }
+
+  async function pullAccount(): Promise<void> {
+    isAccountPullDue = false;
+    try {
+      await Promise.all([pullCredits(context), pullUser(context)]);
+      for (const fileId of await listRemotelyChangedFileIds(context)) staleFileIds.add(fileId);
+    } catch (error) {
+      isAccountPullDue = true;
+      throw error;
+    }
+    await pullStaleFiles();
+    await context.database.write((sql) => writeAccountValue(sql, 'hasPulledFiles', true));
+  }
+
+  async function pullStaleFiles(): Promise<void> {
+    for (const fileId of [...staleFileIds]) {
+      if (isProbeDue) return;
+      // The file is pulled once, after its last upload, and not after each.
+      if ([...activeUploads.values()].some((upload) => upload.fileId === fileId)) continue;
+      await attempt(`pull:${fileId}`, async () => {
+        staleFileIds.delete(fileId);
+        await pullFile(context, fileId).catch((error: unknown) => {
+          staleFileIds.add(fileId);
+          throw error;
+        });
+      });
+      void downloadTask.request();
+    }
+  }
+
+  async function exchangeChanges(): Promise<void> {
+    await probeServer();
+    for (const subjectId of await listChangedSubjectIds(context)) {
+      if (isProbeDue) return;
+      await attempt(`changes:${subjectId}`, () => sendChanges(context, subjectId));
+      await uploadTask.request();
+    }
+    await uploadTask.request();
+    if (isAccountPullDue) await attempt('pull', pullAccount);
+    for (const fileId of await listLocallyChangedFileIds(context)) staleFileIds.add(fileId);
+    await pullStaleFiles();
+    void downloadTask.request();
+    void cleanupTask.request();
+
+    // A pull can move unsent photos to a new file.
+    const subjectIds = await listChangedSubjectIds(context);
+    if (subjectIds.some((subjectId) => canAttempt(`changes:${subjectId}`))) void exchangeTask.request();
+  }
+
+  async function startUploads(): Promise<void> {
+    // A photo that finishes capturing or uploading during the query is stale in its result.
+    const busyPhotoIds = new Set([...activeUploads.keys(), ...activeCaptures.keys()]);
+    for (const photo of await listUploadablePhotos(context)) {
+      if (isProbeDue || activeUploads.size >= MAX_CONCURRENT_UPLOAD_COUNT) return;
+      const key = `upload:${photo.id}`;
+      if (busyPhotoIds.has(photo.id) || activeCaptures.has(photo.id) || !canAttempt(key)) continue;
+      const completion = attempt(key, () => uploadPhoto(context, photo)).then(() => {
+        activeUploads.delete(photo.id);
+        requestSync();
+      });
+      activeUploads.set(photo.id, { fileId: photo.fileId, completion });
+    }
+  }
+
+  async function downloadImages(): Promise<void> {
+    for (const { id, baseline } of await downloads.listFilesToPrefetch()) {
+      if (baseline) await attempt(`baseline:${id}`, () => downloads.prefetchBaseline(id, baseline));
+    }
+    for (const photo of await downloads.listPhotosWithoutThumbnail()) {
+      if (isProbeDue) return;
+      await attempt(`thumbnail:${photo.id}`, () => downloads.storeThumbnail(photo));
+    }
+  }
+
+  return {
+    requestSync,
+    requestPull(fileId) {
+      if (fileId) staleFileIds.add(fileId);
+      else isAccountPullDue = true;
+      requestSync();
+    },
+    async syncNow() {
+      retries.reset();
+      isAccountPullDue = true;
+      requestSync();
+      await exchangeTask.waitUntilIdle();
+    },
+    async waitUntilIdle() {
+      while (activeUploads.size > 0 || tasks.some((task) => task.isRunning())) {
+        const uploadCompletions = [...activeUploads.values()].map((upload) => upload.completion);
+        await Promise.all([...uploadCompletions, ...tasks.map((task) => task.waitUntilIdle())]);
+      }
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { and, eq, ne, notInArray } from 'drizzle-orm';
+
+import { isRefusal } from '@/api/client';
+import * as api from '@/api/generated/sdk.gen';
+import type { FileDetail } from '@/api/generated/types.gen';
+import { writeAccountValue, writeCredits } from '@/db/accountValues';
+import type { Sql } from '@/db/database';
+import { readFileRow } from '@/db/fileQueries';
+import { files, outbox, photos } from '@/db/schema';
+import { applyRemoteDeletion, applySnapshot } from '@/db/snapshot';
+
+import type { AccountContext } from './context';
+import { isSealConsistent } from './sealCheck';
+
+async function hasUnsentChanges(sql: Sql, subjectId: string): Promise<boolean> {
+  return (await sql.$count(outbox, eq(outbox.subjectId, subjectId))) > 0;
+}
+
+async function fetchSnapshot({ client }: AccountContext, fileId: string): Promise<FileDetail | null> {
+  try {
+    return (await api.getFile({ client, path: { fileId } })).data;
+  } catch (error) {
+    if (isRefusal(error) && error.reason === 'not_found') return null;
+    throw error;
+  }
+}
+
+/** Compares a seal that is new to this phone with the hashes that it recorded, before the snapshot replaces them. */
+async function isNewSealMismatched(context: AccountContext, sql: Sql, snapshot: FileDetail): Promise<boolean> {
+  const file = await readFileRow(sql, snapshot.id);
+  if (!snapshot.seal || file?.seal) return false;
+  const localPhotos = await sql.select().from(photos).where(eq(photos.fileId, snapshot.id));
+  const localPhotosById = new Map(localPhotos.map((photo) => [photo.id, photo]));
+  // Another phone may have added and deleted photos before it sealed, so only this phone's own seal must match fully.
+  const expectedPhotos =
+    file?.sealAttempt === 'pending'
+      ? localPhotos.filter((photo) => photo.uploadState === 'verified')
+      : snapshot.photos.map((photo) => localPhotosById.get(photo.id) ?? photo);
+  return !(await isSealConsistent(context.services.crypto, snapshot.seal, expectedPhotos));
+}
+
+/**
+ * Replaces the local copy of a file with the server's. It does nothing if the file has unsent changes, or changed
+ * locally during the request; the file then stays due for a pull.
+ */
+export async function pullFile(context: AccountContext, fileId: string): Promise<void> {
+  const { database, activeCaptures, createId } = context;
+  const fileBeforeRequest = await database.read((sql) => readFileRow(sql, fileId));
+  const snapshot = await fetchSnapshot(context, fileId);
+
+  await database.write(async (sql) => {
+    const file = await readFileRow(sql, fileId);
+    const isCapturing = [...activeCaptures.values()].includes(fileId);
+    if (isCapturing || file?.changeCount !== fileBeforeRequest?.changeCount) return;
+    if (await hasUnsentChanges(sql, fileId)) return;
+    if (!snapshot) return applyRemoteDeletion(sql, fileId, createId);
+
+    const isSealMismatched = await isNewSealMismatched(context, sql, snapshot);
+    await applySnapshot(sql, snapshot, createId);
+    if (isSealMismatched) await sql.update(files).set({ isSealMismatched }).where(eq(files.id, fileId));
+  });
+}
+
+/** Returns the files that were changed on this phone since their last pull, and whose changes are all sent. */
+export async function listLocallyChangedFileIds({ database }: AccountContext): Promise<string[]> {
+  const rows = await database.read((sql) => {
+    const unsentIds = sql.select({ id: outbox.subjectId }).from(outbox);
+    return sql
+      .select({ id: files.id })
+      .from(files)
+      .where(and(ne(files.changeCount, files.pulledChangeCount), notInArray(files.id, unsentIds)));
+  });
+  return rows.map((row) => row.id);
+}
+
+/** Returns the files that the server has at another revision, or no longer lists, newest first. */
+export async function listRemotelyChangedFileIds({ client, database }: AccountContext): Promise<string[]> {
+  const serverRevisions = new Map<string, number>();
+  let cursor: string | null = null;
+  do {
+    const query: { cursor?: string } = cursor ? { cursor } : {};
+    const { data: page } = await api.listFiles({ client, query });
+    for (const file of page.files) serverRevisions.set(file.id, file.revision);
+    cursor = page.nextCursor;
+  } while (cursor);
+
+  const rows = await database.read((sql) => sql.select({ id: files.id, revision: files.serverRevision }).from(files));
+  const localRevisions = new Map(rows.map((row) => [row.id, row.revision]));
+  const fileIds = new Set([...serverRevisions.keys(), ...localRevisions.keys()]);
+  return [...fileIds].filter((fileId) => serverRevisions.get(fileId) !== (localRevisions.get(fileId) ?? undefined));
+}
+
+export async function pullCredits({ client, database }: AccountContext): Promise<void> {
+  const { data: credits } = await api.listCredits({ client });
+  await database.write((sql) => writeCredits(sql, credits));
+}
+
+export async function pullUser({ client, database, userId }: AccountContext): Promise<void> {
+  const { data: user } = await api.getAccount({ client });
+  await database.write(async (sql) => {
+    if (!(await hasUnsentChanges(sql, userId))) await writeAccountValue(sql, 'user', user);
+  });
+}

@@ -1,0 +1,111 @@
+import { eq } from 'drizzle-orm';
+
+import * as api from '@/api/generated/sdk.gen';
+import { markFileChanged } from '@/db/changes';
+import { readFile, readFileRow } from '@/db/fileQueries';
+import { files } from '@/db/schema';
+import { AppError, getFailureReason } from '@/inspection/AppError';
+import { serializeContent } from '@/inspection/content';
+import { isSealable } from '@/inspection/status';
+import type { Acknowledgement, InspectionFile } from '@/inspection/types';
+import type { Cryptography } from '@/services/types';
+
+import type { Capture } from './capture';
+import type { AccountContext } from './context';
+import type { Downloads } from './downloads';
+import type { SyncEngine } from './engine';
+import { computeTextSha256, isSealConsistent } from './sealCheck';
+
+/** Returns the acknowledgements that were given for other content, which happens when another phone edits the file. */
+export async function findOutdatedAcknowledgements(
+  crypto: Cryptography,
+  file: InspectionFile,
+): Promise<Acknowledgement[]> {
+  if (file.acknowledgements.length === 0) return [];
+  const contentHash = await computeTextSha256(crypto, serializeContent(file));
+  return file.acknowledgements.filter((acknowledgement) => acknowledgement.contentHash !== contentHash);
+}
+
+function serializeSealedContent(file: InspectionFile): string {
+  return (
+    serializeContent(file) +
+    file.acknowledgements
+      .map(({ id }) => id)
+      .sort()
+      .join()
+  );
+}
+
+export function createSealing(context: AccountContext, engine: SyncEngine, capture: Capture, downloads: Downloads) {
+  const { client, database, services, syncState } = context;
+
+  /** Freezes the file on this phone and returns the revision to seal, or null if it is sealed already. */
+  function beginSeal(shownFile: InspectionFile): Promise<number | null> {
+    return database.write(async (sql) => {
+      const row = await readFileRow(sql, shownFile.id);
+      const file = await readFile(sql, shownFile.id);
+      if (!row || !file) throw new AppError('deleted', `File ${shownFile.id} does not exist.`);
+      if (file.seal) return null;
+      if (syncState.getState().isOffline) throw new AppError('offline', 'Sealing needs a connection.');
+      if (row.serverRevision === null || row.changeCount !== row.pulledChangeCount) {
+        throw new AppError('changes_unsent', `File ${file.id} has changes that the server has not confirmed.`);
+      }
+      if (!isSealable(file) || serializeSealedContent(file) !== serializeSealedContent(shownFile)) {
+        throw new AppError('revision_changed', `File ${file.id} differs from what the user saw.`);
+      }
+      if ((await findOutdatedAcknowledgements(services.crypto, file)).length > 0) {
+        throw new AppError('acknowledgement_outdated', `File ${file.id} changed after it was acknowledged.`);
+      }
+      await sql.update(files).set({ sealAttempt: 'pending' }).where(eq(files.id, file.id));
+      return row.serverRevision;
+    });
+  }
+
+  async function requestSeal({ id: fileId, photos }: InspectionFile, expectedRevision: number): Promise<void> {
+    const body = { photoIds: photos.map((photo) => photo.id), expectedRevision };
+    const { data: seal } = await api.sealFile({ client, path: { fileId }, body });
+    const isSealMismatched = !(await isSealConsistent(services.crypto, seal, photos));
+    await database.write(async (sql) => {
+      await sql.update(files).set({ seal, isSealMismatched, sealAttempt: null }).where(eq(files.id, fileId));
+      await markFileChanged(sql, fileId);
+    });
+  }
+
+  /** The server may have sealed the file although its answer never arrived. */
+  async function resolveFailedRequest(fileId: string, error: unknown): Promise<void> {
+    await engine.syncNow();
+    const isSealed = await database.write(async (sql) => {
+      const isSealed = Boolean((await readFileRow(sql, fileId))?.seal);
+      const hasFailed = !isSealed && ['service_unavailable', 'internal_error'].includes(getFailureReason(error));
+      await sql
+        .update(files)
+        .set({ sealAttempt: hasFailed ? 'failed' : null })
+        .where(eq(files.id, fileId));
+      return isSealed;
+    });
+    if (!isSealed) throw error;
+  }
+
+  return {
+    /** Seals exactly the content of `shownFile`, or rejects and spends no credit. */
+    async sealFile(shownFile: InspectionFile): Promise<void> {
+      await capture.waitUntilIdle();
+      await engine.syncNow();
+      const expectedRevision = await beginSeal(shownFile);
+      if (expectedRevision === null) return;
+      await requestSeal(shownFile, expectedRevision).catch((error: unknown) =>
+        resolveFailedRequest(shownFile.id, error),
+      );
+      engine.requestPull();
+      // This keeps the report for offline use. The viewer fetches it again, and shows the error, if it fails here.
+      downloads.fetchReport(shownFile.id).catch(() => undefined);
+    },
+
+    /** Unfreezes the files that were sealing when the app stopped. The next pull shows whether they were sealed. */
+    async resetInterruptedSeals(): Promise<void> {
+      await database.write((sql) =>
+        sql.update(files).set({ sealAttempt: null }).where(eq(files.sealAttempt, 'pending')),
+      );
+    },
+  };
+}
