@@ -49,7 +49,7 @@ module.exports = defineConfig(
   ]),
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], ignores: ['server/**'], languageOptions: { globals: globals.node } },
-  { files: ['server/**/*.js'], languageOptions: { globals: globals.browser } },
+  { files: ['server/**/*.js', 'src/services/pdf/viewer/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],

@@ -1,5 +1,9 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
+const { buildPdfViewer } = require('./scripts/buildPdfViewer');
+
+buildPdfViewer();
+
 const COMMON_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/(\\.ci|server|dist|android|ios)/'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpTimeout.ts'],

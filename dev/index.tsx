@@ -1,0 +1,31 @@
+// Gives a phone the `localStorage` that the stand-ins use. It does nothing in a browser.
+import 'expo-sqlite/localStorage/install';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import type { Services } from '@/services/types';
+import { registerBackgroundSync } from '@/sync/backgroundSync';
+
+import { ConfirmationHost } from './presentation';
+import { createPhoneServices } from './services/phoneServices';
+import { createPreviewServices } from './services/previewServices';
+
+function startPreview(services: Services): void {
+  registerBackgroundSync(services);
+  registerRootComponent(() => (
+    <>
+      <App services={services} />
+      <ConfirmationHost />
+    </>
+  ));
+}
+
+function startOnPhone(services: Services): void {
+  registerBackgroundSync(services);
+  registerRootComponent(() => <App services={services} />);
+}
+
+if (Platform.OS === 'web') void createPreviewServices().then(startPreview);
+else startOnPhone(createPhoneServices());

@@ -1,0 +1,54 @@
+import axios from 'axios';
+
+import type { Billing, StoreProduct, StoreReceipt } from '@/services/types';
+
+import { readJson, writeJson } from './jsonStorage';
+import { getSwitch } from './switches';
+
+const RECEIPTS_KEY = 'handseal.unfinishedReceipts';
+const PRODUCTS: StoreProduct[] = [
+  { product: 'home', displayPrice: '4.99 €' },
+  { product: 'vehicle', displayPrice: '2.99 €' },
+  { product: 'pack3', displayPrice: '9.99 €' },
+];
+
+function assertStoreAvailable(): void {
+  if (getSwitch('isStoreUnavailable')) throw new Error('The isStoreUnavailable switch is on.');
+}
+
+function readUnfinishedReceipts(): StoreReceipt[] {
+  return readJson(RECEIPTS_KEY) ?? [];
+}
+
+/** Buys from the stand-in server's store, whose `paymentResult` fault decides the outcome. */
+export function createStandInBilling(apiUrl: string): Billing {
+  return {
+    async listProducts() {
+      assertStoreAvailable();
+      return PRODUCTS;
+    },
+    async buy(product, accountId) {
+      assertStoreAvailable();
+      if (getSwitch('isPurchaseCancelled')) return { status: 'cancelled' };
+      const { data: receipt } = await axios.post<StoreReceipt>(`${apiUrl}/dev/store/purchases`, {
+        userId: accountId,
+        product,
+      });
+      writeJson(RECEIPTS_KEY, [...readUnfinishedReceipts(), receipt]);
+      return { status: 'purchased', receipt };
+    },
+    async restore() {
+      assertStoreAvailable();
+      return readUnfinishedReceipts();
+    },
+    async finish({ receipt }) {
+      assertStoreAvailable();
+      writeJson(
+        RECEIPTS_KEY,
+        readUnfinishedReceipts().filter((unfinished) => unfinished.receipt !== receipt),
+      );
+    },
+    // A held payment is confirmed on the server, as by a store's webhook.
+    subscribe: () => () => undefined,
+  };
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '@/services/types';
+
+export const standInCrashReporter: CrashReporter = {
+  reportError: (error) => console.error('Crash report:', error),
+};

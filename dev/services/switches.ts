@@ -1,0 +1,29 @@
+import { readJson, writeJson } from './jsonStorage';
+
+/** Settings of the stand-ins. Each is JSON in `localStorage`, and is read again at each use. */
+export interface Switches {
+  /** Overrides `EXPO_PUBLIC_API_URL` at the next launch of the browser preview. */
+  apiUrl: string;
+  /** The default is `granted`. A request grants an `undetermined` permission. */
+  cameraPermission: 'granted' | 'denied' | 'undetermined';
+  /** The camera view reports an error instead of becoming ready. */
+  isCameraBroken: boolean;
+  freeByteCount: number;
+  isStoreUnavailable: boolean;
+  /** The user closes the store's payment sheet. */
+  isPurchaseCancelled: boolean;
+  /** The text of a QR code in front of the scanner. */
+  scannedText: string;
+}
+
+export function getSwitchKey(name: keyof Switches): string {
+  return `handseal.dev.${name}`;
+}
+
+export function getSwitch<Name extends keyof Switches>(name: Name): Switches[Name] | null {
+  return readJson(getSwitchKey(name));
+}
+
+export function setSwitch<Name extends keyof Switches>(name: Name, value: Switches[Name]): void {
+  writeJson(getSwitchKey(name), value);
+}

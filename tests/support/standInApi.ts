@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import axios, { type AxiosInstance } from 'axios';
+
+import type { StoredSession } from '@/services/types';
+
+export interface Faults {
+  alterBytes?: boolean;
+  delayMs?: number;
+  errorStatusCode?: number;
+  paymentResult?: 'approved' | 'declined' | 'pending';
+}
+
+interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface TestAccount extends StoredSession {
+  /** Calls the API as this account, and rejects on a status outside 2xx. */
+  client: AxiosInstance;
+}
+
+export type StandInApi = ReturnType<typeof createStandInApi>;
+
+/** Calls the stand-in server at `url` from outside the app. */
+export function createStandInApi(url: string) {
+  const client = axios.create({ baseURL: url, proxy: false });
+
+  async function listMail(email: string): Promise<Mail[]> {
+    return (await client.get<Mail[]>('/dev/mail', { params: { to: email } })).data;
+  }
+
+  /** Returns the code in the newest mail to `email`. */
+  async function getSignInCode(email: string): Promise<string> {
+    const [newestMail] = await listMail(email);
+    const code = newestMail?.text.match(/\b\d{6}\b/)?.[0];
+    if (!code) throw new Error(`No mail to ${email} contains a sign-in code.`);
+    return code;
+  }
+
+  return {
+    url,
+    client,
+    listMail,
+    getSignInCode,
+    /** Creates a new account unless `email` names an existing one. */
+    async signIn(email = `${randomUUID().slice(0, 8)}@example.com`): Promise<TestAccount> {
+      await client.post('/auth/code', { email });
+      const { data } = await client.post<StoredSession>('/auth/verify', { email, code: await getSignInCode(email) });
+      const headers = { Authorization: `Bearer ${data.token}` };
+      return { ...data, client: axios.create({ baseURL: url, proxy: false, headers }) };
+    },
+    /** Replaces all faults; `{}` clears them. */
+    async setFaults(faults: Faults): Promise<void> {
+      await client.put('/dev/faults', faults);
+    },
+    async confirmPendingPayments(): Promise<void> {
+      await client.post('/dev/store/confirmations');
+    },
+    async runMaintenance(): Promise<void> {
+      await client.post('/dev/jobs/maintenance');
+    },
+    async getUsage(userId: string): Promise<{ rowCount: number; objectCount: number }> {
+      return (await client.get(`/dev/users/${userId}/usage`)).data;
+    },
+  };
+}
