@@ -16,10 +16,13 @@ from handseal.files import routes as file_routes
 from handseal.photos import routes as photo_routes
 from handseal.purchases import routes as purchase_routes
 from handseal.reports import routes as report_routes
+from handseal.reports.archive import routes as archive_routes
 from handseal.seals import routes as seal_routes
 from handseal.seals.keys import register_signing_keys
 from handseal.services import Services
 from handseal.settings import Settings
+from handseal.verification import page as verify_page
+from handseal.verification import routes as verification_routes
 
 ROUTERS = [
     auth_routes.router,
@@ -28,6 +31,9 @@ ROUTERS = [
     photo_routes.router,
     seal_routes.router,
     report_routes.router,
+    archive_routes.router,
+    verification_routes.router,
+    verify_page.router,
     purchase_routes.router,
     event_routes.router,
     health.router,

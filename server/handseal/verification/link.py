@@ -1,10 +1,10 @@
 """The verification link, which carries a seal statement and its signature in the URL fragment."""
 
-from base64 import urlsafe_b64encode
+from base64 import b64decode, urlsafe_b64encode
 
 
 def build_verify_page_url(public_url: str) -> str:
-    return f"{public_url.rstrip('/')}/verify"
+    return f"{public_url}/verify"
 
 
 def build_verification_link(public_url: str, statement_bytes: bytes, signature: bytes) -> str:
@@ -13,3 +13,9 @@ def build_verification_link(public_url: str, statement_bytes: bytes, signature: 
 
 def encode_base64url(data: bytes) -> str:
     return urlsafe_b64encode(data).decode().rstrip("=")
+
+
+def decode_base64url(text: str) -> bytes:
+    """Accepts text with or without padding, and raises ValueError for anything else."""
+    unpadded_text = text.rstrip("=")
+    return b64decode(unpadded_text + "=" * (-len(unpadded_text) % 4), altchars="-_", validate=True)

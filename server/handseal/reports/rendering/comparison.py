@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from decimal import Decimal
 from itertools import zip_longest
 
+from handseal.files.enums import Condition
+from handseal.reports.manifest import Baseline, BaselineItem, BaselinePhoto
 from handseal.reports.rendering.content import PrintedItem, PrintedPhoto
-from handseal.reports.rendering.manifest import Baseline, BaselineItem, BaselinePhoto
 
 
 @dataclass(frozen=True)
@@ -37,7 +38,7 @@ class ItemComparison:
             return self.after.is_finding
         before_condition, after_condition = self.before.condition, self.after.record.condition
         # An item without a condition is not known to differ from a good one.
-        is_condition_different = after_condition is not None and after_condition != (before_condition or "good")
+        is_condition_different = after_condition is not None and after_condition != (before_condition or Condition.GOOD)
         return is_condition_different or bool(self.reading_difference) or self.is_meter_replaced
 
     @property

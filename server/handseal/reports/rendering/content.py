@@ -4,8 +4,9 @@ from collections import defaultdict
 from dataclasses import dataclass, field
 from itertools import groupby
 
+from handseal.files.enums import Condition
 from handseal.photos.images import LARGE_SIDE, PREVIEW_SIDE
-from handseal.reports.rendering.manifest import Manifest, ManifestItem, ManifestPhoto
+from handseal.reports.manifest import Manifest, ManifestItem, ManifestPhoto
 
 COVER_PHOTO_COUNT = 3
 
@@ -27,7 +28,7 @@ class PrintedItem:
 
     @property
     def is_finding(self) -> bool:
-        return self.record.is_extra or self.record.condition == "damaged"
+        return self.record.is_extra or self.record.condition is Condition.DAMAGED
 
 
 @dataclass(frozen=True)
@@ -41,9 +42,9 @@ class Zone:
 
 
 def arrange_items(manifest: Manifest) -> list[PrintedItem]:
-    """Number the photos by item, and within an item by capture time."""
+    """Number the photos as the archive does: by item, then in the order of their paths."""
     photos_by_item_id = defaultdict(list)
-    for photo in sorted(manifest.photos, key=lambda photo: (photo.captured_at, photo.id)):
+    for photo in sorted(manifest.photos, key=lambda photo: photo.archive_path):
         photos_by_item_id[photo.item_id].append(photo)
 
     items = [PrintedItem(record) for record in manifest.items]

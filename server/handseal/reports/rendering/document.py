@@ -12,10 +12,10 @@ from weasyprint import HTML  # type: ignore[import-untyped]
 
 from handseal.photos.images import PREVIEW_SIDE, THUMBNAIL_SIDE
 from handseal.reports.localization import Localizer
+from handseal.reports.manifest import Manifest, SealStatement
 from handseal.reports.rendering.comparison import compare_items
 from handseal.reports.rendering.content import arrange_items, group_by_zone, select_cover_photos
 from handseal.reports.rendering.graphics import draw_hash_ring, draw_qr_code
-from handseal.reports.rendering.manifest import Manifest, SealStatement
 from handseal.reports.rendering.resources import ImageLoader, ReportResources
 from handseal.verification.link import build_verification_link, build_verify_page_url
 

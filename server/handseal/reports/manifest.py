@@ -1,9 +1,12 @@
-"""The parts of manifest.json and seal.json that the report prints."""
+"""The parts of manifest.json and seal.json that the report, the archive and verification read."""
 
 from datetime import datetime
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
+
+from handseal.files.enums import AcknowledgementOutcome, Condition, FileContext, FileType, ItemState, PartyRole
+from handseal.schemas import Language
 
 
 class Document(BaseModel):
@@ -18,18 +21,18 @@ class Reading(Document):
 
 class Party(Document):
     name: str
-    role: str
+    role: PartyRole
 
 
 class ManifestFile(Document):
     id: str
-    type: str
-    context: str
+    type: FileType
+    context: FileContext
     title: str
     note: str | None
     asset_description: str | None
     parties: list[Party]
-    language: str
+    language: Language
     created_at: datetime
     account_email: str
 
@@ -38,9 +41,9 @@ class ItemEntries(Document):
     id: str
     zone: str
     label: str
-    state: str
+    state: ItemState
     skip_reason: str | None
-    condition: str | None
+    condition: Condition | None
     note: str | None
     reading: Reading | None
 
@@ -64,6 +67,7 @@ class BaselinePhoto(Document):
 class ManifestPhoto(BaselinePhoto):
     item_id: str
     archive_path: str
+    size_bytes: int
     captured_at: datetime
     location: ManifestLocation | None
     server_received_at: datetime
@@ -71,8 +75,8 @@ class ManifestPhoto(BaselinePhoto):
 
 class ManifestAcknowledgement(Document):
     name: str
-    role: str
-    outcome: str
+    role: PartyRole
+    outcome: AcknowledgementOutcome
     remarks: str | None
     signature_svg_path: str | None
     photo_count: int
@@ -86,7 +90,7 @@ class BaselineItem(ItemEntries):
 class Baseline(Document):
     file_id: str
     title: str
-    context: str
+    context: FileContext
     seal_id: str
     manifest_hash: str
     server_timestamp: datetime
@@ -105,5 +109,6 @@ class SealStatement(Document):
     seal_id: str
     manifest_hash: str
     server_timestamp: datetime
+    photo_count: int
     key_id: str
     algorithm: str
