@@ -42,7 +42,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row' },
+  container: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   badge: {
     minHeight: sizes.badge,
     flexShrink: 1,

@@ -9,6 +9,7 @@ const CARD_WIDTH_RATIO = 150 / 350;
 const SIDE_OFFSET_X_RATIO = 87 / 350;
 const SIDE_OFFSET_Y_RATIO = 16 / 350;
 
+const MAX_WIDTH_TO_WINDOW_HEIGHT = 0.42;
 const SIDE_ROTATION_DEGREES = 9;
 const BORDER_WIDTH = 4;
 
@@ -19,13 +20,18 @@ interface PhotoStackProps {
   mark: ReactNode;
   /** The `size` of `mark`. */
   markSize: number;
-  /** Shrinks to fit between the screen's gutters. */
+  /** The stack is smaller in a narrow or short window. */
   maxWidth?: number;
 }
 
 export function PhotoStack({ children: [left, center, right], mark, markSize, maxWidth = 350 }: PhotoStackProps) {
   const styles = useStyles();
-  const width = Math.min(maxWidth, useWindowDimensions().width - 2 * spacing.gutter);
+  const windowSize = useWindowDimensions();
+  const width = Math.min(
+    maxWidth,
+    windowSize.width - 2 * spacing.gutter,
+    windowSize.height * MAX_WIDTH_TO_WINDOW_HEIGHT,
+  );
   const cardWidth = width * CARD_WIDTH_RATIO;
   const cardSize = { width: cardWidth, height: (cardWidth * 4) / 3 };
 
@@ -35,7 +41,9 @@ export function PhotoStack({ children: [left, center, right], mark, markSize, ma
       { translateY: width * SIDE_OFFSET_Y_RATIO },
       { rotate: `${direction * SIDE_ROTATION_DEGREES}deg` },
     ];
-    return <View style={[styles.card, styles.sideCard, cardSize, { transform }]}>{content}</View>;
+    // Centres an icon in the part that the centre card leaves visible.
+    const padding = { [direction === -1 ? 'paddingRight' : 'paddingLeft']: cardWidth - width * SIDE_OFFSET_X_RATIO };
+    return <View style={[styles.card, styles.sideCard, cardSize, padding, { transform }]}>{content}</View>;
   }
 
   return (

@@ -64,6 +64,6 @@ export function PillButton({
 }
 
 const styles = StyleSheet.create({
-  pill: { gap: 6, paddingHorizontal: 14, paddingVertical: spacing.xs },
+  pill: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   shrinkable: { flexShrink: 1 },
 });

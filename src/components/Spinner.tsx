@@ -1,8 +1,15 @@
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import type { ColorToken } from '@/theme';
 
 import { ProgressRing } from './ProgressRing';
+
+const ROTATION = {
+  animationName: { from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } },
+  animationDuration: '1100ms',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'linear',
+} satisfies CSSAnimationProperties;
 
 interface SpinnerProps {
   size?: number;
@@ -13,17 +20,8 @@ interface SpinnerProps {
 export function Spinner({ size = 18, color, trackColor }: SpinnerProps) {
   const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View style={[{ width: size, height: size }, !isMotionReduced && styles.rotation]}>
+    <Animated.View style={[{ width: size, height: size }, !isMotionReduced && ROTATION]}>
       <ProgressRing progress={0.65} size={size} color={color} trackColor={trackColor} />
     </Animated.View>
   );
 }
-
-const styles = css.create({
-  rotation: {
-    animationName: { from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } },
-    animationDuration: '1100ms',
-    animationIterationCount: 'infinite',
-    animationTimingFunction: 'linear',
-  },
-});

@@ -1,10 +1,16 @@
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { Toaster as SonnerToaster } from 'sonner-native';
 
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { maxFontScale, radii, typography, type StatusTone } from '@/theme';
+import { maxFontScale, motion, radii, typography, type StatusTone } from '@/theme';
 
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
+
+const TOAST_ANIMATION = {
+  enter: FadeInUp.duration(motion.fadeDurationMs),
+  exit: FadeOutUp.duration(motion.fadeDurationMs),
+};
 
 function renderToneIcon(tone: StatusTone) {
   return <Icon name={TONE_ICONS[tone]} size={20} color={tone} />;
@@ -17,6 +23,7 @@ export function Toaster() {
     <SonnerToaster
       theme={colorScheme}
       position="top-center"
+      animation={TOAST_ANIMATION}
       maxFontSizeMultiplier={maxFontScale.text}
       icons={{
         info: renderToneIcon('info'),
