@@ -28,6 +28,12 @@ export function ConfirmationHost() {
   const styles = useStyles();
   const { confirmation } = useConfirmationStore();
   if (!confirmation) return null;
+  const { alternative } = confirmation;
+
+  function chooseAlternative() {
+    settleConfirmation(false);
+    alternative?.onPress();
+  }
 
   return (
     <Modal transparent aria-label={confirmation.title} onRequestClose={() => settleConfirmation(false)}>
@@ -41,6 +47,7 @@ export function ConfirmationHost() {
               {confirmation.message}
             </AppText>
           </View>
+          {alternative && <Button label={alternative.label} onPress={chooseAlternative} />}
           <Button
             variant={confirmation.isDestructive ? 'destructive' : 'primary'}
             label={confirmation.confirmLabel}

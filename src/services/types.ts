@@ -191,6 +191,8 @@ export interface ConfirmationOptions {
   confirmLabel: string;
   cancelLabel: string;
   isDestructive?: boolean;
+  /** A third button. Choosing it resolves the confirmation to false. */
+  alternative?: { label: string; onPress(): void };
 }
 
 export interface SheetProps {
