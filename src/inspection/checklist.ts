@@ -1,4 +1,4 @@
-import type { InspectionFile, Item, ItemFields, Photo } from './types';
+import type { Baseline, FileFields, InspectionFile, Item, ItemFields, Photo } from './types';
 
 // Each zone owns a block of `order` values, so that adding an item or a room renumbers nothing.
 const ZONE_ORDER_STEP = 1000;
@@ -41,6 +41,11 @@ export function getNextOrder(items: Pick<ItemFields, 'zone' | 'order'>[], zone: 
 
 /** What a caller gives to add an item. The id and the order are assigned. */
 export type NewItem = Pick<ItemFields, 'zone' | 'label'> & Partial<Omit<ItemFields, 'id'>>;
+
+export interface NewFile extends Omit<FileFields, 'id' | 'createdAt'> {
+  items: NewItem[];
+  baseline: Baseline | null;
+}
 
 export function buildItems(newItems: NewItem[], existingItems: ItemFields[], createId: () => string): ItemFields[] {
   const items = [...existingItems];

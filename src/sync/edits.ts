@@ -8,16 +8,14 @@ import { readFile } from '@/db/fileQueries';
 import { requeuePhoto } from '@/db/photoWrites';
 import { files } from '@/db/schema';
 import { AppError } from '@/inspection/AppError';
-import { buildItems, type NewItem } from '@/inspection/checklist';
+import { buildItems, type NewFile, type NewItem } from '@/inspection/checklist';
 import { serializeContent } from '@/inspection/content';
 import { MAX_ITEM_COUNT } from '@/inspection/limits';
 import { isEditable } from '@/inspection/status';
 import { getDeviceTimestamp } from '@/inspection/time';
 import type {
   Acknowledgement,
-  Baseline,
   EditableFileFields,
-  FileFields,
   InspectionFile,
   ItemEdit,
   LocationDefault,
@@ -27,11 +25,6 @@ import type { Capture } from './capture';
 import type { AccountContext } from './context';
 import type { SyncEngine } from './engine';
 import { computeTextSha256 } from './sealCheck';
-
-export interface NewFile extends Omit<FileFields, 'id' | 'createdAt'> {
-  items: NewItem[];
-  baseline: Baseline | null;
-}
 
 export type NewAcknowledgement = Omit<Acknowledgement, 'id' | 'photoCount' | 'recordedAt' | 'contentHash'>;
 
