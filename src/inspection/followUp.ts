@@ -1,0 +1,94 @@
+import { i18n } from '@/lang';
+
+import type { NewFile, NewItem } from './checklist';
+import { MAX_TEXT_LENGTHS } from './limits';
+import { truncateText } from './text';
+import type { Baseline, FileContext, InspectionFile, Item } from './types';
+
+export const NEXT_CONTEXTS: Record<FileContext, FileContext> = {
+  move_in: 'move_out',
+  move_out: 'move_in',
+  pick_up: 'return',
+  return: 'pick_up',
+};
+
+/** Location is the user's choice for each file. */
+export type LinkedFile = Omit<NewFile, 'locationEnabled'>;
+
+/** A later finding keeps the context of its baseline, whereas a follow-up file has the next one. */
+export function isLaterFinding({ context, baseline }: Pick<InspectionFile, 'context' | 'baseline'>): boolean {
+  return baseline?.context === context;
+}
+
+/** Equals the copy that the server makes from the sealed manifest, which lists photos by id. */
+export function buildBaseline({ id: fileId, title, context, seal, items, photos }: InspectionFile): Baseline {
+  if (!seal) throw new Error(`File ${fileId} has no seal.`);
+  const sortedPhotos = [...photos].sort((first, second) => (first.id < second.id ? -1 : 1));
+  return {
+    fileId,
+    title,
+    context,
+    sealId: seal.id,
+    manifestHash: seal.manifestHash,
+    serverTimestamp: seal.serverTimestamp,
+    items: items.map(({ order, isExtra, templateKey, baselineItemId, ...entries }) => ({
+      ...entries,
+      photos: sortedPhotos.filter((photo) => photo.itemId === entries.id).map(({ id, sha256 }) => ({ id, sha256 })),
+    })),
+  };
+}
+
+/** Shortens `title` as far as `suffix` needs. */
+function appendToTitle(title: string, suffix: string): string {
+  const tail = ` · ${suffix}`;
+  return truncateText(title, MAX_TEXT_LENGTHS.title - [...tail].length) + tail;
+}
+
+/** "Flat 3B move-in" gives "Flat 3B move-out". A title that does not name its context gets the next one appended. */
+function buildFollowUpTitle({ title, context }: InspectionFile): string {
+  const name = i18n.t(`templates.contexts.${context}`);
+  const nextName = i18n.t(`templates.contexts.${NEXT_CONTEXTS[context]}`);
+  const words = title.split(' ');
+  const index = words.findIndex((word) => word.toLowerCase() === name.toLowerCase());
+  if (index < 0) return appendToTitle(title, nextName);
+  words[index] = words[index] === name.toLowerCase() ? nextName.toLowerCase() : nextName;
+  return truncateText(words.join(' '), MAX_TEXT_LENGTHS.title);
+}
+
+function copyItem({ id, zone, label, order, isExtra, templateKey, reading }: Item): NewItem {
+  return {
+    zone,
+    label,
+    order,
+    isExtra,
+    templateKey,
+    reading: reading && { ...reading, value: null },
+    baselineItemId: id,
+  };
+}
+
+function copyDetails(sealedFile: InspectionFile) {
+  const { type, note, assetDescription, parties, language } = sealedFile;
+  return { type, note, assetDescription, parties, language, baseline: buildBaseline(sealedFile) };
+}
+
+/** Builds the next handover's file: the same checklist, with nothing recorded yet. */
+export function buildFollowUpFile(sealedFile: InspectionFile): LinkedFile {
+  return {
+    ...copyDetails(sealedFile),
+    context: NEXT_CONTEXTS[sealedFile.context],
+    title: buildFollowUpTitle(sealedFile),
+    items: sealedFile.items.map(copyItem),
+  };
+}
+
+/** Builds the file for damage that was noticed after sealing. It starts with one extra item. */
+export function buildLaterFindingFile(sealedFile: InspectionFile): LinkedFile {
+  const label = i18n.t('record.laterFinding.label');
+  return {
+    ...copyDetails(sealedFile),
+    context: sealedFile.context,
+    title: appendToTitle(sealedFile.title, label),
+    items: [{ zone: i18n.t('record.laterFinding.zone'), label, isExtra: true }],
+  };
+}
