@@ -1,5 +1,4 @@
-import { ApiError } from '@/api/client';
-import * as api from '@/api/generated/sdk.gen';
+import { isServerReachable } from '@/api/health';
 import { writeAccountValue } from '@/db/accountValues';
 import { AppError, getFailureReason } from '@/inspection/AppError';
 
@@ -78,10 +77,7 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     const wasOffline = syncState.getState().isOffline;
     if (signal.aborted || !(isProbeDue || wasOffline) || retries.isDeferred('probe')) return;
     isProbeDue = false;
-    const isReachable = await api.getHealth({ client: context.client }).then(
-      () => true,
-      (error: unknown) => error instanceof ApiError,
-    );
+    const isReachable = await isServerReachable(context.client);
     if (signal.aborted) return;
     syncState.setState({ isOffline: !isReachable });
     if (!isReachable) return retries.recordFailure('probe');
