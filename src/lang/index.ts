@@ -1,6 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import type { Language } from '@/api/generated/types.gen';
+
 import { en } from './en';
 
 declare module 'i18next' {
@@ -8,6 +10,8 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
+
+const LANGUAGES: Language[] = ['en', 'fr', 'de'];
 
 export const i18n = createInstance();
 
@@ -18,3 +22,7 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so nothing needs escaping.
   interpolation: { escapeValue: false },
 });
+
+export function getAppLanguage(): Language {
+  return LANGUAGES.find((language) => language === i18n.language) ?? 'en';
+}

@@ -1,1 +1,35 @@
-export const files = {} as const;
+export const files = {
+  title: 'Files',
+  newFile: 'New file',
+  search: 'Search files',
+  delete: 'Delete',
+  summary_one: '{{count}} photo · {{date}}',
+  summary_other: '{{count}} photos · {{date}}',
+  notSealedYet: 'Not sealed yet',
+  loading: 'Getting your files',
+  empty: {
+    title: 'No files yet',
+    message: 'Photograph a home or a vehicle as the keys change hands. You only pay to seal.',
+  },
+  notLoaded: {
+    offlineTitle: 'You’re offline',
+    title: 'Your files haven’t loaded',
+    message: 'Files from another phone appear once Handseal reaches the server. You can start a new one now.',
+  },
+  noResults: {
+    title: 'No matching files',
+    message: 'Search looks in titles, notes, addresses, plates and names.',
+    action: 'Show all files',
+  },
+  filter: {
+    title: 'Filter files',
+    type: 'Type',
+    status: 'Status',
+    all: 'All',
+    sealed: 'Sealed',
+    unsealed: 'Not sealed',
+    clear: 'Clear filter',
+    resultCount_one: '{{count}} file found',
+    resultCount_other: '{{count}} files found',
+  },
+} as const;

@@ -1,1 +1,28 @@
-export const newFile = {} as const;
+export const newFile = {
+  title: 'New file',
+  type: 'Type',
+  context: 'Occasion',
+  titleLabel: 'Title',
+  defaultTitles: {
+    move_in: 'Home move-in',
+    move_out: 'Home move-out',
+    pick_up: 'Vehicle pick-up',
+    return: 'Vehicle return',
+  },
+  titlePlaceholders: { home: 'Flat 3B move-in', vehicle: 'Rental car pick-up' },
+  noteLabel: 'Reference note (optional)',
+  notePlaceholders: { home: 'Lease or contract number', vehicle: 'Booking or contract number' },
+  rooms: 'Rooms',
+  checklist: 'Checklist',
+  itemCount_one: '{{count}} item to photograph',
+  itemCount_other: '{{count}} items to photograph',
+  create: 'Create',
+  location: {
+    title: 'Attach location to this file’s photos?',
+    coordinates: 'Coordinates appear in the PDF, as reported by your phone.',
+    notProven: 'The seal does not prove where your photos were taken.',
+    optional: 'Saying no changes nothing else.',
+    accept: 'Attach location',
+    decline: 'No thanks',
+  },
+} as const;

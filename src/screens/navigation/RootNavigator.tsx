@@ -35,8 +35,7 @@ export function RootNavigator() {
         <Stack.Screen name="(account)" />
       </Stack.Protected>
       <Stack.Protected guard={!isAccountOpen}>
-        <Stack.Screen name="sign-in/index" />
-        <Stack.Screen name="sign-in/code" />
+        <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>
   );

@@ -1,0 +1,1 @@
+export { NewFileScreen as default } from '@/screens/newFile/NewFileScreen';

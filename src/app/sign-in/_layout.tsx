@@ -1,0 +1,1 @@
+export { SignInNavigator as default } from '@/screens/signIn/SignInNavigator';

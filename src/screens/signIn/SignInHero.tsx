@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import carWheel from '@assets/illustrations/car-wheel.jpg';
+import entranceDoor from '@assets/illustrations/entrance-door.jpg';
+import livingRoomWall from '@assets/illustrations/living-room-wall.jpg';
+
+import { AppText } from '@/components/AppText';
+import { PhotoStack } from '@/components/PhotoStack';
+import { SealMark } from '@/components/SealMark';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { spacing } from '@/theme';
+
+/** The height that the name, the form and the insets need. The illustration gets the rest. */
+const RESERVED_HEIGHT = 470;
+const STACK_ASPECT_RATIO = 1.35;
+const MIN_STACK_WIDTH = 120;
+const MAX_STACK_WIDTH = 350;
+
+export function SignInHero() {
+  const { t } = useTranslation();
+  const availableHeight = useWindowDimensions().height - useKeyboardHeight() - RESERVED_HEIGHT;
+  const stackWidth = Math.min(MAX_STACK_WIDTH, availableHeight * STACK_ASPECT_RATIO);
+  const markSize = stackWidth / 4;
+
+  return (
+    <View style={styles.hero}>
+      {stackWidth >= MIN_STACK_WIDTH && (
+        <PhotoStack maxWidth={stackWidth} markSize={markSize} mark={<SealMark size={markSize} hasHalo />}>
+          <Image source={carWheel} alt="" style={StyleSheet.absoluteFill} />
+          <Image source={entranceDoor} alt="" style={StyleSheet.absoluteFill} />
+          <Image source={livingRoomWall} alt="" style={StyleSheet.absoluteFill} />
+        </PhotoStack>
+      )}
+      <AppText role="heading" variant="largeTitle" align="center">
+        {t('signIn.appName')}
+      </AppText>
+      <AppText color="textSecondary" align="center" style={styles.tagline}>
+        {t('signIn.tagline')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  tagline: { maxWidth: 260 },
+});

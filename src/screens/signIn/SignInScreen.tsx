@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { getFailureReason } from '@/inspection/AppError';
+import { emailSchema } from '@/inspection/email';
+
+import { useCodeRequest } from './CodeRequestContext';
+import { SignInHero } from './SignInHero';
+import { useExpiredEmail } from './useExpiredEmail';
+import { useIsServerUnreachable } from './useIsServerUnreachable';
+
+const signInSchema = z.object({ email: emailSchema });
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { requestCode } = useCodeRequest();
+  const isOffline = useIsServerUnreachable();
+  const expiredEmail = useExpiredEmail();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '' },
+  });
+
+  useEffect(() => {
+    if (expiredEmail) setValue('email', expiredEmail);
+  }, [expiredEmail, setValue]);
+
+  const submitForm = handleSubmit(async ({ email }) => {
+    try {
+      await requestCode(email);
+      router.navigate('/sign-in/code');
+    } catch (error) {
+      setError('email', { message: `errors.${getFailureReason(error)}` });
+    }
+  });
+
+  return (
+    <Screen
+      hasFooterSeparator={false}
+      footer={
+        <>
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('signIn.email')}
+            placeholder={t('signIn.emailPlaceholder')}
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            enterKeyHint="send"
+            inputMode="email"
+            onSubmitEditing={isOffline || formState.isSubmitting ? undefined : () => void submitForm()}
+          />
+          <Button
+            label={t('signIn.sendCode')}
+            isDisabled={isOffline}
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+          {!isKeyboardOpen && (
+            <>
+              <Button variant="text" label={t('signIn.verifyReport')} onPress={() => router.navigate('/scan')} />
+              <AppText variant="footnote" color="textSecondary" align="center">
+                {t('signIn.promise')}
+              </AppText>
+            </>
+          )}
+        </>
+      }
+    >
+      <SignInHero />
+      {!!expiredEmail && <Notice tone="info" title={t('signIn.expired.title')} message={t('signIn.expired.message')} />}
+      {isOffline && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('signIn.offline.title')}
+          message={t('signIn.offline.message')}
+        />
+      )}
+    </Screen>
+  );
+}
