@@ -1,8 +1,10 @@
-import type { InspectionFile } from './types';
+import type { InspectionFile, Photo } from './types';
 
-type FileContent = Pick<InspectionFile, 'title' | 'note' | 'assetDescription' | 'parties' | 'items' | 'photos'>;
+interface FileContent extends Pick<InspectionFile, 'title' | 'note' | 'assetDescription' | 'parties' | 'items'> {
+  photos: Pick<Photo, 'id' | 'itemId' | 'sha256'>[];
+}
 
-function sortById<T extends { id: string }>(entries: T[]): T[] {
+export function sortById<T extends { id: string }>(entries: T[]): T[] {
   return [...entries].sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 

@@ -1,9 +1,10 @@
 import { i18n } from '@/lang';
 
 import type { NewFile, NewItem } from './checklist';
+import { sortById } from './content';
 import { MAX_TEXT_LENGTHS } from './limits';
 import { truncateText } from './text';
-import type { Baseline, FileContext, InspectionFile, Item } from './types';
+import type { Baseline, FileContext, FileFields, InspectionFile, Item, Photo } from './types';
 
 export const NEXT_CONTEXTS: Record<FileContext, FileContext> = {
   move_in: 'move_out',
@@ -11,6 +12,10 @@ export const NEXT_CONTEXTS: Record<FileContext, FileContext> = {
   pick_up: 'return',
   return: 'pick_up',
 };
+
+interface SealedFile extends FileFields, Pick<InspectionFile, 'items' | 'seal'> {
+  photos: Pick<Photo, 'id' | 'itemId' | 'sha256'>[];
+}
 
 /** Location is the user's choice for each file. */
 export type LinkedFile = Omit<NewFile, 'locationEnabled'>;
@@ -21,9 +26,9 @@ export function isLaterFinding({ context, baseline }: Pick<InspectionFile, 'cont
 }
 
 /** Equals the copy that the server makes from the sealed manifest, which lists photos by id. */
-export function buildBaseline({ id: fileId, title, context, seal, items, photos }: InspectionFile): Baseline {
+export function buildBaseline({ id: fileId, title, context, seal, items, photos }: SealedFile): Baseline {
   if (!seal) throw new Error(`File ${fileId} has no seal.`);
-  const sortedPhotos = [...photos].sort((first, second) => (first.id < second.id ? -1 : 1));
+  const sortedPhotos = sortById(photos);
   return {
     fileId,
     title,
@@ -45,7 +50,7 @@ function appendToTitle(title: string, suffix: string): string {
 }
 
 /** "Flat 3B move-in" gives "Flat 3B move-out". A title that does not name its context gets the next one appended. */
-function buildFollowUpTitle({ title, context }: InspectionFile): string {
+function buildFollowUpTitle({ title, context }: SealedFile): string {
   const name = i18n.t(`templates.contexts.${context}`);
   const nextName = i18n.t(`templates.contexts.${NEXT_CONTEXTS[context]}`);
   const words = title.split(' ');
@@ -67,13 +72,13 @@ function copyItem({ id, zone, label, order, isExtra, templateKey, reading }: Ite
   };
 }
 
-function copyDetails(sealedFile: InspectionFile) {
+function copyDetails(sealedFile: SealedFile) {
   const { type, note, assetDescription, parties, language } = sealedFile;
   return { type, note, assetDescription, parties, language, baseline: buildBaseline(sealedFile) };
 }
 
 /** Builds the next handover's file: the same checklist, with nothing recorded yet. */
-export function buildFollowUpFile(sealedFile: InspectionFile): LinkedFile {
+export function buildFollowUpFile(sealedFile: SealedFile): LinkedFile {
   return {
     ...copyDetails(sealedFile),
     context: NEXT_CONTEXTS[sealedFile.context],
@@ -83,7 +88,7 @@ export function buildFollowUpFile(sealedFile: InspectionFile): LinkedFile {
 }
 
 /** Builds the file for damage that was noticed after sealing. It starts with one extra item. */
-export function buildLaterFindingFile(sealedFile: InspectionFile): LinkedFile {
+export function buildLaterFindingFile(sealedFile: SealedFile): LinkedFile {
   const label = i18n.t('record.laterFinding.label');
   return {
     ...copyDetails(sealedFile),
