@@ -1,6 +1,10 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 
-/** Returns the device's time with its offset, as the manifest records it. */
+/** Formats `time` with the device's offset, as the manifest records it. */
+export function formatDeviceTimestamp(time: Dayjs): string {
+  return time.format('YYYY-MM-DDTHH:mm:ss.SSSZ');
+}
+
 export function getDeviceTimestamp(): string {
-  return dayjs().format('YYYY-MM-DDTHH:mm:ss.SSSZ');
+  return formatDeviceTimestamp(dayjs());
 }
