@@ -58,7 +58,10 @@ export function createDemoApi({ client, user }: TestAccount) {
       await client.post('/purchases', receipt);
     },
 
-    async recordHandover({ items: newItems, baseline, ...fields }: LinkedFile, handover: Handover): Promise<FileDetail> {
+    async recordHandover(
+      { items: newItems, baseline, ...fields }: LinkedFile,
+      handover: Handover,
+    ): Promise<FileDetail> {
       const fileId = randomUUID();
       const startTime = dayjs().subtract(handover.daysAgo, 'day').subtract(1, 'hour');
       const getTimeAtItem = (index: number) => formatDeviceTimestamp(startTime.add(index * SECONDS_PER_ITEM, 'second'));

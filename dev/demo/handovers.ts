@@ -69,7 +69,10 @@ export const FLAT_FILE: LinkedFile = {
 export const FLAT_MOVE_IN: Handover = {
   daysAgo: 363,
   getItemRecord: recordFlatItem,
-  acknowledgements: [TENANT_AGREES, { ...LANDLORD, outcome: 'agrees', remarks: null, signatureSvgPath: LANDLORD_SIGNATURE }],
+  acknowledgements: [
+    TENANT_AGREES,
+    { ...LANDLORD, outcome: 'agrees', remarks: null, signatureSvgPath: LANDLORD_SIGNATURE },
+  ],
 };
 
 export const FLAT_MOVE_OUT: Handover = {

@@ -5,7 +5,15 @@ import { buildFollowUpFile } from '@/inspection/followUp';
 
 import { createStandInApi, type StandInApi, type TestAccount } from '../../tests/support/standInApi';
 import { createDemoApi } from './demoApi';
-import { CAR_FILE, CAR_PICK_UP, FLAT_FILE, FLAT_MOVE_IN, FLAT_MOVE_OUT, STUDIO_FILE, STUDIO_MOVE_IN } from './handovers';
+import {
+  CAR_FILE,
+  CAR_PICK_UP,
+  FLAT_FILE,
+  FLAT_MOVE_IN,
+  FLAT_MOVE_OUT,
+  STUDIO_FILE,
+  STUDIO_MOVE_IN,
+} from './handovers';
 
 export const DEMO_EMAIL = 'demo@example.com';
 

@@ -3,7 +3,15 @@ import { parseArgs } from 'node:util';
 
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
-import { DATABASE_URL, EXPO_ENVIRONMENT, PYTHON_ENVIRONMENT, PYTHON_PATH, ROOT_DIRECTORY } from './environment';
+import { DEMO_EMAIL, seedDemoAccount } from '../demo/seedDemoAccount';
+import {
+  DATA_DIRECTORY,
+  DATABASE_URL,
+  EXPO_ENVIRONMENT,
+  PYTHON_ENVIRONMENT,
+  PYTHON_PATH,
+  ROOT_DIRECTORY,
+} from './environment';
 import { waitUntilHealthy } from './network';
 import { assertPortIsFree, assertServerPrerequisites, exitWithMessage } from './prerequisites';
 
@@ -27,7 +35,7 @@ function getLanAddress(): string {
 const serverCommand: ConcurrentlyCommandInput = {
   name: 'server',
   command: `"${PYTHON_PATH}" -m stand_in_server`,
-  env: { ...PYTHON_ENVIRONMENT, DATABASE_URL, HOST: host, PORT: serverPort, PUBLIC_URL: apiUrl },
+  env: { ...PYTHON_ENVIRONMENT, DATA_DIRECTORY, DATABASE_URL, HOST: host, PORT: serverPort, PUBLIC_URL: apiUrl },
 };
 
 const metroCommand: ConcurrentlyCommandInput = {
@@ -45,7 +53,7 @@ function printInstructions(): void {
       '',
       ...(hasApp ? [appLine] : []),
       `API:              ${apiUrl}`,
-      'Test logins:      empty@example.com, demo@example.com',
+      `Test logins:      empty@example.com, ${DEMO_EMAIL}`,
       'Sign-in codes are printed here. Ctrl-C stops everything.',
       '',
     ].join('\n'),
@@ -67,6 +75,9 @@ async function start(): Promise<void> {
   );
 
   await waitUntilHealthy(`${apiUrl}/health`);
+  await seedDemoAccount(apiUrl, DATA_DIRECTORY).catch((error: unknown) =>
+    console.error(`The files of ${DEMO_EMAIL} were not added: ${String(error)}`),
+  );
   if (hasApp) await waitUntilHealthy(`http://localhost:${metroPort}/status`);
   printInstructions();
 }
