@@ -1,0 +1,114 @@
+import { act, configure, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { useEffect, useImperativeHandle, useRef, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { devicePresentation } from '@/services/presentation';
+import type {
+  CameraPreviewProps,
+  CodeScannerProps,
+  ConfirmationOptions,
+  PdfViewProps,
+  Services,
+  SheetProps,
+} from '@/services/types';
+import { getSession } from '@/sync/session';
+
+import { createServerSession } from './testApi';
+import { addCleanUp, createPhone, type TestPhone } from './testPhone';
+import { TestWebSocket } from './webSocket';
+import { getWorkspace, launchSession, waitUntilIdle, type RunningPhone } from './workspaces';
+
+globalThis.WebSocket = TestWebSocket;
+
+// Screens wait for a real server.
+configure({ asyncUtilTimeout: 20_000 });
+
+/** The native sheet renders no content in Jest. */
+function TestSheet({ isOpen, onClosed, label, children }: SheetProps) {
+  const wasOpenRef = useRef(false);
+  useEffect(() => {
+    if (wasOpenRef.current && !isOpen) onClosed?.();
+    wasOpenRef.current = isOpen;
+  });
+  return isOpen ? <View testID={`sheet:${label}`}>{children}</View> : null;
+}
+
+function TestPdfView({ path, onLoad }: PdfViewProps) {
+  useEffect(() => onLoad(4), [onLoad]);
+  return <View testID="pdf-view" accessibilityHint={path} />;
+}
+
+/** Drive it with `fireEvent(screen.getByTestId('code-scanner'), 'scan', text)`. */
+function TestCodeScanner(props: CodeScannerProps) {
+  return <View testID="code-scanner" {...props} />;
+}
+
+function createRenderingServices(phone: TestPhone) {
+  function TestCameraPreview({ ref, ...props }: CameraPreviewProps) {
+    const { onReady } = props;
+    useImperativeHandle(ref, () => ({ takePhoto: () => phone.takePhoto() }));
+    useEffect(() => onReady(), [onReady]);
+    return <View testID="camera-preview" {...props} />;
+  }
+  return {
+    ...phone.createServices(),
+    camera: {
+      getPermission: async () => phone.cameraPermission,
+      requestPermission: async () => phone.cameraPermission,
+      openSettings: jest.fn(async () => undefined),
+      Preview: TestCameraPreview,
+      CodeScanner: TestCodeScanner,
+    },
+    presentation: {
+      ...devicePresentation,
+      Sheet: TestSheet,
+      /** Confirms by default. */
+      confirm: jest.fn<Promise<boolean>, [ConfirmationOptions]>(async () => true),
+    },
+    PdfView: TestPdfView,
+  } satisfies Services;
+}
+
+/** Renders the real routes on what `phone` has stored. */
+export async function renderAppOnPhone(phone: TestPhone, initialUrl = '/') {
+  const services = createRenderingServices(phone);
+  const session = getSession(services);
+  await session.restore();
+  function Wrapper({ children }: PropsWithChildren) {
+    return <ServicesContext value={services}>{children}</ServicesContext>;
+  }
+  const router = renderRouter('src/app', { initialUrl, wrapper: Wrapper });
+  jest.useRealTimers();
+  addCleanUp(async () => {
+    router.unmount();
+    await session.state.getState().workspace?.close();
+  });
+  await act(async () => undefined);
+  return { phone, services, session, getPathname: router.getPathname };
+}
+
+export async function renderSignedOutApp(initialUrl = '/') {
+  return renderAppOnPhone(await createPhone(null), initialUrl);
+}
+
+/**
+ * Signs a new account in and renders the app. `arrange` first fills the phone, with the helpers of `workspaces.ts`,
+ * and may return the URL to open.
+ */
+export async function renderApp(arrange?: (running: RunningPhone) => Promise<string | undefined>) {
+  const account = await createServerSession();
+  const phone = await createPhone(account);
+  const setUpSession = await launchSession(phone);
+  const setUpPhone = { phone, account, session: setUpSession, workspace: getWorkspace(setUpSession) };
+  const initialUrl = await arrange?.(setUpPhone);
+  await waitUntilIdle(setUpPhone);
+  await setUpPhone.workspace.close();
+
+  const app = await renderAppOnPhone(phone, initialUrl);
+  return { ...app, account, workspace: getWorkspace(app.session) };
+}
+
+export async function waitForPathname(pathname: string): Promise<void> {
+  await waitFor(() => expect(screen).toHavePathname(pathname));
+}
