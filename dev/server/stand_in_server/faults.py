@@ -42,7 +42,7 @@ class FaultMiddleware:
             await create_error_response(create_injected_error(faults.error_status_code))(scope, receive, send)
             return
         is_upload = scope["method"] == "PUT" and "/photos/" in scope["path"]
-        await self.app(scope, alter_last_byte(receive) if faults.alter_bytes and is_upload else receive, send)
+        await self.app(scope, alter_body(receive) if faults.alter_bytes and is_upload else receive, send)
 
 
 def create_injected_error(status_code: int) -> ApiError:
@@ -52,7 +52,7 @@ def create_injected_error(status_code: int) -> ApiError:
     return error
 
 
-def alter_last_byte(receive: Receive) -> Receive:
+def alter_body(receive: Receive) -> Receive:
     """Invert the last byte of each chunk of the body."""
 
     async def receive_altered() -> Message:

@@ -3,7 +3,7 @@ from sqlmodel import func, select
 from handseal.context import Context
 from handseal.errors import ApiError, ErrorReason
 from handseal.events.schemas import FileChanged
-from handseal.files.access import FileRef, check_file_not_sealed, is_entry_deleted, lock_file
+from handseal.files.access import FileRef, check_file_not_sealed, is_entry_deleted, lock_file, lock_unsealed_file
 from handseal.files.content import record_content_change
 from handseal.files.models import AcknowledgementRow, DeletedEntryRow
 from handseal.files.requests import AcknowledgementCreate
@@ -14,8 +14,7 @@ def save_acknowledgement(
 ) -> None:
     max_count = context.settings.limits.acknowledgements_per_file
     with context.begin_transaction() as session:
-        file = lock_file(session, file_ref)
-        check_file_not_sealed(file)
+        file = lock_unsealed_file(session, file_ref)
         if is_entry_deleted(session, file.id, acknowledgement_id):
             raise ApiError(ErrorReason.DELETED, f"Acknowledgement {acknowledgement_id} was deleted")
         acknowledgement = session.merge(AcknowledgementRow(file_id=file.id, id=acknowledgement_id, **dict(content)))

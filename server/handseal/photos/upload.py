@@ -3,6 +3,7 @@
 import hashlib
 from collections.abc import Iterable
 from contextlib import closing
+from typing import NoReturn
 
 from sqlmodel import Session
 
@@ -72,12 +73,13 @@ class Upload:
         if start_offset is None:
             discard_partial_upload(self._context, self._file_ref, self._photo_id)
             return
+        if partial_upload.sha256 != self._headers.sha256:
+            self._refuse_resumption("was declared with another hash")
         try:
             with closing(stream_object(self._context, self._data_key, partial_upload.storage_key)) as segments:
                 self.append_chunks(segments)
-        except (ObjectNotFoundError, DecryptionError) as error:
-            discard_partial_upload(self._context, self._file_ref, self._photo_id)
-            raise ApiError(ErrorReason.OFFSET_MISMATCH, "The partial upload is gone; Upload-Offset is 0") from error
+        except (ObjectNotFoundError, DecryptionError):
+            self._refuse_resumption("cannot be read")
         self._saved_bytes = self._spool.size_bytes
 
     def append_chunks(self, chunks: Iterable[bytes]) -> None:
@@ -90,7 +92,7 @@ class Upload:
         """Store the bytes so far, so that any process can resume after them."""
         size_bytes = self._spool.size_bytes
         # A full `Upload-Offset` means verified, so a complete body is never stored as a partial upload.
-        is_complete = self._matches_hash() or size_bytes >= (self._headers.total_bytes or size_bytes + 1)
+        is_complete = self._matches_hash() or size_bytes == self._headers.total_bytes
         if is_complete or size_bytes - self._saved_bytes < min_progress_bytes:
             return
         storage_key = f"{self._key_prefix}partial-{generate_id()}"
@@ -127,6 +129,10 @@ class Upload:
 
     def close(self) -> None:
         self._spool.close()
+
+    def _refuse_resumption(self, cause: str) -> NoReturn:
+        discard_partial_upload(self._context, self._file_ref, self._photo_id)
+        raise ApiError(ErrorReason.OFFSET_MISMATCH, f"The partial upload {cause}; Upload-Offset is now 0")
 
     def _matches_hash(self) -> bool:
         return self._hash.hexdigest() == self._headers.sha256
