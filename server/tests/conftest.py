@@ -1,23 +1,35 @@
 import os
+from contextlib import contextmanager
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
+from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url
+from sqlmodel import delete
 
+from handseal.accounts.models import UserRow
+from handseal.auth.models import RateLimitRow
+from handseal.errors import ServiceUnavailableError
+from handseal.storage.models import ObjectDeletionRow
 from stand_in_server.app import create_stand_in_app, create_stand_in_settings
 from stand_in_server.database import drop_database, prepare_database
 from stand_in_server.faults import Faults
 from stand_in_server.stand_ins import StandIns
 from tests.support.api import sign_in
+from tests.support.servers import ServerProcess, serve_in_thread
 
 DEFAULT_SERVER_URL = "mysql+pymysql://root@127.0.0.1:3306/"
 PUBLIC_URL = "https://handseal.example.com"
 
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None, max_examples=50)
+hypothesis_settings.load_profile("seeded")
+
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A migrated database of this process's own. Tests share it, and each signs in with a new account."""
+    """A migrated database of this process's own. Tests share it, and `client` empties it after each."""
     server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_SERVER_URL)
     url = server_url.set(database=f"handseal_test_{uuid4().hex}").render_as_string(hide_password=False)
     prepare_database(url)
@@ -41,7 +53,12 @@ def shared_client(database_url, data_directory):
 def client(shared_client):
     """A client of the stand-in server, whose jobs run only when a test calls `run_jobs` or `run_maintenance`."""
     yield shared_client
-    shared_client.app.state.faults = Faults()
+    state = shared_client.app.state
+    state.faults = Faults()
+    with state.context.begin_transaction() as session:
+        for table in (UserRow, RateLimitRow, ObjectDeletionRow):
+            session.exec(delete(table))
+    state.stand_ins.job_queue.run_queued_jobs(state.context)
 
 
 @pytest.fixture
@@ -52,6 +69,61 @@ def context(client):
 @pytest.fixture
 def stand_ins(client):
     return client.app.state.stand_ins
+
+
+@pytest.fixture
+def run_jobs(context, stand_ins):
+    return lambda: stand_ins.job_queue.run_queued_jobs(context)
+
+
+@pytest.fixture
+def run_maintenance(client):
+    """Run maintenance as if every delay had elapsed, and then the jobs that it enqueues."""
+    return lambda: client.post("/dev/jobs/maintenance").raise_for_status()
+
+
+@pytest.fixture
+def set_limits(context, monkeypatch):
+    def set_limits(**limits):
+        for name, value in limits.items():
+            monkeypatch.setattr(context.settings.limits, name, value)
+
+    return set_limits
+
+
+@pytest.fixture
+def simulate_outage():
+    """Make a method of a service fail for the duration of a `with` block."""
+
+    @contextmanager
+    def simulate_outage(service, method_name):
+        with patch.object(service, method_name, side_effect=ServiceUnavailableError(f"{method_name} failed")):
+            yield
+
+    return simulate_outage
+
+
+@pytest.fixture
+def fake_renderer():
+    """Replace the slow PDF renderer with a mock."""
+    with patch("handseal.reports.job.render_report", return_value=b"%PDF-1.7 report") as render_report:
+        yield render_report
+
+
+@pytest.fixture(scope="session")
+def server_port(shared_client):
+    """The port on which the app of `client` also accepts real sockets."""
+    with serve_in_thread(shared_client.app) as port:
+        yield port
+
+
+@pytest.fixture
+def server_process(client, database_url, data_directory):
+    """A second server, in its own process, on the database and objects of `client`."""
+    process = ServerProcess(database_url, data_directory)
+    process.start()
+    yield process
+    process.kill()
 
 
 @pytest.fixture
