@@ -1,4 +1,4 @@
-import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 
 import type { SqlConnection, Unsubscribe } from '@/services/types';
@@ -28,9 +28,11 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     throw error;
   }
 
-  const orm = drizzle(async (statement, parameters) => ({ rows: await connection.execute(statement, parameters) }), {
-    casing: 'snake_case',
+  const runStatement: RemoteCallback = async (statement, parameters) => ({
+    rows: await connection.execute(statement, parameters),
   });
+  // This driver reads `casing` only from its third argument.
+  const orm = drizzle(runStatement, undefined, { casing: 'snake_case' });
   const runExclusively = pLimit(1);
   const listeners = new Set<() => void>();
 

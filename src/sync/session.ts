@@ -65,7 +65,8 @@ export function createSession(services: Services) {
           const storedSession = await sessionStore.read();
           if (storedSession) await open(storedSession);
           else state.setState({ status: 'signedOut', workspace: null });
-        } catch {
+        } catch (error) {
+          crashReporter.reportError(error);
           state.setState({ status: 'unreadable', workspace: null });
         }
       }),
