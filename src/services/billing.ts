@@ -16,6 +16,13 @@ function toPurchaseResult(purchase: NativePurchase): StorePurchaseResult {
   return { status: purchase.isPending ? 'pending' : 'purchased', receipt: toStoreReceipt(purchase) };
 }
 
+/** The App Store can sign one transaction several times, so only its id identifies it. */
+function readTransactionId(signedTransaction: string): string {
+  const [, payload = ''] = signedTransaction.split('.');
+  const base64 = payload.replaceAll('-', '+').replaceAll('_', '/');
+  return JSON.parse(atob(base64.padEnd(Math.ceil(base64.length / 4) * 4, '='))).transactionId;
+}
+
 /** `nativeModule` is null in a build without modules/store-billing. */
 export function createBilling(nativeModule: StoreBillingModule | null): Billing {
   function getNativeModule(): StoreBillingModule {
@@ -61,7 +68,7 @@ export function createBilling(nativeModule: StoreBillingModule | null): Billing 
     async finish({ store, receipt }) {
       const storeBilling = getNativeModule();
       // The server consumes Google Play purchases.
-      if (store === 'app_store') await storeBilling.finishPurchase(receipt);
+      if (store === 'app_store') await storeBilling.finishTransaction(readTransactionId(receipt));
     },
     subscribe(listener) {
       const subscription = nativeModule?.addListener('onPurchase', (purchase) => listener(toStoreReceipt(purchase)));

@@ -9,14 +9,14 @@ const THUMBNAIL_QUALITY = 0.7;
 /** Returns the URI of the thumbnail in the cache directory. */
 async function renderThumbnail(sourceUri: string, maxSide: number): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
-  // A decoded photo takes about 50 MB of native memory, which the garbage collector does not see.
+  // A decoded photo takes about 50 MB of native memory, so it is released without waiting for a collection.
   try {
     const uprightImage = await context.renderAsync();
     const isLandscape = uprightImage.width > uprightImage.height;
-    uprightImage.release();
 
     const thumbnail = await context.resize(isLandscape ? { width: maxSide } : { height: maxSide }).renderAsync();
     const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY });
+    uprightImage.release();
     thumbnail.release();
     return uri;
   } finally {

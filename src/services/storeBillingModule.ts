@@ -18,7 +18,7 @@ export interface StoreBillingModule {
   purchase(productId: string, accountId: string): Promise<NativePurchaseResult>;
   getUnfinishedPurchases(): Promise<NativePurchase[]>;
   /** iOS only. */
-  finishPurchase(receipt: string): Promise<void>;
+  finishTransaction(transactionId: string): Promise<void>;
   addListener(eventName: 'onPurchase', listener: (purchase: NativePurchase) => void): { remove(): void };
 }
 
