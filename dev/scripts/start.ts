@@ -1,7 +1,7 @@
+import { type ChildProcess, spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
-
-import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
 import { DEMO_EMAIL, seedDemoAccount } from '../demo/seedDemoAccount';
 import {
@@ -14,6 +14,8 @@ import {
 } from './environment';
 import { waitUntilHealthy } from './network';
 import { assertPortIsFree, assertServerPrerequisites, exitWithMessage } from './prerequisites';
+
+const INTERRUPT_GRACE_PERIOD_MS = 1000;
 
 const { values: options } = parseArgs({ options: { phone: { type: 'boolean' }, 'server-only': { type: 'boolean' } } });
 const hasApp = !options['server-only'];
@@ -32,17 +34,44 @@ function getLanAddress(): string {
   );
 }
 
-const serverCommand: ConcurrentlyCommandInput = {
-  name: 'server',
-  command: `"${PYTHON_PATH}" -m stand_in_server`,
-  env: { ...PYTHON_ENVIRONMENT, DATA_DIRECTORY, DATABASE_URL, HOST: host, PORT: serverPort, PUBLIC_URL: apiUrl },
-};
+function startProcess(executablePath: string, args: string[], env: Record<string, string>): ChildProcess {
+  return spawn(executablePath, args, { cwd: ROOT_DIRECTORY, env: { ...process.env, ...env }, stdio: 'inherit' });
+}
 
-const metroCommand: ConcurrentlyCommandInput = {
-  name: 'app',
-  command: `expo start dev --go --port ${metroPort} --host ${options.phone ? 'lan' : 'localhost'}`,
-  env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
-};
+function startServer(): ChildProcess {
+  const env = {
+    ...PYTHON_ENVIRONMENT,
+    DATA_DIRECTORY,
+    DATABASE_URL,
+    HOST: host,
+    PORT: String(serverPort),
+    PUBLIC_URL: apiUrl,
+  };
+  return startProcess(PYTHON_PATH, ['-m', 'stand_in_server'], env);
+}
+
+function startMetro(): ChildProcess {
+  const args = ['start', 'dev', '--go', '--port', String(metroPort), '--host', options.phone ? 'lan' : 'localhost'];
+  const env = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host };
+  return startProcess(path.join(ROOT_DIRECTORY, 'node_modules/.bin/expo'), args, env);
+}
+
+/** Ends every process when one exits or this one is signalled, and then exits. */
+function superviseProcesses(children: ChildProcess[]): void {
+  const stopAll = () => children.forEach((child) => child.kill('SIGTERM'));
+  process.on('SIGTERM', stopAll);
+  // Ctrl-C reaches the children directly, and uvicorn aborts its shutdown if SIGTERM comes first.
+  process.on('SIGINT', () => setTimeout(stopAll, INTERRUPT_GRACE_PERIOD_MS));
+
+  let runningCount = children.length;
+  for (const child of children) {
+    child.on('exit', (exitCode) => {
+      process.exitCode ||= exitCode ?? 0;
+      stopAll();
+      if (--runningCount === 0) process.exit();
+    });
+  }
+}
 
 function printInstructions(): void {
   const appLine = options.phone
@@ -65,15 +94,7 @@ async function start(): Promise<void> {
   await assertPortIsFree(serverPort, 'PORT');
   if (hasApp) await assertPortIsFree(metroPort, 'METRO_PORT');
 
-  const { result } = concurrently(hasApp ? [serverCommand, metroCommand] : [serverCommand], {
-    cwd: ROOT_DIRECTORY,
-    killOthersOn: ['success', 'failure'],
-  });
-  result.then(
-    () => process.exit(0),
-    () => process.exit(1),
-  );
-
+  superviseProcesses(hasApp ? [startServer(), startMetro()] : [startServer()]);
   await waitUntilHealthy(`${apiUrl}/health`);
   await seedDemoAccount(apiUrl, DATA_DIRECTORY).catch((error: unknown) =>
     console.error(`The files of ${DEMO_EMAIL} were not added: ${String(error)}`),
