@@ -22,3 +22,12 @@ jest.mock('react-native-reanimated/mock', () => ({
 
 // An icon whose font is not loaded updates its state after the test has ended.
 jest.mock('expo-font', () => ({ ...jest.requireActual<object>('expo-font'), isLoaded: () => true }));
+
+jest.mock('expo-sqlite/kv-store', () => {
+  const values = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string) => values.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void values.set(key, value),
+    clearAsync: async () => values.clear(),
+  };
+});

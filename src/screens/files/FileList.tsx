@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { buildSearchIndex, EMPTY_FILTER, isFilterActive, searchFiles } from '@/inspection/fileSearch';
-import type { FileListEntry } from '@/inspection/types';
+import type { FileListEntry, InspectionFile } from '@/inspection/types';
 import { spacing } from '@/theme';
 
 import { FileListHeader } from './FileListHeader';
@@ -15,10 +15,10 @@ import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 interface FileListProps {
   files: FileListEntry[];
-  onDelete(file: FileListEntry): void;
+  onExport(file: InspectionFile): void;
 }
 
-export function FileList({ files, onDelete }: FileListProps) {
+export function FileList({ files, onExport }: FileListProps) {
   const { t } = useTranslation();
   const insets = useScreenInsets();
   const refreshControl = useSyncRefreshControl();
@@ -50,7 +50,7 @@ export function FileList({ files, onDelete }: FileListProps) {
           isLarge={file === largeFile}
           isSwiped={file.id === swipedFileId}
           onSwipedChange={changeSwipedFile}
-          onDelete={onDelete}
+          onExport={onExport}
         />
       )}
       ListHeaderComponent={

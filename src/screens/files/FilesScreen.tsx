@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { LargeTitle } from '@/components/LargeTitle';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useExportSheet } from '@/components/useExportSheet';
 import { useCredits } from '@/hooks/useAccount';
 import { useFiles } from '@/hooks/useFiles';
 import { getAvailableCredits } from '@/inspection/status';
@@ -24,6 +25,7 @@ export function FilesScreen() {
   const { t } = useTranslation();
   const { data: files, isError, refetch } = useFiles();
   const creditCount = getAvailableCredits(useCredits()).length;
+  const { openExportSheet, sheet: exportSheet } = useExportSheet();
   const refreshControl = useSyncRefreshControl();
 
   const header = (
@@ -41,7 +43,8 @@ export function FilesScreen() {
   if (files?.length) {
     return (
       <Screen layout="fill" header={header}>
-        <FileList files={files} onDelete={(file) => router.navigate(`/files/${file.id}`)} />
+        <FileList files={files} onExport={openExportSheet} />
+        {exportSheet}
       </Screen>
     );
   }

@@ -8,7 +8,8 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { createStyles } from '@/hooks/createStyles';
-import type { FileListEntry } from '@/inspection/types';
+import { useFileDeletion } from '@/hooks/useFileDeletion';
+import type { FileListEntry, InspectionFile } from '@/inspection/types';
 import { radii, spacing } from '@/theme';
 
 import { FileCard } from './FileCard';
@@ -19,7 +20,7 @@ interface SwipeableFileCardProps {
   /** Whether the Delete button is revealed. The list keeps this state, so that only one row is open. */
   isSwiped: boolean;
   onSwipedChange(fileId: string, isSwiped: boolean): void;
-  onDelete(file: FileListEntry): void;
+  onExport(file: InspectionFile): void;
 }
 
 export const SwipeableFileCard = memo(function SwipeableFileCard({
@@ -27,10 +28,11 @@ export const SwipeableFileCard = memo(function SwipeableFileCard({
   isLarge,
   isSwiped,
   onSwipedChange,
-  onDelete,
+  onExport,
 }: SwipeableFileCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const confirmAndDeleteFile = useFileDeletion({ onExport });
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // This also closes a cell that the list recycles for another file.
@@ -46,7 +48,7 @@ export const SwipeableFileCard = memo(function SwipeableFileCard({
 
   function deleteFile() {
     onSwipedChange(file.id, false);
-    onDelete(file);
+    return confirmAndDeleteFile(file.id);
   }
 
   function renderDeleteButton() {

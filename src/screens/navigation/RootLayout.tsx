@@ -6,12 +6,30 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Toaster } from '@/components/Toaster';
+import { PreferencesProvider, usePreferences } from '@/contexts/PreferencesContext';
 import { createQueryClient } from '@/contexts/queryClient';
-import { useTheme } from '@/contexts/ThemeContext';
+import { AppearanceProvider, useTheme } from '@/contexts/ThemeContext';
 
 import { RootNavigator } from './RootNavigator';
 
 export function RootLayout() {
+  return (
+    <PreferencesProvider>
+      <LayoutWithPreferences />
+    </PreferencesProvider>
+  );
+}
+
+function LayoutWithPreferences() {
+  const { appearance } = usePreferences().preferences;
+  return (
+    <AppearanceProvider appearance={appearance}>
+      <ThemedLayout />
+    </AppearanceProvider>
+  );
+}
+
+function ThemedLayout() {
   const [queryClient] = useState(createQueryClient);
   const { colors, colorScheme } = useTheme();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -1,0 +1,1 @@
+export { SealedFilesScreen as default } from '@/screens/deleteAccount/SealedFilesScreen';
