@@ -64,3 +64,8 @@ export function formatByteCount(byteCount: number): string {
   if (byteCount >= 999.5e3) return i18n.t('common.byteCount.megabytes', { value: formatMagnitude(byteCount / 1e6) });
   return i18n.t('common.byteCount.kilobytes', { value: formatMagnitude(byteCount / 1e3) });
 }
+
+/** Joins independent facts into one line, leaving out the absent ones: "18 photos · 12 Jan 2026". */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

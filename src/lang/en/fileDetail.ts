@@ -34,6 +34,7 @@ export const fileDetail = {
     title: 'Ready, but not sealed yet',
     message: 'Until you seal it, this file has no timestamp and can change.',
   },
+  sealFailed: 'This file is not sealed yet. Your credit is still available, so you can try again.',
   skipped_one: '{{count}} skipped',
   skipped_other: '{{count}} skipped',
   upload: {
@@ -96,14 +97,13 @@ export const fileDetail = {
     receivedAt: 'Received by the server',
     notReceived: 'Not yet',
     note: 'Note',
-    reducedQuality: 'Reduced quality',
     deletion: {
       title: 'Delete this photo?',
       message: 'It is removed from your phone and from the server. This cannot be undone.',
       lastOfItem: 'It is the only photo of “{{label}}”, which will be to do again. This cannot be undone.',
       confirm: 'Delete',
     },
-    gone: { title: 'No photos here', message: 'This file has no photos to show.', action: 'Show the file' },
+    gone: { title: 'This photo is gone', message: 'It was deleted or retaken.', action: 'Show the file' },
   },
   deletion: {
     title: 'Delete “{{title}}”?',

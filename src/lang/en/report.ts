@@ -5,7 +5,7 @@ export const report = {
   pageCount_other: 'PDF report · {{count}} pages',
   preparing: 'Preparing your report. With many photos, this can take a minute.',
   offline: {
-    title: 'You’re offline',
+    title: "You're offline",
     message: 'This report is not on your phone yet. Connect once, and it will open offline from then on.',
   },
   failedTitle: 'Could not get the report',

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AccountSyncIndicator } from '@/components/AccountSyncIndicator';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { findNextTodoItem } from '@/inspection/checklist';
+import { getFileProgress, isEditable } from '@/inspection/status';
+import type { InspectionFile } from '@/inspection/types';
+import { joinDetails } from '@/lang/format';
+import { spacing } from '@/theme';
+
+import { RecordSection } from '../fileRecord/RecordSection';
+import { FileHeading } from './FileHeading';
+import { ChangeRefusalNotice, NotSealedNotice, RecoveryNotice, UploadFailureNotices } from './FileNotices';
+import { PhotoGrid } from './PhotoGrid';
+
+interface DraftDetailProps {
+  file: InspectionFile;
+  onOpenMenu(): void;
+  onDelete(): Promise<unknown>;
+}
+
+export function DraftDetail({ file, onOpenMenu, onDelete }: DraftDetailProps) {
+  const { t } = useTranslation();
+  const { photoCount, verifiedPhotoCount, queuedPhotoCount, failedPhotoCount, todoItemCount } = getFileProgress(file);
+  const nextItem = findNextTodoItem(file.items);
+  const openCapture = () => router.navigate(`/files/${file.id}/capture${nextItem ? `?itemId=${nextItem.id}` : ''}`);
+
+  const header = (
+    <ScreenHeader
+      navigation="back"
+      trailing={
+        <>
+          <AccountSyncIndicator />
+          <IconButton
+            icon="camera-outline"
+            label={t('fileDetail.takePhotos')}
+            isDisabled={!isEditable(file)}
+            onPress={openCapture}
+          />
+          <IconButton icon="ellipsis-horizontal" label={t('fileDetail.menu.open')} onPress={onOpenMenu} />
+        </>
+      }
+    />
+  );
+
+  const footer =
+    photoCount === 0 ? (
+      <Button icon="camera-outline" label={t('fileDetail.empty.action')} onPress={openCapture} />
+    ) : (
+      <>
+        <AppText variant="footnote" color="textSecondary" align="center">
+          {joinDetails([
+            t('fileDetail.summary.verified', { verifiedCount: verifiedPhotoCount, photoCount }),
+            queuedPhotoCount > 0 && t('fileDetail.summary.pending', { count: queuedPhotoCount }),
+            failedPhotoCount > 0 && t('fileDetail.summary.failed', { count: failedPhotoCount }),
+          ])}
+        </AppText>
+        <Button label={t('fileDetail.sealFile')} onPress={() => router.navigate(`/files/${file.id}/seal`)} />
+      </>
+    );
+
+  const summary = (
+    <View style={styles.summary}>
+      <FileHeading file={file} />
+      <RecoveryNotice file={file} onDelete={onDelete} />
+      <ChangeRefusalNotice file={file} />
+      <UploadFailureNotices file={file} />
+      <NotSealedNotice file={file} />
+      {nextItem && photoCount > 0 && (
+        <ListGroup>
+          <ListRow
+            icon="camera-outline"
+            title={t('fileDetail.nextItem.title', { label: nextItem.label })}
+            subtitle={t('fileDetail.nextItem.remaining', { zone: nextItem.zone, count: todoItemCount })}
+            onPress={openCapture}
+          />
+        </ListGroup>
+      )}
+      <RecordSection file={file} />
+      {photoCount === 0 && (
+        <EmptyState icon="images-outline" title={t('fileDetail.empty.title')} message={t('fileDetail.empty.message')} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen layout="fill" header={header} footer={footer}>
+      <PhotoGrid file={file} header={summary} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

@@ -1,0 +1,83 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '@/components/SectionHeader';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import type { InspectionFile } from '@/inspection/types';
+import { joinDetails } from '@/lang/format';
+import { spacing } from '@/theme';
+
+import { buildGridRows, COLUMN_COUNT, type GridRow } from './gridRows';
+import { PhotoTile } from './PhotoTile';
+
+// A notice that appears above the photos must push them down, and not scroll out of view.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface PhotoGridProps extends Pick<FlashListProps<GridRow>, 'onScroll'> {
+  file: InspectionFile;
+  /** Scrolls with the photos. */
+  header: ReactElement;
+}
+
+export function PhotoGrid({ file, header, onScroll }: PhotoGridProps) {
+  const { t } = useTranslation();
+  const { engine } = useWorkspace();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { items, photos } = file;
+  const rows = useMemo(() => buildGridRows({ items, photos }), [items, photos]);
+  const isSealed = file.seal !== null;
+
+  async function refreshFile() {
+    setIsRefreshing(true);
+    await engine.syncNow();
+    setIsRefreshing(false);
+  }
+
+  function renderRow({ item: row }: { item: GridRow }) {
+    if (row.type === 'zone') {
+      const detail = joinDetails([
+        t('common.photos', { count: row.photoCount }),
+        row.skippedCount > 0 && t('fileDetail.skipped', { count: row.skippedCount }),
+      ]);
+      return <SectionHeader size="large" title={row.name} detail={detail} style={styles.zone} />;
+    }
+    return (
+      <View style={styles.row}>
+        {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => {
+          const tile = row.tiles[columnIndex];
+          return (
+            <View key={columnIndex} style={styles.column}>
+              {tile && <PhotoTile {...tile} isSealed={isSealed} />}
+            </View>
+          );
+        })}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      refreshing={isRefreshing}
+      // Pulling a sealed file would detach its mosaic from the top edge.
+      onRefresh={isSealed ? undefined : refreshFile}
+      bounces={!isSealed}
+      onScroll={onScroll}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.sm },
+  zone: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  column: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportSheet } from '@/components/ExportSheet';
+import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
+import { navigateBack } from '@/components/ScreenHeader';
+import { useFileDeletion } from '@/hooks/useFileDeletion';
+import { isEditable } from '@/inspection/status';
+import type { InspectionFile } from '@/inspection/types';
+
+/** The caller renders `sheets`. */
+export function useFileMenu(file: InspectionFile) {
+  const { t } = useTranslation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const openExport = () => setIsExportOpen(true);
+  const deleteFileById = useFileDeletion({ onExport: openExport, onConfirm: navigateBack });
+  const deleteFile = () => deleteFileById(file.id);
+
+  const shareAction: MenuAction = { label: t('fileDetail.menu.share'), icon: 'share-outline', onPress: openExport };
+  const actions: MenuAction[] = [
+    ...(file.seal ? [shareAction] : []),
+    {
+      label: t('fileDetail.menu.checklist'),
+      icon: 'list',
+      onPress: () => router.navigate(`/files/${file.id}/checklist`),
+    },
+    {
+      label: t('fileDetail.menu.rooms'),
+      icon: 'grid-outline',
+      isDisabled: !isEditable(file),
+      onPress: () => router.navigate(`/files/${file.id}/rooms`),
+    },
+    {
+      label: t('fileDetail.menu.deleteFile'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      isDisabled: file.status === 'sealing',
+      onPress: deleteFile,
+    },
+  ];
+
+  const sheets = (
+    <>
+      <MenuSheet title={file.title} actions={actions} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      <ExportSheet fileId={file.id} title={file.title} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+    </>
+  );
+  return { openMenu: () => setIsMenuOpen(true), deleteFile, sheets };
+}

@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { Button } from '@/components/Button';
+import { ErrorState } from '@/components/ErrorState';
+import { ExportSheet } from '@/components/ExportSheet';
+import { LoadingState } from '@/components/LoadingState';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useFileExport } from '@/hooks/useFileExport';
+import { getFailureText } from '@/inspection/AppError';
+import type { InspectionFile } from '@/inspection/types';
+import { spacing } from '@/theme';
+
+export function ReportViewer({ file, path }: { file: InspectionFile; path: string }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { PdfView } = useServices();
+  const { exportFile, failureReason } = useFileExport(file.id, file.title);
+  const [pageCount, setPageCount] = useState<number | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const subtitle = pageCount === null ? t('report.subtitle') : t('report.pageCount', { count: pageCount });
+
+  useEffect(() => {
+    if (failureReason) toast.error(getFailureText(failureReason));
+  }, [failureReason]);
+
+  const footer = (
+    <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label={t('common.save')}
+        onPress={() => exportFile('pdf', 'save')}
+        style={styles.action}
+      />
+      <Button
+        icon="share-outline"
+        label={t('report.share')}
+        onPress={() => setIsExportOpen(true)}
+        style={styles.action}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      layout={hasFailed ? 'scroll' : 'fill'}
+      header={<ScreenHeader navigation="close" title={file.title} subtitle={subtitle} />}
+      footer={footer}
+    >
+      {hasFailed ? (
+        <ErrorState
+          title={t('report.unreadable.title')}
+          message={t('report.unreadable.message')}
+          onRetry={() => setHasFailed(false)}
+        />
+      ) : (
+        <>
+          <PdfView
+            path={path}
+            backgroundColor={colors.surfaceStrong}
+            onLoad={setPageCount}
+            onError={() => setHasFailed(true)}
+          />
+          {pageCount === null && (
+            <View style={StyleSheet.absoluteFill}>
+              <LoadingState />
+            </View>
+          )}
+        </>
+      )}
+      <ExportSheet fileId={file.id} title={file.title} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  action: { flexGrow: 1, flexBasis: 130, paddingHorizontal: spacing.md },
+});
