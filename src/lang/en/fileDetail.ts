@@ -2,7 +2,6 @@ export const fileDetail = {
   takePhotos: 'Take photos',
   locationOn: 'Location on',
   locationOff: 'Location off',
-  types: { home: 'Home', vehicle: 'Vehicle' },
   menu: {
     open: 'More actions',
     checklist: 'Checklist',

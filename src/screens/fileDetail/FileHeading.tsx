@@ -44,7 +44,7 @@ export function FileHeading({ file }: { file: InspectionFile }) {
       <View style={styles.metadataRow}>
         <StatusBadge status={file.status} />
         <View style={styles.metadata}>
-          <View accessible role="img" aria-label={t(`fileDetail.types.${file.type}`)}>
+          <View accessible role="img" aria-label={t(`templates.types.${file.type}`)}>
             <Icon name={file.type === 'home' ? 'home' : 'car'} size={14} color="textSecondary" />
           </View>
           <AppText variant="footnote" color="textSecondary" style={styles.metadataText}>

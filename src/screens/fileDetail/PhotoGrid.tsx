@@ -1,10 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '@/components/SectionHeader';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useSyncRefreshControl } from '@/components/useSyncRefreshControl';
 import type { InspectionFile } from '@/inspection/types';
 import { joinDetails } from '@/lang/format';
 import { spacing } from '@/theme';
@@ -23,17 +23,10 @@ interface PhotoGridProps extends Pick<FlashListProps<GridRow>, 'onScroll'> {
 
 export function PhotoGrid({ file, header, onScroll }: PhotoGridProps) {
   const { t } = useTranslation();
-  const { engine } = useWorkspace();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useSyncRefreshControl();
   const { items, photos } = file;
   const rows = useMemo(() => buildGridRows({ items, photos }), [items, photos]);
   const isSealed = file.seal !== null;
-
-  async function refreshFile() {
-    setIsRefreshing(true);
-    await engine.syncNow();
-    setIsRefreshing(false);
-  }
 
   function renderRow({ item: row }: { item: GridRow }) {
     if (row.type === 'zone') {
@@ -65,9 +58,8 @@ export function PhotoGrid({ file, header, onScroll }: PhotoGridProps) {
       getItemType={(row) => row.type}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      refreshing={isRefreshing}
       // Pulling a sealed file would detach its mosaic from the top edge.
-      onRefresh={isSealed ? undefined : refreshFile}
+      refreshControl={isSealed ? undefined : refreshControl}
       bounces={!isSealed}
       onScroll={onScroll}
       contentContainerStyle={styles.content}

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportSheet } from '@/components/ExportSheet';
 import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
 import { navigateBack } from '@/components/ScreenHeader';
+import { useExportSheet } from '@/components/useExportSheet';
 import { useFileDeletion } from '@/hooks/useFileDeletion';
 import { isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
@@ -13,8 +13,8 @@ import type { InspectionFile } from '@/inspection/types';
 export function useFileMenu(file: InspectionFile) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isExportOpen, setIsExportOpen] = useState(false);
-  const openExport = () => setIsExportOpen(true);
+  const { openExportSheet, sheet: exportSheet } = useExportSheet();
+  const openExport = () => openExportSheet(file);
   const deleteFileById = useFileDeletion({ onExport: openExport, onConfirm: navigateBack });
   const deleteFile = () => deleteFileById(file.id);
 
@@ -44,7 +44,7 @@ export function useFileMenu(file: InspectionFile) {
   const sheets = (
     <>
       <MenuSheet title={file.title} actions={actions} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-      <ExportSheet fileId={file.id} title={file.title} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+      {exportSheet}
     </>
   );
   return { openMenu: () => setIsMenuOpen(true), deleteFile, sheets };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { useSyncRefreshControl } from '@/components/useSyncRefreshControl';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { buildSearchIndex, EMPTY_FILTER, isFilterActive, searchFiles } from '@/inspection/fileSearch';
 import type { FileListEntry, InspectionFile } from '@/inspection/types';
@@ -11,7 +12,6 @@ import { spacing } from '@/theme';
 
 import { FileListHeader } from './FileListHeader';
 import { SwipeableFileCard } from './SwipeableFileCard';
-import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 interface FileListProps {
   files: FileListEntry[];

@@ -9,13 +9,13 @@ import { LargeTitle } from '@/components/LargeTitle';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useExportSheet } from '@/components/useExportSheet';
+import { useSyncRefreshControl } from '@/components/useSyncRefreshControl';
 import { useCredits } from '@/hooks/useAccount';
 import { useFiles } from '@/hooks/useFiles';
 import { getAvailableCredits } from '@/inspection/status';
 
 import { FileList } from './FileList';
 import { NoFilesState } from './NoFilesState';
-import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 function openNewFile() {
   router.navigate('/new-file');

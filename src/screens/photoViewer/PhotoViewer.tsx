@@ -50,7 +50,7 @@ export function PhotoViewer({ file, photo, index, onIndexChange }: PhotoViewerPr
     <ScreenHeader
       navigation="close"
       title={label}
-      subtitle={t('fileDetail.photo.position', { zone: item?.zone, position, photoCount })}
+      subtitle={t('fileDetail.photo.position', { zone: item?.zone ?? '', position, photoCount })}
       trailing={
         <View style={isLocked && styles.disabled}>
           <IconButton

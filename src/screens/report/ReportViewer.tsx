@@ -5,10 +5,10 @@ import { toast } from 'sonner-native';
 
 import { Button } from '@/components/Button';
 import { ErrorState } from '@/components/ErrorState';
-import { ExportSheet } from '@/components/ExportSheet';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useExportSheet } from '@/components/useExportSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useFileExport } from '@/hooks/useFileExport';
@@ -23,7 +23,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
   const { exportFile, failureReason } = useFileExport(file.id, file.title);
   const [pageCount, setPageCount] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const { openExportSheet, sheet: exportSheet } = useExportSheet();
   const subtitle = pageCount === null ? t('report.subtitle') : t('report.pageCount', { count: pageCount });
 
   useEffect(() => {
@@ -42,7 +42,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
       <Button
         icon="share-outline"
         label={t('report.share')}
-        onPress={() => setIsExportOpen(true)}
+        onPress={() => openExportSheet(file)}
         style={styles.action}
       />
     </View>
@@ -75,7 +75,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
           )}
         </>
       )}
-      <ExportSheet fileId={file.id} title={file.title} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+      {exportSheet}
     </Screen>
   );
 }

@@ -83,7 +83,7 @@ export function SealChecks({ file, creditCount, outdatedCount }: SealChecksProps
         <CheckRow
           state="error"
           title={t('seal.checks.outdated', { count: outdatedCount })}
-          onPress={() => router.dismissTo(filePath)}
+          onPress={() => router.navigate(`${filePath}/acknowledge`)}
         />
       )}
       <CheckRow

@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ExportSheet } from '@/components/ExportSheet';
 import { HashRing } from '@/components/HashRing';
 import { PhotoStack } from '@/components/PhotoStack';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
 import { Screen } from '@/components/Screen';
 import { SealClaims } from '@/components/SealClaims';
 import { SealDetails } from '@/components/SealDetails';
+import { useExportSheet } from '@/components/useExportSheet';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { selectCoverPhotos } from '@/inspection/checklist';
 import type { InspectionFile, Seal } from '@/inspection/types';
@@ -25,14 +24,14 @@ const RING_SIZE_RATIO = 0.165;
 export function SealSuccess({ file, seal }: { file: InspectionFile; seal: Seal }) {
   const { t } = useTranslation();
   const windowHeight = useWindowDimensions().height;
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const { openExportSheet, sheet: exportSheet } = useExportSheet();
   const ringSize = Math.round(windowHeight * RING_SIZE_RATIO);
   const [centerPhoto, rightPhoto = centerPhoto, leftPhoto = rightPhoto] = selectCoverPhotos(file.photos, file.items);
   useAnnouncement(t('common.status.sealed'));
 
   const footer = (
     <>
-      <Button icon="share-outline" label={t('seal.sendReport')} onPress={() => setIsExportOpen(true)} />
+      <Button icon="share-outline" label={t('seal.sendReport')} onPress={() => openExportSheet(file)} />
       <Button variant="secondary" label={t('common.done')} onPress={() => router.dismissTo(`/files/${file.id}`)} />
     </>
   );
@@ -58,7 +57,7 @@ export function SealSuccess({ file, seal }: { file: InspectionFile; seal: Seal }
       </View>
       <SealDetails seal={seal} isMismatched={file.isSealMismatched} timestampLabel={t('seal.timestamp')} />
       <SealClaims style={styles.claims} />
-      <ExportSheet fileId={file.id} title={file.title} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+      {exportSheet}
     </Screen>
   );
 }
