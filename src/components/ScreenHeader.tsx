@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
 
-import { maxFontScale, sizes, spacing } from '@/theme';
+import { maxFontScale, motion, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -25,6 +26,8 @@ interface ScreenHeaderProps {
   /** Small text above the title. */
   overline?: string;
   title?: string;
+  /** The titles fade in when it changes. */
+  titleKey?: string;
   subtitle?: string;
   trailing?: ReactNode;
 }
@@ -36,6 +39,7 @@ export function ScreenHeader({
   leading,
   overline,
   title,
+  titleKey,
   subtitle,
   trailing,
 }: ScreenHeaderProps) {
@@ -56,7 +60,7 @@ export function ScreenHeader({
           ))}
       </View>
       {!!title && (
-        <View style={styles.titles}>
+        <Animated.View key={titleKey} style={[styles.titles, !!titleKey && animations.fadeIn]}>
           {!!overline && (
             <AppText variant="footnote" color="textSecondary" numberOfLines={1} {...textProps}>
               {overline}
@@ -70,7 +74,7 @@ export function ScreenHeader({
               {subtitle}
             </AppText>
           )}
-        </View>
+        </Animated.View>
       )}
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
     </View>
@@ -97,4 +101,8 @@ const styles = StyleSheet.create({
   },
   trailing: { marginLeft: 'auto', justifyContent: 'flex-end' },
   titles: { flex: 1 },
+});
+
+const animations = css.create({
+  fadeIn: { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: motion.fadeDurationMs },
 });
