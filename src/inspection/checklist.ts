@@ -1,4 +1,4 @@
-import type { Baseline, FileFields, InspectionFile, Item, ItemFields, Photo } from './types';
+import type { Baseline, BaselineItem, FileFields, InspectionFile, Item, ItemFields, Photo } from './types';
 
 // Each zone owns a block of `order` values, so that adding an item or a room renumbers nothing.
 const ZONE_ORDER_STEP = 1000;
@@ -79,4 +79,24 @@ export function selectCoverPhotos<T extends Pick<Photo, 'itemId'>>(
     ...firstPhotos.filter((photo) => !meterIds.has(photo.itemId)),
     ...firstPhotos.filter((photo) => meterIds.has(photo.itemId)),
   ].slice(0, COVER_PHOTO_COUNT);
+}
+
+export function getItemPhotos({ photos }: Pick<InspectionFile, 'photos'>, itemId: string): Photo[] {
+  return photos.filter((photo) => photo.itemId === itemId);
+}
+
+export function findBaselineItem({ baseline }: Pick<InspectionFile, 'baseline'>, item: Item): BaselineItem | undefined {
+  return baseline?.items.find(({ id }) => id === item.baselineItemId);
+}
+
+export function isNameTaken(name: string, takenNames: string[]): boolean {
+  const foldName = (text: string) => text.normalize().toLowerCase();
+  return takenNames.some((takenName) => foldName(takenName) === foldName(name));
+}
+
+/** Returns the first of `formatName(1)`, `formatName(2)` and so on that is not taken. */
+export function findUnusedName(formatName: (number: number) => string, takenNames: string[]): string {
+  let number = 1;
+  while (isNameTaken(formatName(number), takenNames)) number++;
+  return formatName(number);
 }

@@ -1,5 +1,5 @@
 export const capture = {
-  zoneWithContext: '{{zone}} · {{context}}',
+  zoneWithContext: '{{zone}} · {{contextName}}',
   openChecklist: 'Checklist',
   backToFile: 'Back to file',
   shutter: 'Take photo',
@@ -7,6 +7,7 @@ export const capture = {
   photoFailed: 'The photo of “{{label}}” was not saved',
   showPhotos_one: 'Show {{count}} photo',
   showPhotos_other: 'Show {{count}} photos',
+  showFailedPhoto: 'A photo did not upload. Show it',
   nextItem: 'Next item',
   nextItemNamed: 'Next item: {{label}}',
   skip: 'Skip',
@@ -26,7 +27,8 @@ export const capture = {
   baseline: {
     overlay: 'Overlay',
     showNext: 'Earlier photo {{position}} of {{total}}. Show the next one',
-    position: '{{position}}/{{total}}',
+    photo: 'Earlier photo',
+    position: '{{contextName}} {{position}}/{{total}}',
     hints: {
       move_in: 'Line up with your move-in photo',
       move_out: 'Line up with your move-out photo',

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { formatDecimal } from '@/lang/format';
+
+import { MAX_TEXT_LENGTHS } from './limits';
+import { getReadingSpecification, parseReading, type ParsedReading, type ReadingSpecification } from './readings';
+import { createOptionalTextSchema, createRequiredTextSchema } from './text';
+import type { Item } from './types';
+
+const readingEntrySchema = z.object({
+  text: z.string(),
+  /** The value that `text` is known to mean, because it was stored or chosen. Typing clears it. */
+  confirmedValue: z.string().nullable(),
+});
+
+export type ReadingEntry = z.infer<typeof readingEntrySchema>;
+
+function resolveEntry({ text, confirmedValue }: ReadingEntry, specification: ReadingSpecification): ParsedReading {
+  return confirmedValue === null ? parseReading(text, specification) : { status: 'valid', value: confirmedValue };
+}
+
+/** Turns the form's values into an item's fields. The error messages are translation keys. */
+export function createItemDetailsSchema(specification: ReadingSpecification | null) {
+  return z
+    .object({
+      label: createRequiredTextSchema(MAX_TEXT_LENGTHS.label),
+      condition: z.enum(['good', 'worn', 'damaged']).nullable(),
+      note: createOptionalTextSchema(MAX_TEXT_LENGTHS.itemNote),
+      unit: z.string(),
+      serialNumber: createOptionalTextSchema(MAX_TEXT_LENGTHS.serialNumber),
+      entry: readingEntrySchema.transform((entry, context) => {
+        if (!specification) return entry.confirmedValue;
+        const reading = resolveEntry(entry, specification);
+        if (reading.status === 'valid') return reading.value;
+        if (reading.status === 'ambiguous') context.addIssue('capture.reading.ambiguous');
+        if (reading.status === 'invalid') context.addIssue(`capture.reading.errors.${specification.kind}`);
+        return null;
+      }),
+    })
+    .transform(({ entry: value, unit, serialNumber, ...fields }) => ({
+      ...fields,
+      reading: value === null && serialNumber === null ? null : { value, unit, serialNumber },
+    }));
+}
+
+export type ItemDetailsValues = z.input<ReturnType<typeof createItemDetailsSchema>>;
+export type ItemDetails = z.output<ReturnType<typeof createItemDetailsSchema>>;
+
+/** `baselineUnit` is the default unit, so that the two readings can be compared. */
+export function getItemDetailsValues(item: Item, baselineUnit?: string): ItemDetailsValues {
+  const value = item.reading?.value ?? null;
+  return {
+    label: item.label,
+    condition: item.condition,
+    note: item.note ?? '',
+    unit: item.reading?.unit ?? baselineUnit ?? getReadingSpecification(item.templateKey)?.units[0] ?? '',
+    serialNumber: item.reading?.serialNumber ?? '',
+    entry: { text: formatDecimal(value ?? ''), confirmedValue: value },
+  };
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { MenuSheet } from '@/components/MenuSheet';
+import { useServices } from '@/contexts/ServicesContext';
+import { useFileEdit } from '@/hooks/useFileEdit';
+import type { Zone } from '@/inspection/checklist';
+import type { InspectionFile } from '@/inspection/types';
+
+interface RoomMenuProps {
+  file: InspectionFile;
+  zone: Zone;
+  isOpen: boolean;
+  onRename(): void;
+  onClose(): void;
+}
+
+export function RoomMenu({ file, zone, isOpen, onRename, onClose }: RoomMenuProps) {
+  const { t } = useTranslation();
+  const { presentation } = useServices();
+  const runFileEdit = useFileEdit(file);
+  const itemIds = zone.items.map(({ id }) => id);
+  const photoCount = zone.photos.length;
+
+  async function removeRoom() {
+    const isConfirmed = await presentation.confirm({
+      title: t('checklist.rooms.removeTitle', { zone: zone.name }),
+      message: t('checklist.rooms.removeMessage', { count: itemIds.length }),
+      confirmLabel: t('checklist.rooms.remove'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await runFileEdit((edits) => edits.removeItems(file.id, itemIds));
+  }
+
+  return (
+    <MenuSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={zone.name}
+      subtitle={t('checklist.rooms.itemCount', { count: itemIds.length })}
+      actions={[
+        { icon: 'create-outline', label: t('checklist.rooms.rename'), onPress: onRename },
+        {
+          icon: 'trash-outline',
+          label: t('checklist.rooms.remove'),
+          description: photoCount > 0 ? t('checklist.rooms.removeBlocked', { count: photoCount }) : undefined,
+          isDestructive: true,
+          isDisabled: photoCount > 0,
+          onPress: removeRoom,
+        },
+      ]}
+    />
+  );
+}
