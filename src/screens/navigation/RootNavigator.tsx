@@ -37,6 +37,8 @@ export function RootNavigator() {
       <Stack.Protected guard={!isAccountOpen}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
+      <Stack.Screen name="scan" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
+      <Stack.Screen name="verify" options={{ presentation: 'modal' }} />
     </Stack>
   );
 }

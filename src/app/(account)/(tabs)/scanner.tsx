@@ -1,0 +1,5 @@
+import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
+
+export default function ScannerRoute() {
+  return <ScannerScreen />;
+}
