@@ -5,18 +5,21 @@ import type { PermissionState } from '@/services/types';
 
 import { useIsInFront } from './useIsInFront';
 
-/** Prompts once, and reads the permission again whenever the screen returns to the front. */
-export function useCameraPermission(): { permission: PermissionState; openSettings(): Promise<void> } {
+/**
+ * Reads the permission whenever the screen comes to the front, and prompts once unless `shouldPrompt` is false.
+ * `permission` is null until the first read.
+ */
+export function useCameraPermission({ shouldPrompt = true } = {}) {
   const { camera, crashReporter } = useServices();
   const isInFront = useIsInFront();
-  const [permission, setPermission] = useState<PermissionState>('undetermined');
+  const [permission, setPermission] = useState<PermissionState | null>(null);
   // Android's prompt sends the app to the background, so asking on every return would loop.
   const requestRef = useRef<Promise<PermissionState>>(undefined);
 
   useEffect(() => {
     async function readPermission(): Promise<PermissionState> {
       const currentPermission = await camera.getPermission();
-      if (currentPermission !== 'undetermined') return currentPermission;
+      if (currentPermission !== 'undetermined' || !shouldPrompt) return currentPermission;
       requestRef.current ??= camera.requestPermission();
       await requestRef.current;
       return (await camera.getPermission()) === 'granted' ? 'granted' : 'denied';
@@ -26,12 +29,16 @@ export function useCameraPermission(): { permission: PermissionState; openSettin
       crashReporter.reportError(error);
       setPermission('denied');
     });
-  }, [camera, crashReporter, isInFront]);
+  }, [camera, crashReporter, isInFront, shouldPrompt]);
 
   async function openSettings() {
     await camera.openSettings();
     if ((await camera.getPermission()) === 'granted') setPermission('granted');
   }
 
-  return { permission, openSettings };
+  async function requestPermission() {
+    setPermission(await camera.requestPermission());
+  }
+
+  return { permission, requestPermission, openSettings };
 }

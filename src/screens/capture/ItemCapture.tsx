@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { Band } from '@/components/CameraControls';
 import { returnToFile } from '@/components/EditableFileLoader';
 import { useFileEdit } from '@/hooks/useFileEdit';
 import { getItemPhotos } from '@/inspection/checklist';
@@ -14,7 +15,7 @@ import { ActionBar } from './ActionBar';
 import { CameraScreen } from './CameraScreen';
 import { CaptureHeader } from './CaptureHeader';
 import { ConditionPicker } from './ConditionPicker';
-import { Band, HintBand } from './HintBand';
+import { HintBand } from './HintBand';
 import { ItemDetailsSheet } from './ItemDetailsSheet';
 import { ItemPhotoStack } from './ItemPhotoStack';
 import { NextItemButton } from './NextItemButton';

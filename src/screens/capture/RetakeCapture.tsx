@@ -2,12 +2,12 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { TextBand } from '@/components/CameraControls';
 import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
 import type { InspectionFile, Item, Photo } from '@/inspection/types';
 import type { CameraHandle } from '@/services/types';
 
 import { CameraScreen } from './CameraScreen';
-import { TextBand } from './HintBand';
 import { ItemPhotoStack } from './ItemPhotoStack';
 import { useHardwareBack } from './useHardwareBack';
 import { useShutter } from './useShutter';

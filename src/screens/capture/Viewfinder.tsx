@@ -1,11 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccountSyncIndicator } from '@/components/AccountSyncIndicator';
-import { IconButton } from '@/components/IconButton';
-import { PillButton } from '@/components/PillButton';
+import { TorchButton, useZoom, ZoomButton } from '@/components/CameraControls';
 import { useServices } from '@/contexts/ServicesContext';
 import { createStyles } from '@/hooks/createStyles';
 import type { Baseline, BaselineItem } from '@/inspection/types';
@@ -16,9 +14,6 @@ import { BaselineControls, BaselineOverlay, useBaselinePhoto } from './BaselineR
 import { ShutterFlash } from './ShutterFlash';
 
 const ASPECT_RATIO = 3 / 4;
-// The camera takes a fraction of a maximum that it does not report: as an exponent on iOS, as a factor on Android.
-// These values give about 1×, 2× and 4× on a typical phone.
-const ZOOM_LEVELS = Platform.select({ ios: [0, 0.15, 0.3], default: [0, 0.25, 0.5] });
 
 export type CameraStatus = 'starting' | 'ready' | 'failed';
 
@@ -43,15 +38,13 @@ interface ViewfinderProps {
 /** Shows the whole 3:4 frame. On a short screen the frame narrows, and its controls keep the screen's width. */
 export function Viewfinder(props: ViewfinderProps) {
   const { cameraRef, isActive, isReady, exposureCount, baseline, baselineItem, band, onStatusChange } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const fullHeight = useWindowDimensions().width / ASPECT_RATIO;
   const [height, setHeight] = useState(fullHeight);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [zoomIndex, setZoomIndex] = useState(0);
+  const { zoom, zoomFactor, selectNextZoom } = useZoom();
   const [isOverlayOn, setIsOverlayOn] = useState(false);
   const baselinePhoto = useBaselinePhoto(baseline, baselineItem);
-  const factor = 2 ** zoomIndex;
 
   return (
     <View
@@ -64,7 +57,7 @@ export function Viewfinder(props: ViewfinderProps) {
             ref={cameraRef}
             // A camera that is still starting ignores the torch.
             isTorchOn={isTorchOn && isReady}
-            zoom={ZOOM_LEVELS[zoomIndex] ?? 0}
+            zoom={zoom}
             style={StyleSheet.absoluteFill}
             onReady={() => onStatusChange('ready')}
             onError={() => onStatusChange('failed')}
@@ -75,21 +68,9 @@ export function Viewfinder(props: ViewfinderProps) {
       </View>
       <View style={styles.controls}>
         <View style={styles.topRow}>
-          <IconButton
-            variant="overlay"
-            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-            label={t('capture.torch')}
-            isChecked={isTorchOn}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
+          <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
           <AccountSyncIndicator variant="overlay" />
-          <PillButton
-            variant="overlay"
-            label={t('capture.zoomFactor', { factor })}
-            aria-label={t('capture.zoom', { factor })}
-            style={styles.zoom}
-            onPress={() => setZoomIndex((zoomIndex + 1) % ZOOM_LEVELS.length)}
-          />
+          <ZoomButton factor={zoomFactor} onPress={selectNextZoom} />
         </View>
         {baselinePhoto && (
           <BaselineControls
@@ -118,5 +99,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
   },
-  zoom: { flexShrink: 0 },
 }));

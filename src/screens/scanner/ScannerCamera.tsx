@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { TextBand, TorchButton, useZoom, ZoomButton } from '@/components/CameraControls';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { PressHandler } from '@/components/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
-import { createStyles } from '@/hooks/createStyles';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { spacing } from '@/theme';
 
@@ -28,22 +26,14 @@ interface ScannerCameraProps {
 export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onClose }: ScannerCameraProps) {
   const { CodeScanner } = useServices().camera;
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useScreenInsets();
   const { handleScan, showRepeatedResult } = useCodeScan();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isZoomed, setIsZoomed] = useState(false);
-  const factor = isZoomed ? 2 : 1;
+  const { zoom, zoomFactor, selectNextZoom } = useZoom();
+  // A camera that is still starting ignores the torch, so the switch resets when the camera is released.
+  if (!isActive && isTorchOn) setIsTorchOn(false);
 
-  const torchButton = (
-    <IconButton
-      variant="overlay"
-      icon="flashlight-outline"
-      label={t('capture.torch')}
-      isChecked={isTorchOn}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
+  const torchButton = <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />;
 
   return (
     <Screen
@@ -58,12 +48,7 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
           trailing={
             <>
               {onClose && torchButton}
-              <PillButton
-                variant="overlay"
-                label={t('capture.zoomFactor', { factor })}
-                aria-label={t('capture.zoom', { factor })}
-                onPress={() => setIsZoomed(!isZoomed)}
-              />
+              <ZoomButton factor={zoomFactor} onPress={selectNextZoom} />
             </>
           }
         />
@@ -73,18 +58,14 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
         <CodeScanner
           style={StyleSheet.absoluteFill}
           isTorchOn={isTorchOn}
-          zoom={isZoomed ? 1 / 3 : 0}
+          zoom={zoom}
           onScan={handleScan}
           onError={onError}
         />
       )}
       <ScanFrame />
       <View style={[styles.controls, { paddingBottom: insets.bottom + spacing.sm }]}>
-        <View style={styles.hintBand}>
-          <AppText role="heading" variant="calloutStrong" color="textOnOverlay" align="center">
-            {t(showRepeatedResult ? 'verify.scanner.repeatedHint' : 'verify.scanner.hint')}
-          </AppText>
-        </View>
+        <TextBand text={t(showRepeatedResult ? 'verify.scanner.repeatedHint' : 'verify.scanner.hint')} />
         <View style={styles.actions}>
           {showRepeatedResult && (
             <PillButton variant="primary" label={t('verify.scanner.showResult')} onPress={showRepeatedResult} />
@@ -102,9 +83,8 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   controls: { marginTop: 'auto', gap: spacing.lg },
-  hintBand: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md, backgroundColor: colors.controlOverlay },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -112,4 +92,4 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-}));
+});

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +9,11 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { PressHandler } from '@/components/Touchable';
 import { DarkThemeProvider } from '@/contexts/ThemeContext';
+import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useIsInFront } from '@/hooks/useIsInFront';
 import { usePdfPicker } from '@/hooks/usePdfPicker';
 
 import { ScannerCamera } from './ScannerCamera';
-import { useScannerPermission } from './useScannerPermission';
 
 interface ScannerScreenProps {
   /** Adds a close button, for use outside the tabs. */
@@ -21,8 +22,9 @@ interface ScannerScreenProps {
 
 export function ScannerScreen({ onClose }: ScannerScreenProps) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const { permission, requestPermission, openSettings } = useScannerPermission();
+  const isInFront = useIsInFront();
+  // A PDF needs no camera, so the prompt waits until the user chooses to scan.
+  const { permission, requestPermission, openSettings } = useCameraPermission({ shouldPrompt: false });
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { pickPdf, isPicking } = usePdfPicker((pdfId) =>
     router.push({ pathname: '/verify', params: { origin: 'scanner', pdfId } }),
@@ -74,7 +76,7 @@ export function ScannerScreen({ onClose }: ScannerScreenProps) {
         </Screen>
       ) : (
         <ScannerCamera
-          isActive={permission === 'granted' && isFocused && !isPicking}
+          isActive={permission === 'granted' && isInFront && !isPicking}
           isPickingPdf={isPicking}
           onPickPdf={pickPdf}
           onError={() => setHasCameraFailed(true)}
