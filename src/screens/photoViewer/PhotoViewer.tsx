@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { PhotoPager } from '@/components/PhotoPager';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
@@ -15,7 +16,6 @@ import { formatByteCount, joinDetails } from '@/lang/format';
 import { spacing } from '@/theme';
 
 import { PhotoDetails } from './PhotoDetails';
-import { PhotoPager } from './PhotoPager';
 import { ShareOriginalButton } from './ShareOriginalButton';
 import { UploadBadge } from './UploadBadge';
 

@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { ProgressivePhoto } from '@/components/ProgressivePhoto';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useZoom } from '@/hooks/useZoom';
 import type { Photo } from '@/inspection/types';
 import { motion, radii, spacing } from '@/theme';
 
-import { useZoom } from './useZoom';
+import { ProgressivePhoto } from './ProgressivePhoto';
 
 const PAGE_TIMING = { duration: motion.fadeDurationMs };
 /** A flick counts as the distance that it would cover in this time. */
