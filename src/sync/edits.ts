@@ -8,6 +8,7 @@ import { readFile } from '@/db/fileQueries';
 import { requeuePhoto } from '@/db/photoWrites';
 import { files } from '@/db/schema';
 import { AppError } from '@/inspection/AppError';
+import { pickChangedFields } from '@/inspection/changes';
 import { buildItems, type NewFile, type NewItem } from '@/inspection/checklist';
 import { serializeContent } from '@/inspection/content';
 import { MAX_ITEM_COUNT } from '@/inspection/limits';
@@ -34,14 +35,6 @@ function assertItemLimit(itemCount: number): void {
   if (itemCount > MAX_ITEM_COUNT) {
     throw new AppError('too_many_items', `itemCount=${itemCount} exceeds ${MAX_ITEM_COUNT}.`);
   }
-}
-
-/** Only changed fields are sent, so that edits of different fields on two phones both survive. */
-function pickChangedFields<T extends object>(current: T, fields: Partial<T>): Partial<T> {
-  const entries = Object.entries(fields).filter(
-    ([key, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(current[key as keyof T]),
-  );
-  return Object.fromEntries(entries) as Partial<T>;
 }
 
 /** The user's edits. Each writes its rows and its outbox entry in one transaction, online or not. */
