@@ -24,6 +24,12 @@ export function groupByZone({ items, photos }: Pick<InspectionFile, 'items' | 'p
   return [...zonesByName.values()];
 }
 
+export function groupPhotosByItemId(photos: Photo[]): Map<string, Photo[]> {
+  const photosByItemId = new Map<string, Photo[]>();
+  for (const photo of photos) photosByItemId.set(photo.itemId, [...(photosByItemId.get(photo.itemId) ?? []), photo]);
+  return photosByItemId;
+}
+
 /** Returns the first item to do after `currentItemId`, continuing from the start of the checklist. */
 export function findNextTodoItem(items: Item[], currentItemId?: string): Item | undefined {
   const currentIndex = items.findIndex((item) => item.id === currentItemId);

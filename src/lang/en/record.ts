@@ -7,6 +7,12 @@ export const record = {
     lender: 'Lender',
     witness: 'Witness',
   },
+  roleRequired: 'Choose a role.',
+  item: {
+    skipped: 'Skipped: {{reason}}',
+    todo: 'Not photographed yet',
+    serialNumber: 'Serial number {{serialNumber}}',
+  },
   section: {
     details: 'Details',
     detailsPrompt: { home: 'Address and parties', vehicle: 'Plate, model and parties' },
@@ -68,6 +74,7 @@ export const record = {
     notePlaceholder: { home: 'Lease or contract number', vehicle: 'Booking or contract number' },
     parties: 'Parties',
     partyName: 'Name of party {{number}}',
+    name: 'Name',
     partyRole: 'Role of party {{number}}',
     namePlaceholder: 'Person or company',
     addParty: 'Add a party',
