@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { MAX_PARTY_COUNT, MAX_TEXT_LENGTHS } from './limits';
+import { createOptionalTextSchema } from './text';
+import type { FileType, Language, PartyRole } from './types';
+
+/** The two sides of the handover come first. */
+export const ROLES_BY_TYPE = {
+  home: ['tenant', 'landlord', 'agent', 'witness'],
+  vehicle: ['renter', 'lender', 'agent', 'witness'],
+} as const satisfies Record<FileType, PartyRole[]>;
+
+export const REPORT_LANGUAGES = ['en', 'fr', 'de'] as const satisfies Language[];
+
+export const roleSchema = z.enum([...ROLES_BY_TYPE.home, ...ROLES_BY_TYPE.vehicle], 'record.roleRequired');
+
+/** A party without a name is left out. */
+export const detailsSchema = z.object({
+  assetDescription: createOptionalTextSchema(MAX_TEXT_LENGTHS.assetDescription),
+  note: createOptionalTextSchema(MAX_TEXT_LENGTHS.fileNote),
+  parties: z
+    .array(z.object({ name: createOptionalTextSchema(MAX_TEXT_LENGTHS.personName), role: roleSchema }))
+    .max(MAX_PARTY_COUNT)
+    .transform((parties) => parties.flatMap(({ name, role }) => (name ? [{ name, role }] : []))),
+  language: z.enum(REPORT_LANGUAGES),
+});
+
+export type DetailsInput = z.input<typeof detailsSchema>;
+export type Details = z.output<typeof detailsSchema>;
+
+/** Returns the first role that no party has yet. Any further party is a witness. */
+export function suggestRole(type: FileType, parties: { role: PartyRole }[]): PartyRole {
+  return ROLES_BY_TYPE[type].find((role) => !parties.some((party) => party.role === role)) ?? 'witness';
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { SIGNATURE_BOX } from '@/inspection/signature';
+
+/** Fills its parent, and lets touches through to it. */
+export function SignatureDrawing({ path }: { path: string }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}>
+        <Path
+          d={path}
+          fill="none"
+          stroke={colors.textPrimary}
+          strokeWidth={4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'none' },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { KeyValueRow } from '@/components/KeyValueRow';
+import { Notice } from '@/components/Notice';
+import { RecordDetails } from '@/components/RecordDetails';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { isEditable } from '@/inspection/status';
+import type { InspectionFile } from '@/inspection/types';
+
+import { DetailsForm } from './DetailsForm';
+
+export function DetailsScreen({ file }: { file: InspectionFile }) {
+  const { t } = useTranslation();
+  const header = <ScreenHeader navigation="back" title={t('record.details.title')} subtitle={file.title} />;
+  if (isEditable(file)) return <DetailsForm file={file} header={header} />;
+
+  return (
+    <Screen header={header}>
+      <Notice
+        tone={file.seal ? 'success' : 'info'}
+        icon="lock-closed"
+        title={t(file.seal ? 'record.details.locked.sealed' : 'record.details.locked.sealing')}
+        message={t('record.details.lockedMessage')}
+      />
+      <RecordDetails file={file}>
+        <KeyValueRow label={t('record.details.language')} value={t(`record.details.languages.${file.language}`)} />
+      </RecordDetails>
+    </Screen>
+  );
+}
