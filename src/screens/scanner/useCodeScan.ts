@@ -24,7 +24,7 @@ export function useCodeScan() {
     isVerdictOpenRef.current = true;
     lastTextRef.current = text;
     const link = parseVerificationLink(text);
-    router.push({ pathname: '/verify', params: { origin: 'scanner', ...(link && { '#': formatLinkFragment(link) }) } });
+    router.push(link ? `/verify?origin=scanner#${formatLinkFragment(link)}` : '/verify?origin=scanner');
   }
 
   function handleScan(text: string) {
