@@ -21,8 +21,9 @@ MARKER_PATTERN = re.compile(rb"\xff[^\x00\x01\xd0-\xd8\xff]")
 # The marker, the segment's length and, in a frame header, its precision, height and width.
 SEGMENT_HEADER = struct.Struct(">xBHxHH")
 
-WINDOW_BYTES = 64 * 1024
-MAX_HEADER_STEP_COUNT = 2_000
+HEADER_WINDOW_BYTES = 1024
+SCAN_WINDOW_BYTES = 64 * 1024
+MAX_HEADER_STEP_COUNT = 5_000
 
 
 def check_jpeg(read_range: ReadRange, size_bytes: int, max_pixel_count: int) -> None:
@@ -48,7 +49,7 @@ def find_first_scan(read_range: ReadRange, max_pixel_count: int) -> int:
     offset = len(START_OF_IMAGE)
     has_frame = False
     for _ in range(MAX_HEADER_STEP_COUNT):
-        window = read_range(offset, WINDOW_BYTES)
+        window = read_range(offset, HEADER_WINDOW_BYTES)
         if len(window) < SEGMENT_HEADER.size:
             raise ApiError(ErrorReason.PHOTO_TRUNCATED, "The JPEG ends within its header")
         match = MARKER_PATTERN.search(window)
@@ -77,5 +78,5 @@ def check_dimensions(width: int, height: int, max_pixel_count: int) -> None:
 
 def has_end_of_image(read_range: ReadRange, scan_offset: int, size_bytes: int) -> bool:
     # Scan data cannot contain the marker, and it is usually in the last window. Windows overlap by one byte.
-    window_starts = range(scan_offset, size_bytes, WINDOW_BYTES)
-    return any(END_OF_IMAGE in read_range(start, WINDOW_BYTES + 1) for start in reversed(window_starts))
+    window_starts = range(scan_offset, size_bytes, SCAN_WINDOW_BYTES)
+    return any(END_OF_IMAGE in read_range(start, SCAN_WINDOW_BYTES + 1) for start in reversed(window_starts))

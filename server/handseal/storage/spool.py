@@ -6,7 +6,7 @@ from handseal.storage.encryption import ENCRYPTED_SEGMENT_BYTES, SEGMENT_BYTES, 
 
 
 class EncryptedSpool:
-    """An object being written. It holds one segment in memory and the rest, encrypted, in a temporary file."""
+    """An object being written. Its unfinished last segment is in memory, the rest encrypted in a temporary file."""
 
     def __init__(self, data_key: bytes, storage_key: str) -> None:
         self.storage_key = storage_key
@@ -14,6 +14,8 @@ class EncryptedSpool:
         self._file = TemporaryFile()  # noqa: SIM115 (closed by `close`)
         self._segment_count = 0
         self._tail = bytearray()
+        self._last_read_index: int | None = None
+        self._last_read_segment = b""
 
     @property
     def size_bytes(self) -> int:
@@ -56,5 +58,8 @@ class EncryptedSpool:
     def _read_segment(self, index: int) -> bytes:
         if index == self._segment_count:
             return bytes(self._tail)
-        self._file.seek(index * ENCRYPTED_SEGMENT_BYTES)
-        return self._cipher.decrypt_segment(index, self._file.read(ENCRYPTED_SEGMENT_BYTES))
+        if index != self._last_read_index:
+            self._file.seek(index * ENCRYPTED_SEGMENT_BYTES)
+            self._last_read_segment = self._cipher.decrypt_segment(index, self._file.read(ENCRYPTED_SEGMENT_BYTES))
+            self._last_read_index = index
+        return self._last_read_segment

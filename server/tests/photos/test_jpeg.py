@@ -5,7 +5,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from handseal.errors import ApiError, ErrorReason
-from handseal.photos.jpeg import WINDOW_BYTES, check_jpeg
+from handseal.photos.jpeg import SCAN_WINDOW_BYTES, check_jpeg
 from tests.support.jpegs import declare_size, encode_image
 
 MAX_PIXEL_COUNT = 220_000_000
@@ -32,7 +32,7 @@ ACCEPTED_JPEGS = {
     "cmyk": encode_image(mode="CMYK"),
     "restart markers": encode_image(restart_marker_blocks=1),
     "embedded thumbnail": embed_thumbnail(JPEG),
-    "long trailing data": JPEG + bytes(3 * WINDOW_BYTES),
+    "long trailing data": JPEG + bytes(3 * SCAN_WINDOW_BYTES),
     "fill bytes": JPEG[:2] + b"\xff\xff\xff" + JPEG[2:],
     "stray bytes": JPEG.replace(b"\xff\xc0", b"\x00\x00\xff\xc0", 1),
     "200 megapixels": declare_size(JPEG, 16_320, 12_240),
@@ -47,7 +47,7 @@ def test_jpeg_is_accepted(name):
 def test_end_marker_is_found_across_a_window_boundary():
     scan_bytes = len(JPEG) - JPEG.index(b"\xff\xda") - 14
 
-    assert get_defect(JPEG[:-2] + bytes(WINDOW_BYTES - scan_bytes + 1) + JPEG[-2:]) is None
+    assert get_defect(JPEG[:-2] + bytes(SCAN_WINDOW_BYTES - scan_bytes + 1) + JPEG[-2:]) is None
 
 
 def test_every_truncation_is_refused_despite_a_complete_thumbnail():
