@@ -21,6 +21,7 @@ from tests.support.api import sign_in
 from tests.support.servers import ServerProcess, serve_in_thread
 
 DEFAULT_SERVER_URL = "mysql+pymysql://root@127.0.0.1:3306/"
+CONCURRENT_REQUEST_COUNT = 8
 PUBLIC_URL = "https://handseal.example.com"
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None, max_examples=50)
@@ -46,6 +47,9 @@ def data_directory(tmp_path_factory):
 def shared_client(database_url, data_directory):
     settings = create_stand_in_settings(database_url, PUBLIC_URL, data_directory)
     with TestClient(create_stand_in_app(settings, StandIns(data_directory)), raise_server_exceptions=False) as client:
+        # Connecting is slow enough to keep concurrent requests from overlapping, so the pool is filled first.
+        for connection in [client.app.state.context.engine.connect() for _ in range(CONCURRENT_REQUEST_COUNT)]:
+            connection.close()
         yield client
 
 

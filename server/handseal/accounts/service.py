@@ -26,12 +26,14 @@ def update_account(context: Context, user_id: str, account_update: AccountUpdate
 
 
 def delete_account(context: Context, user_id: str) -> None:
+    email = get_account(context, user_id).email
     with context.begin_transaction() as session:
+        # Sign-in locks the code before the account, and the opposite order would deadlock with it.
+        delete_codes_of_email(context, session, email)
         user = lock_user(session, user_id)
         file_ids = session.exec(select(FileRow.id).where(col(FileRow.user_id) == user_id)).all()
         # Locked by primary key, as uploads lock them, so that no upload commits an object after they are listed.
         session.exec(select(FileRow.revision).where(col(FileRow.id).in_(file_ids)).with_for_update()).all()
         schedule_file_objects(session, file_ids)
-        delete_codes_of_email(context, session, user.email)
         session.delete(user)
     delete_scheduled_objects(context, format_user_key_prefix(user_id))

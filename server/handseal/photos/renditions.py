@@ -14,10 +14,10 @@ from handseal.photos.images import PREVIEW_SIDE, THUMBNAIL_SIDE, UndecodableImag
 from handseal.photos.models import RenditionRow
 from handseal.photos.partial_uploads import format_photo_key_prefix
 from handseal.photos.service import read_original
-from handseal.services import ObjectNotFoundError
 from handseal.storage.data_keys import load_data_key
 from handseal.storage.objects import (
     delete_scheduled_objects,
+    detect_concurrent_deletion,
     read_object,
     schedule_object_deletion,
     spool_object,
@@ -79,12 +79,8 @@ def read_rendition(context: Context, file_ref: FileRef, photo_id: str, *, is_thu
     storage_key = rendition.thumbnail_key if is_thumbnail else rendition.preview_key
     if storage_key is None:
         raise ApiError(ErrorReason.NOT_JPEG, f"Photo {photo_id} is stored, but cannot be decoded")
-    try:
+    with detect_concurrent_deletion(context, lambda session: get_rendition(session, file_ref, photo_id)):
         return read_object(context, data_key, storage_key)
-    except ObjectNotFoundError:
-        with context.begin_transaction() as session:
-            get_rendition(session, file_ref, photo_id)  # Raises 404 if a deletion explains the missing object.
-        raise
 
 
 def enqueue_overdue_renditions(context: Context, now: datetime) -> None:

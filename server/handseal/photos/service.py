@@ -8,9 +8,13 @@ from handseal.files.content import record_content_change
 from handseal.files.models import DeletedEntryRow
 from handseal.photos.models import PhotoRow, RenditionRow
 from handseal.photos.partial_uploads import find_partial_upload, format_photo_key_prefix, remove_partial_upload
-from handseal.services import ObjectNotFoundError
 from handseal.storage.data_keys import load_data_key
-from handseal.storage.objects import delete_scheduled_objects, read_object, schedule_object_deletion
+from handseal.storage.objects import (
+    delete_scheduled_objects,
+    detect_concurrent_deletion,
+    read_object,
+    schedule_object_deletion,
+)
 
 
 def find_photo(session: Session, file_id: str, photo_id: str) -> PhotoRow | None:
@@ -35,12 +39,8 @@ def read_original(context: Context, file_ref: FileRef, photo_id: str) -> bytes:
     with context.begin_transaction() as session:
         photo = get_photo(session, file_ref, photo_id)
         data_key = load_data_key(context, session, photo.file_id)
-    try:
+    with detect_concurrent_deletion(context, lambda session: get_photo(session, file_ref, photo_id)):
         return read_object(context, data_key, photo.storage_key)
-    except ObjectNotFoundError:
-        with context.begin_transaction() as session:
-            get_photo(session, file_ref, photo_id)  # Raises 404 if a deletion explains the missing object.
-        raise
 
 
 def delete_photo(context: Context, file_ref: FileRef, photo_id: str) -> None:

@@ -4,13 +4,13 @@ from sqlmodel import Session, and_, col, select
 
 from handseal.context import Context
 from handseal.errors import ApiError, ErrorReason
-from handseal.files.access import FileRef, find_file
+from handseal.files.access import FileRef, find_file, get_file
 from handseal.photos.images import PREVIEW_SIDE, THUMBNAIL_SIDE, UndecodableImageError, create_rendition
 from handseal.photos.models import PhotoRow, RenditionRow
 from handseal.photos.renditions import create_pending_renditions
 from handseal.reports.rendering import ImageRequest
 from handseal.storage.data_keys import load_data_key
-from handseal.storage.objects import read_object
+from handseal.storage.objects import detect_concurrent_deletion, read_object
 
 
 class ImageLoader:
@@ -35,15 +35,21 @@ class ImageLoader:
         """Return None for a photo that is deleted or undecodable. A storage failure raises, so the job is retried."""
         if (request.file_id, request.photo_id) not in self._photos:
             return None
+        file_ref = FileRef(self._user_id, request.file_id)
+        try:
+            with detect_concurrent_deletion(self._context, lambda session: get_file(session, file_ref)):
+                return self._read_image(file_ref, request)
+        except UndecodableImageError:
+            return None
+        except ApiError as error:
+            if error.reason is ErrorReason.NOT_FOUND:
+                return None
+            raise
+
+    def _read_image(self, file_ref: FileRef, request: ImageRequest) -> bytes | None:
         rendition, original_key = self._photos[request.file_id, request.photo_id]
         if rendition.pending_since is not None:
-            file_ref = FileRef(self._user_id, request.file_id)
-            try:
-                rendition, _ = create_pending_renditions(self._context, file_ref, request.photo_id)
-            except ApiError as error:
-                if error.reason is not ErrorReason.NOT_FOUND:
-                    raise
-                return None
+            rendition, _ = create_pending_renditions(self._context, file_ref, request.photo_id)
         if rendition.preview_key is None or rendition.thumbnail_key is None:
             return None
 
@@ -52,7 +58,4 @@ class ImageLoader:
         if storage_key := stored_keys_by_side.get(request.max_side):
             return read_object(self._context, data_key, storage_key)
         source_key = rendition.preview_key if request.max_side < PREVIEW_SIDE else original_key
-        try:
-            return create_rendition(read_object(self._context, data_key, source_key), request.max_side)
-        except UndecodableImageError:
-            return None
+        return create_rendition(read_object(self._context, data_key, source_key), request.max_side)

@@ -5,9 +5,10 @@ from fastapi import APIRouter, Response, status
 from fastapi.responses import StreamingResponse
 
 from handseal.dependencies import AppContext, RequestedFile
+from handseal.files.access import get_file
 from handseal.reports import service
 from handseal.responses import NO_STORE_HEADERS, describe_binary_content
-from handseal.storage.objects import stream_object
+from handseal.storage.objects import detect_concurrent_deletion, stream_object
 
 PDF_MEDIA_TYPE = "application/pdf"
 RETRY_AFTER_SECONDS = 1
@@ -34,6 +35,7 @@ def get_report(context: AppContext, file_ref: RequestedFile) -> Response:
         return create_rendering_response()
     segments = stream_object(context, stored_report.data_key, stored_report.report.storage_key)
     # Reading one segment now turns an unavailable or swapped object into an error status.
-    content = itertools.chain([next(segments)], segments)
+    with detect_concurrent_deletion(context, lambda session: get_file(session, file_ref)):
+        content = itertools.chain([next(segments)], segments)
     headers = {"Content-Length": str(stored_report.report.size_bytes), **NO_STORE_HEADERS}
     return StreamingResponse(content, media_type=PDF_MEDIA_TYPE, headers=headers)

@@ -1,6 +1,6 @@
 """Reads, writes and deletes encrypted objects, such that a crash at any point leaves no orphan and loses nothing."""
 
-from collections.abc import Generator, Iterable, Iterator, Sequence
+from collections.abc import Callable, Generator, Iterable, Iterator, Sequence
 from contextlib import closing, contextmanager
 from datetime import datetime, timedelta
 
@@ -10,6 +10,7 @@ from sqlmodel import Session, col, delete, insert, select, update
 from handseal.clock import get_utc_now
 from handseal.context import Context
 from handseal.errors import ApiError, ServiceUnavailableError
+from handseal.services import ObjectNotFoundError
 from handseal.storage.encryption import ObjectCipher
 from handseal.storage.models import ObjectDeletionRow
 from handseal.storage.spool import EncryptedSpool
@@ -28,6 +29,17 @@ def stream_object(context: Context, data_key: bytes, storage_key: str) -> Genera
 
 def read_object(context: Context, data_key: bytes, storage_key: str) -> bytes:
     return b"".join(stream_object(context, data_key, storage_key))
+
+
+@contextmanager
+def detect_concurrent_deletion(context: Context, get_owner_row: Callable[[Session], object]) -> Iterator[None]:
+    """If an object is missing, let `get_owner_row` raise its 404. If that row still exists, the object was lost."""
+    try:
+        yield
+    except ObjectNotFoundError:
+        with context.begin_transaction() as session:
+            get_owner_row(session)
+        raise
 
 
 @contextmanager

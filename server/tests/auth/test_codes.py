@@ -1,3 +1,4 @@
+import time
 from datetime import timedelta
 
 import pytest
@@ -13,6 +14,17 @@ from tests.support.concurrency import run_concurrently
 @pytest.fixture
 def email():
     return generate_email()
+
+
+@pytest.fixture
+def slow_comparison(monkeypatch):
+    """Widen the interval between reading a code and updating it, so that unlocked requests would overlap."""
+
+    def compare_slowly(first, second):
+        time.sleep(0.05)
+        return first == second
+
+    monkeypatch.setattr("handseal.auth.codes.hmac.compare_digest", compare_slowly)
 
 
 def post_code_request(client, email, **fields):
@@ -86,7 +98,8 @@ def test_code_expires_after_10_minutes(client, email, monkeypatch):
     assert get_refusal(verify_code(client, email, code)) == (400, "invalid_code")
 
 
-def test_concurrent_verifications_use_a_code_once(client, email):
+def test_concurrent_verifications_use_a_code_once(client, account, slow_comparison):
+    email = account.email
     code = request_code(client, email)
 
     responses = run_concurrently([lambda: verify_code(client, email, code)] * 6)
@@ -94,7 +107,7 @@ def test_concurrent_verifications_use_a_code_once(client, email):
     assert sorted(response.status_code for response in responses) == [200, 400, 400, 400, 400, 400]
 
 
-def test_correct_code_is_refused_after_5_wrong_attempts(client, email):
+def test_correct_code_is_refused_after_5_concurrent_wrong_attempts(client, email, slow_comparison):
     code = request_code(client, email)
     run_concurrently([lambda: verify_code(client, email, get_wrong_code(code))] * 5)
 

@@ -1,10 +1,14 @@
+from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
+
 import pytest
 from sqlmodel import func, select
 
+from handseal.auth.codes import find_or_create_user
 from handseal.files.deletion import OBJECT_REFERENCE_COLUMNS
 from handseal.metadata import metadata
-from tests.support.api import build_file, get_refusal, sign_in
-from tests.support.concurrency import run_concurrently
+from tests.support.api import build_file, get_refusal, request_code, sign_in
+from tests.support.concurrency import is_statement_running, run_concurrently, wait_until
 from tests.support.jpegs import build_jpeg
 from tests.support.servers import cut_upload, open_upload, read_status_code
 
@@ -161,3 +165,36 @@ def test_account_deletion_racing_other_writes_leaves_nothing(account, ready_file
 
     assert max(response.status_code for response in responses) < 500
     assert account.get_usage() == NO_USAGE
+
+
+@pytest.mark.parametrize("path_template", ["/photos/{photo_id}", "/photos/{photo_id}/preview", "/pdf"])
+def test_download_racing_the_deletion_is_not_found(sealed_file, stand_ins, fake_renderer, run_jobs, path_template):
+    run_jobs()
+    open_object = stand_ins.object_store.open_object
+
+    def delete_file_and_open_object(storage_key):
+        sealed_file.send("DELETE")
+        return open_object(storage_key)
+
+    with patch.object(stand_ins.object_store, "open_object", delete_file_and_open_object):
+        response = sealed_file.send("GET", path_template.format(photo_id=sealed_file.photo_ids[0]))
+
+    assert get_refusal(response) == (404, "not_found")
+
+
+def test_account_deletion_waits_for_a_sign_in_without_deadlock(client, context, account):
+    code = request_code(client, account.email)
+    deletion_futures = []
+
+    def start_deletion_and_find_user(*arguments):
+        deletion_futures.append(executor.submit(account.send, "DELETE", "/account"))
+        wait_until(lambda: is_statement_running(context.engine, "DELETE FROM sign_in_code%"))
+        return find_or_create_user(*arguments)
+
+    with (
+        ThreadPoolExecutor() as executor,
+        patch("handseal.auth.codes.find_or_create_user", start_deletion_and_find_user),
+    ):
+        response = client.post("/auth/verify", json={"email": account.email, "code": code})
+
+    assert (response.status_code, deletion_futures[0].result().status_code) == (200, 204)

@@ -135,3 +135,12 @@ def test_renderer_gets_no_image_from_another_account_that_reuses_the_baseline_id
     run_jobs()
 
     assert load_image_in_last_render(fake_renderer, other_file) is None
+
+
+def test_baseline_deleted_during_the_render_gives_no_image(account, sealed_file, fake_renderer, run_jobs):
+    account.create_sealed_file(baselineFileId=sealed_file.id)
+    run_jobs()
+
+    sealed_file.send("DELETE")
+
+    assert load_image_in_last_render(fake_renderer, sealed_file) is None
