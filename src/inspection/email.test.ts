@@ -17,6 +17,9 @@ it('accepts an international address', () => {
   expect(emailSchema.parse('Zoé@Müller.de')).toBe('zoé@müller.de');
 });
 
-it.each(['', 'name', 'name@example', '@example.com', 'name@example..com', 'a@b@example.com'])('rejects "%s"', (text) => {
-  expect(emailSchema.safeParse(text).error?.issues[0]?.message).toBe('errors.invalid_email');
-});
+it.each(['', 'name', 'name@example', '@example.com', 'name@example..com', 'a@b@example.com'])(
+  'rejects "%s"',
+  (text) => {
+    expect(emailSchema.safeParse(text).error?.issues[0]?.message).toBe('errors.invalid_email');
+  },
+);

@@ -6,6 +6,7 @@ export const files = {
   summary_one: '{{count}} photo · {{date}}',
   summary_other: '{{count}} photos · {{date}}',
   notSealedYet: 'Not sealed yet',
+  noPhotos: 'No photos yet',
   loading: 'Getting your files',
   empty: {
     title: 'No files yet',
@@ -14,7 +15,7 @@ export const files = {
   notLoaded: {
     offlineTitle: 'You’re offline',
     title: 'Your files haven’t loaded',
-    message: 'Files from another phone appear once Handseal reaches the server. You can start a new one now.',
+    message: 'Your earlier files appear once Handseal can connect. You can start a new one now.',
   },
   noResults: {
     title: 'No matching files',

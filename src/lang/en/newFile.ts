@@ -17,6 +17,12 @@ export const newFile = {
   itemCount_one: '{{count}} item to photograph',
   itemCount_other: '{{count}} items to photograph',
   create: 'Create',
+  discard: {
+    title: 'Discard this file?',
+    message: 'It has not been created yet, so what you typed will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   location: {
     title: 'Attach location to this file’s photos?',
     coordinates: 'Coordinates appear in the PDF, as reported by your phone.',

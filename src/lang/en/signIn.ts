@@ -9,7 +9,7 @@ export const signIn = {
   offline: { title: 'You’re offline', message: 'Connect once to sign in.' },
   expired: {
     title: 'Your session has ended',
-    message: 'Unsent photos are kept on this phone, and upload when you sign in again with this address.',
+    message: 'Unsent photos are kept on this phone. Sign in with the same address to send them.',
   },
   code: {
     title: 'Enter the code',

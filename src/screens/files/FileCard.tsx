@@ -14,7 +14,7 @@ import type { FileListEntry } from '@/inspection/types';
 import { formatDate } from '@/lang/format';
 import { radii, spacing } from '@/theme';
 
-import { PhotoMosaic } from './PhotoMosaic';
+import { EmptyMosaic, PhotoMosaic } from './PhotoMosaic';
 
 interface FileCardProps {
   file: FileListEntry;
@@ -66,7 +66,7 @@ export function FileCard({ file, isLarge, onPress, onDelete }: FileCardProps) {
     >
       {isLarge ? (
         <>
-          <PhotoMosaic photos={coverPhotos} />
+          {file.photoCount > 0 ? <PhotoMosaic photos={coverPhotos} /> : <EmptyMosaic />}
           <View style={styles.caption}>
             {heading}
             {status}

@@ -42,8 +42,7 @@ export const SwipeableFileCard = memo(function SwipeableFileCard({
   }, [isSwiped]);
 
   function openFile() {
-    if (isSwiped) onSwipedChange(file.id, false);
-    else router.navigate(`/files/${file.id}`);
+    if (!isSwiped) router.navigate(`/files/${file.id}`);
   }
 
   function deleteFile() {

@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useEdit } from '@/hooks/useFileEdit';
+import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import { buildChecklist, CONTEXTS_BY_TYPE, DEFAULT_ROOM_COUNTS } from '@/inspection/templates';
 import { createOptionalTextSchema, createRequiredTextSchema } from '@/inspection/text';
@@ -34,9 +35,16 @@ export function NewFileScreen() {
   const [type, setType] = useState<FileType>('home');
   const [context, setContext] = useState<FileContext>('move_in');
   const [roomCounts, setRoomCounts] = useState(DEFAULT_ROOM_COUNTS);
-  const { control, getValues, handleSubmit, resetField, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit, resetField, setFocus } = useForm({
     resolver: zodResolver(newFileSchema),
     defaultValues: { title: t(`newFile.defaultTitles.${context}`), note: '' },
+  });
+  const allowLeaving = useLeaveConfirmation(formState.isDirty, {
+    title: t('newFile.discard.title'),
+    message: t('newFile.discard.message'),
+    confirmLabel: t('newFile.discard.confirm'),
+    cancelLabel: t('newFile.discard.cancel'),
+    isDestructive: true,
   });
 
   function changeContext(nextContext: FileContext) {
@@ -66,6 +74,7 @@ export function NewFileScreen() {
         parties: [],
         baseline: null,
       });
+      allowLeaving();
       router.replace(`/files/${fileId}`);
       router.push(`/files/${fileId}/capture`);
     });
