@@ -76,6 +76,8 @@ export function Screen({
           <View style={[styles.fill, contentStyle]}>{children}</View>
         ) : (
           <ScrollView
+            // Lets a hardware keyboard scroll a page that has only text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
