@@ -14,9 +14,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
 
-// renderRouter installs Reanimated's own mock, which lacks useReducedMotion.
+// renderRouter installs Reanimated's own mock, which lacks css and useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
+  css: { create: (styles: object) => styles },
   useReducedMotion: () => false,
 }));
 
