@@ -14,6 +14,7 @@ export type Fault =
 export interface ProxiedRequest {
   method: string;
   path: string;
+  headers: http.IncomingHttpHeaders;
   bodyByteCount: number;
 }
 
@@ -26,6 +27,8 @@ export class FaultProxy {
   url = '';
   readonly requests: ProxiedRequest[] = [];
   chooseFault: (request: ProxiedRequest) => Fault | null | Promise<Fault | null> = () => null;
+  /** Sees each answer of the server, including those that are then lost. */
+  onResponse: (request: ProxiedRequest, body: Buffer) => void = () => undefined;
   private isOffline = false;
   private readonly sockets = new Set<net.Socket>();
   private readonly server = http.createServer((request, response) => {
@@ -75,7 +78,12 @@ export class FaultProxy {
 
   private async handleRequest(request: http.IncomingMessage, response: http.ServerResponse): Promise<void> {
     const body = Buffer.concat(await request.toArray());
-    const proxiedRequest = { method: request.method ?? '', path: request.url ?? '', bodyByteCount: body.length };
+    const proxiedRequest = {
+      method: request.method ?? '',
+      path: request.url ?? '',
+      headers: request.headers,
+      bodyByteCount: body.length,
+    };
     this.requests.push(proxiedRequest);
     const fault = await this.chooseFault(proxiedRequest);
 
@@ -100,6 +108,7 @@ export class FaultProxy {
     upstream.end(body);
     const [upstreamResponse] = (await once(upstream, 'response')) as [http.IncomingMessage];
     const responseBody = Buffer.concat(await upstreamResponse.toArray());
+    this.onResponse(proxiedRequest, responseBody);
     if (fault?.type === 'lostResponse') return void response.destroy();
     response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers).end(responseBody);
   }

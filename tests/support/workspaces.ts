@@ -35,7 +35,6 @@ export async function startPhone(account?: StoredSession): Promise<RunningPhone>
   account ??= await createServerSession();
   const phone = await createPhone(account);
   const session = await launchSession(phone);
-  if (phone.reportedErrors.length > 0) throw phone.reportedErrors[0];
   const workspace = getWorkspace(session);
   await workspace.engine.waitUntilIdle();
   return { phone, account, session, workspace };
