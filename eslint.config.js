@@ -69,6 +69,8 @@ module.exports = defineConfig(
       'no-restricted-globals': ['error', '__DEV__'],
     },
   },
+  // Playwright reads a fixture's dependencies from the pattern of its first parameter, also if there are none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   LAYERS.map(createLayerConfig),
   prettier,
 );

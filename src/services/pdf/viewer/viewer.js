@@ -58,7 +58,11 @@ function fitToWidth() {
 }
 
 function zoomTo(scale, origin) {
-  if (scale <= fitScale) return fitToWidth();
+  // `updateScale` rounds to two decimals, so it cannot reach the fitted scale.
+  if (scale <= fitScale) {
+    viewer.currentScale = fitScale;
+    return;
+  }
   const scaleFactor = Math.min(scale, fitScale * MAX_ZOOM) / viewer.currentScale;
   viewer.updateScale({ scaleFactor, origin, drawingDelay: REDRAW_DELAY_MS });
 }
