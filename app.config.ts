@@ -72,7 +72,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     versionCode: buildNumber,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: BRAND_COLOR,
+    },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
@@ -116,6 +120,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_COLOR }],
     'expo-sqlite',
+    './plugins/withoutBackgroundFetch',
     './plugins/withoutIosBackup',
     './plugins/withoutMlKitReporting',
   ],
