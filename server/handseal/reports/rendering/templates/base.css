@@ -59,7 +59,7 @@ html {
   /* Inter's contextual alternates would print "->" as an arrow and "2x3" with a multiplication sign. */
   font-variant-ligatures: no-contextual;
   color: var(--text-primary);
-  overflow-wrap: anywhere;
+  overflow-wrap: break-word;
 }
 
 body,

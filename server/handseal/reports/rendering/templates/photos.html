@@ -1,10 +1,5 @@
 {% from "macros.html" import condition_badge, photo_range, picture, reading_value with context %}
 
-{% macro note(label, text) %}
-  <p class="label spaced">{{ label }}</p>
-  <p class="note">{{ text }}</p>
-{% endmacro %}
-
 <section class="photos">
   {% for zone in zones if zone.photos %}
     {% set zone_photos = zone.photos %}
@@ -23,26 +18,31 @@
             </header>
           {% endif %}
           {{ picture(image, t('photo.unavailable')) }}
-          <div class="photo-entries">
-            <p class="label">{{ t('photo.position', number=photo.number, total=manifest.photos | length) }} · {{ record.zone }}</p>
+          {# Labels are bare text, because each element costs the renderer time and memory for every photo. #}
+          <div class="photo-entries label">
             {% if record.condition %}{{ condition_badge(record.condition) }}{% endif %}
+            {{ t('photo.position', number=photo.number, total=manifest.photos | length) }} · {{ record.zone }}
             <h2 class="{{ 'bookmarked' if loop.first }}">{{ record.label }}</h2>
             {% if record.reading and record.reading.value %}
-              <p class="label spaced">{{ t('item.reading') }}</p>
-              <p class="strong">{{ reading_value(record.reading) }}</p>
+              {{ t('item.reading') }}
+              <p class="value">{{ reading_value(record.reading) }}</p>
             {% endif %}
             {% if record.reading and record.reading.serial_number %}
-              <p class="secondary">{{ t('item.serial_number', number=record.reading.serial_number) }}</p>
+              {{ t('photo.serial_number') }}
+              <p class="value">{{ record.reading.serial_number }}</p>
             {% endif %}
-            {% if record.note and not is_note_long %}{{ note(t('item.note'), record.note) }}{% endif %}
+            {% if record.note and not is_note_long %}
+              {{ t('item.note') }}
+              <p class="value note">{{ record.note }}</p>
+            {% endif %}
           </div>
-          <div class="photo-facts">
-            <p class="label spaced">{{ t('photo.captured') }}</p>
-            <p class="strong">{{ localizer.format_timestamp(photo.record.captured_at) }}</p>
-            <p class="label spaced">{{ t('photo.received') }}</p>
-            <p class="strong">{{ localizer.format_timestamp(photo.record.server_received_at) }}</p>
-            <p class="label spaced">{{ t('photo.reported_location' if location else 'photo.location') }}</p>
-            <p class="strong">
+          <div class="photo-facts label">
+            {{ t('photo.captured') }}
+            <p class="value">{{ localizer.format_timestamp(photo.record.captured_at) }}</p>
+            {{ t('photo.received') }}
+            <p class="value">{{ localizer.format_timestamp(photo.record.server_received_at) }}</p>
+            {{ t('photo.reported_location' if location else 'photo.location') }}
+            <p class="value">
               {%- if location -%}
                 {{ location.lat }}, {{ location.lng }}
                 {%- if location.accuracy_m %} (±{{ location.accuracy_m | float | round(0, "ceil") | int }} m){% endif %}
@@ -51,14 +51,15 @@
               {%- endif -%}
             </p>
           </div>
-          <div class="fingerprint">
-            <p class="label">{{ t('photo.fingerprint') }}</p>
+          <div class="fingerprint label">
+            {{ t('photo.fingerprint') }}
             <p class="hash">{{ photo.record.sha256 }}</p>
-            <p class="label">{{ photo.record.archive_path }}</p>
+            {{ photo.record.archive_path }}
           </div>
         </article>
         {% if is_note_long %}
-          <div class="long-note">{{ note(t('photo.note', number=photo.number), record.note) }}</div>
+          <p class="label long-note-label">{{ t('photo.note', number=photo.number) }}</p>
+          <p class="note long-note">{{ record.note }}</p>
         {% endif %}
       {% endfor %}
     {% endfor %}

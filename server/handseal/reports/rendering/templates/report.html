@@ -9,6 +9,7 @@
   <style>
     {% include "base.css" %}
     {% include "cover.css" %}
+    {% include "photos.css" %}
     {% include "sections.css" %}
     @page {
       @bottom-left { content: "{{ t('report.file_hash') }} {{ seal.manifest_hash }}"; }
