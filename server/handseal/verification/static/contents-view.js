@@ -2,7 +2,14 @@
 
 /** @import { Acknowledgement, Contents, Item, Manifest, Photo } from './types.js' */
 
-import { createCardSection, createElement, createFactRow, createParagraph, createSvgElement } from './dom.js';
+import {
+  createCardSection,
+  createElement,
+  createFactRow,
+  createHashRow,
+  createParagraph,
+  createSvgElement,
+} from './dom.js';
 import { formatDecimal, formatTimestamp, translate } from './localization.js';
 
 /** @type {string[]} */
@@ -36,7 +43,7 @@ function createPhoto(photo, item, original) {
     createFactRow(translate('photo.captured'), formatTimestamp(photo.capturedAt)),
     createFactRow(translate('photo.received'), formatTimestamp(photo.serverReceivedAt)),
     createFactRow(translate('photo.reported_location'), location && `${location.lat}, ${location.lng}`),
-    createFactRow(photo.archivePath, photo.sha256, 'hash'),
+    createHashRow(photo.archivePath, photo.sha256),
   );
   const frame = original
     ? createPhotoLink(original, `${item.zone} · ${item.label}`)

@@ -52,9 +52,20 @@ export function createIcon(name) {
  * @param {string} label
  * @param {string | null | undefined} value
  */
-export function createFactRow(label, value, valueClass = 'value') {
+export function createFactRow(label, value) {
   if (!value) return null;
-  return createElement('li', { class: 'row' }, createParagraph('label', label), createParagraph(valueClass, value));
+  return createElement('li', { class: 'row' }, createParagraph('label', label), createParagraph('value', value));
+}
+
+/**
+ * Shows groups of eight characters, which are still copied and found as one string.
+ * @param {string} label
+ * @param {string} hash
+ */
+export function createHashRow(label, hash) {
+  const groups = Array.from(hash.matchAll(/.{1,8}/g), ([group]) => createElement('span', {}, group));
+  const value = createElement('p', { class: 'hash' }, ...groups);
+  return createElement('li', { class: 'row' }, createParagraph('label', label), value);
 }
 
 /**

@@ -230,6 +230,7 @@ details .row:not(summary) {
   font-size: 0.9375rem;
 }
 .hash {
+  max-width: 36ch;
   font:
     0.8125rem/1.54 ui-monospace,
     Menlo,
@@ -237,6 +238,10 @@ details .row:not(summary) {
     'Noto Sans Mono',
     monospace;
   user-select: all;
+}
+.hash span {
+  display: inline-block;
+  margin-right: 0.6ch;
 }
 summary {
   color: var(--text-secondary);

@@ -1,6 +1,6 @@
 /** @import { Checks, Problem, Result, Seal, Verdict } from './types.js' */
 
-import { createCardSection, createElement, createFactRow, createIcon, createParagraph } from './dom.js';
+import { createCardSection, createElement, createFactRow, createHashRow, createIcon, createParagraph } from './dom.js';
 import { formatTimestamp, translate } from './localization.js';
 
 /** @type {Record<Verdict, { tone: string, icon: string }>} Only a checked PDF or archive gets the green check. */
@@ -95,15 +95,15 @@ function createSealSection(seal) {
       'ul',
       {},
       createFactRow(translate('verify.algorithm'), translate('cover.algorithm')),
-      createFactRow(translate('verify.key_id'), seal.keyId, 'hash'),
-      createFactRow(translate('verify.signature'), seal.signature, 'hash'),
+      createHashRow(translate('verify.key_id'), seal.keyId),
+      createHashRow(translate('verify.signature'), seal.signature),
     ),
   );
   return createCardSection(
     translate('verify.seal'),
     createFactRow(translate('verify.timestamp'), formatTimestamp(seal.serverTimestamp)),
     createFactRow(translate('verify.contents'), translate('verify.photo_count', { count: seal.photoCount })),
-    createFactRow(translate('verify.file_hash'), seal.manifestHash, 'hash'),
+    createHashRow(translate('verify.file_hash'), seal.manifestHash),
     createFactRow(translate('disclosure.seal_id'), seal.sealId),
     createElement('li', {}, signatureDetails),
   );

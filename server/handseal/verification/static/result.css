@@ -100,9 +100,12 @@ progress {
   stroke-width: 2.2;
 }
 .check-subject {
+  overflow-wrap: normal;
   flex: 1;
 }
 .check-state {
+  overflow-wrap: normal;
+  text-align: end;
   color: var(--state);
   font-size: 0.9375rem;
   font-weight: 600;

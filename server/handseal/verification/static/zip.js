@@ -120,6 +120,7 @@ async function locateData(file, record, nextOffset) {
     header.getUint32(0, true) === LOCAL_SIGNATURE &&
     header.getUint16(8, true) === record.method &&
     (await file.slice(nameOffset, nameEnd).text()) === record.name &&
+    (record.method !== METHOD_STORED || record.size === record.storedSize) &&
     gapLength >= 0 &&
     gapLength <= MAX_DATA_DESCRIPTOR_LENGTH;
   if (!isConsistent) throw new MalformedZipError(`the local header of ${record.name} differs from the directory`);
