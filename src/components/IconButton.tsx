@@ -1,4 +1,4 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ControlBackground, getControlForeground, type ControlVariant } from './ControlBackground';
 import { Icon, type IconName } from './Icon';
@@ -27,8 +27,15 @@ export function IconButton({ icon, label, variant = 'surface', isChecked, ...tou
       {...touchableProps}
     >
       <ControlBackground variant={shownVariant} isDisabled={isDisabled}>
-        <Icon name={icon} color={getControlForeground(shownVariant, isDisabled)} />
+        <View style={isDisabled && variant !== 'overlay' && styles.disabledIcon}>
+          <Icon name={icon} color={getControlForeground(shownVariant, isDisabled)} />
+        </View>
       </ControlBackground>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // The disabled colour alone equals that of an enabled `plain` button.
+  disabledIcon: { opacity: 0.4 },
+});
