@@ -26,7 +26,7 @@ export const report = {
     },
     zip: {
       title: 'Evidence archive (ZIP)',
-      description: 'Original photos, manifest and signature, for checking. About {{size}}',
+      description: 'Original photos, manifest and signature. About {{size}}',
       save: 'Save the evidence archive',
     },
     preparing: 'Preparing…',

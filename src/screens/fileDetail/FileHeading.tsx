@@ -13,12 +13,9 @@ import { spacing } from '@/theme';
 
 import { TitleSheet } from './TitleSheet';
 
-const DISABLED_OPACITY = 0.35;
-
 export function FileHeading({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
   const [isEditingTitle, setIsEditingTitle] = useState(false);
-  const isLocked = !isEditable(file);
   const metadata = joinDetails([
     t('common.photos', { count: file.photos.length }),
     formatDate(file.createdAt),
@@ -31,15 +28,14 @@ export function FileHeading({ file }: { file: InspectionFile }) {
         <AppText role="heading" variant="title" style={styles.title}>
           {file.title}
         </AppText>
-        <View style={isLocked && styles.disabled}>
-          <IconButton
-            variant="plain"
-            icon="pencil"
-            label={t('fileDetail.titleEdit.open')}
-            isDisabled={isLocked}
-            onPress={() => setIsEditingTitle(true)}
-          />
-        </View>
+
+        <IconButton
+          variant="plain"
+          icon="pencil"
+          label={t('fileDetail.titleEdit.open')}
+          isDisabled={!isEditable(file)}
+          onPress={() => setIsEditingTitle(true)}
+        />
       </View>
       <View style={styles.metadataRow}>
         <StatusBadge status={file.status} />
@@ -65,7 +61,6 @@ export function FileHeading({ file }: { file: InspectionFile }) {
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
   title: { flex: 1, paddingVertical: spacing.xs },
-  disabled: { opacity: DISABLED_OPACITY },
   metadataRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   metadata: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   metadataText: { flexShrink: 1 },

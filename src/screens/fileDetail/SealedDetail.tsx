@@ -43,10 +43,11 @@ export function SealedDetail({ file, seal, onOpenMenu }: SealedDetailProps) {
 
   const header = (
     <>
-      {!isMosaicVisible && <View style={[styles.headerBackground, { height: insets.top + HEADER_HEIGHT }]} />}
+      {!isMosaicVisible && <View style={styles.headerBackground} />}
       <ScreenHeader
         navigation="back"
         variant={variant}
+        title={isMosaicVisible ? undefined : file.title}
         trailing={
           <IconButton
             variant={variant}
@@ -103,6 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     top: 0,
     left: 0,
     right: 0,
+    bottom: 0,
     borderBottomWidth: 1,
     borderBottomColor: colors.separator,
     backgroundColor: colors.background,

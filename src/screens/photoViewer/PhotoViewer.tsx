@@ -21,7 +21,6 @@ import { UploadBadge } from './UploadBadge';
 
 /** The share of the window's height that a photo may take, so that its details stay in view. */
 const MAX_PHOTO_HEIGHT_RATIO = 0.555;
-const DISABLED_OPACITY = 0.45;
 
 interface PhotoViewerProps {
   file: InspectionFile;
@@ -52,14 +51,12 @@ export function PhotoViewer({ file, photo, index, onIndexChange }: PhotoViewerPr
       title={label}
       subtitle={t('fileDetail.photo.position', { zone: item?.zone ?? '', position, photoCount })}
       trailing={
-        <View style={isLocked && styles.disabled}>
-          <IconButton
-            icon="trash-outline"
-            label={t('fileDetail.uploadFailure.deletePhoto')}
-            isDisabled={isLocked}
-            onPress={deleteAndCloseIfEmpty}
-          />
-        </View>
+        <IconButton
+          icon="trash-outline"
+          label={t('fileDetail.uploadFailure.deletePhoto')}
+          isDisabled={isLocked}
+          onPress={deleteAndCloseIfEmpty}
+        />
       }
     />
   );
@@ -120,7 +117,6 @@ export function PhotoViewer({ file, photo, index, onIndexChange }: PhotoViewerPr
 }
 
 const styles = StyleSheet.create({
-  disabled: { opacity: DISABLED_OPACITY },
   stage: { marginHorizontal: spacing.gutter },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md, pointerEvents: 'none' },
   actions: {

@@ -33,7 +33,7 @@ export function SealForm({ file }: { file: InspectionFile }) {
   const outdatedCount = useOutdatedAcknowledgements(file).length;
   const sealing = useMutation({ mutationFn: sealFile, onError: () => playHaptic('error') });
 
-  const isSealing = sealing.isPending || file.status === 'sealing';
+  const isSealing = sealing.isPending || sealing.isSuccess || file.status === 'sealing';
   const isReady = isSealable(file) && outdatedCount === 0;
   const isSealIncluded = purchase.selection?.product === file.type;
   // The credit of a purchase that also seals arrives a moment before the purchase resolves.
