@@ -5,7 +5,6 @@ export const fileDetail = {
   menu: {
     open: 'More actions',
     checklist: 'Checklist',
-    rooms: 'Rooms',
     share: 'Share',
     deleteFile: 'Delete file',
   },

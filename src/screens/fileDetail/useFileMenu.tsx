@@ -27,7 +27,7 @@ export function useFileMenu(file: InspectionFile) {
       onPress: () => router.navigate(`/files/${file.id}/checklist`),
     },
     {
-      label: t('fileDetail.menu.rooms'),
+      label: t(`checklist.rooms.title.${file.type}`),
       icon: 'grid-outline',
       isDisabled: !isEditable(file),
       onPress: () => router.navigate(`/files/${file.id}/rooms`),
