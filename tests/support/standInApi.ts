@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import axios, { type AxiosInstance } from 'axios';
 
@@ -26,7 +27,9 @@ export type StandInApi = ReturnType<typeof createStandInApi>;
 
 /** Calls the stand-in server at `url` from outside the app. */
 export function createStandInApi(url: string) {
-  const client = axios.create({ baseURL: url, proxy: false });
+  // A reused connection would race the server's idle timeout.
+  const options = { baseURL: url, proxy: false, httpAgent: new Agent({ keepAlive: false }) } as const;
+  const client = axios.create(options);
 
   async function listMail(email: string): Promise<Mail[]> {
     return (await client.get<Mail[]>('/dev/mail', { params: { to: email } })).data;
@@ -50,7 +53,7 @@ export function createStandInApi(url: string) {
       await client.post('/auth/code', { email });
       const { data } = await client.post<StoredSession>('/auth/verify', { email, code: await getSignInCode(email) });
       const headers = { Authorization: `Bearer ${data.token}` };
-      return { ...data, client: axios.create({ baseURL: url, proxy: false, headers }) };
+      return { ...data, client: axios.create({ ...options, headers }) };
     },
     /** Replaces all faults; `{}` clears them. */
     async setFaults(faults: Faults): Promise<void> {
