@@ -63,7 +63,7 @@ export const verify = {
   },
   checks: {
     title: 'What was checked',
-    subjects: { seal: 'Seal and timestamp', report: 'Report pages', photos: 'Original photos and entries' },
+    subjects: { seal: 'Seal and timestamp', report: 'Report pages', photos: 'Original photos' },
     states: { passed: 'Confirmed', failed: 'Failed', unchecked: 'Not checked' },
   },
   segments: { label: 'Seal', summary: 'Summary', details: 'Details' },

@@ -64,7 +64,7 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
         />
       )}
       <ScanFrame />
-      <View style={[styles.controls, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <View style={[styles.controls, { paddingBottom: insets.bottom + spacing.lg }]}>
         <TextBand text={t(showRepeatedResult ? 'verify.scanner.repeatedHint' : 'verify.scanner.hint')} />
         <View style={styles.actions}>
           {showRepeatedResult && (

@@ -10,10 +10,10 @@ import type { Verdict } from './useVerdict';
 type Action = 'checkPdf' | 'checkReportPdf' | 'checkAnotherPdf' | 'scan' | 'scanAgain' | 'scanAnother' | 'retry';
 
 const ACTIONS_BY_VERDICT: Record<Verdict, { primary?: Action; secondary?: Action }> = {
-  genuineLink: { primary: 'checkReportPdf', secondary: 'scanAnother' },
+  genuineLink: { primary: 'checkReportPdf' },
   validReport: { secondary: 'scanAnother' },
-  otherSeal: { primary: 'checkAnotherPdf', secondary: 'scanAnother' },
-  unknownReport: { primary: 'checkAnotherPdf', secondary: 'scan' },
+  otherSeal: { primary: 'checkAnotherPdf' },
+  unknownReport: { primary: 'checkAnotherPdf' },
   revokedKey: { secondary: 'scanAnother' },
   invalidSeal: { primary: 'scanAgain' },
   notACode: { primary: 'scanAgain', secondary: 'checkPdf' },

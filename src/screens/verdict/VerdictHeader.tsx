@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-import type { IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconCircle } from '@/components/IconCircle';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { playHaptic } from '@/services/haptics';
@@ -19,18 +19,18 @@ interface Appearance {
   haptic?: 'selection' | 'success' | 'error';
 }
 
-const FAILURE: Appearance = { icon: 'close', tone: 'error', haptic: 'error' };
+const FAILURE: Appearance = { icon: 'close-circle', tone: 'error', haptic: 'error' };
 
 /** Only a checked PDF gets the green check. */
 const APPEARANCES: Record<Verdict, Appearance> = {
-  validReport: { icon: 'checkmark', tone: 'success', haptic: 'success' },
+  validReport: { icon: 'checkmark-circle', tone: 'success', haptic: 'success' },
   genuineLink: { icon: 'qr-code-outline', haptic: 'selection' },
   noInput: { icon: 'document-text-outline' },
   invalidSeal: FAILURE,
   notACode: FAILURE,
   otherSeal: FAILURE,
   unknownReport: FAILURE,
-  revokedKey: { icon: 'alert', tone: 'warning', haptic: 'error' },
+  revokedKey: { icon: 'alert-circle', tone: 'warning', haptic: 'error' },
   offline: { icon: 'cloud-offline-outline' },
   serverError: { icon: 'alert-circle-outline' },
 };
@@ -61,7 +61,7 @@ export function VerdictHeader({ verdict }: { verdict: Verdict }) {
   return (
     <View style={styles.header}>
       <Animated.View style={[styles.icon, isMotionReduced ? FADE_IN : SCALE_IN]}>
-        <IconCircle icon={icon} size={80} color={tone && 'background'} backgroundColor={tone} />
+        {tone ? <Icon name={icon} size={96} color={tone} /> : <IconCircle icon={icon} size={78} />}
       </Animated.View>
       <AppText role="heading" variant="title" color={tone} align="center">
         {title}
@@ -75,5 +75,5 @@ export function VerdictHeader({ verdict }: { verdict: Verdict }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingBottom: spacing.xs },
-  icon: { alignSelf: 'center', marginBottom: spacing.sm },
+  icon: { height: 96, alignItems: 'center', justifyContent: 'center' },
 });
