@@ -50,5 +50,5 @@ def apply_item_change(item: ItemRow, change: ItemFields, *, has_photos: bool) ->
     item.sqlmodel_update(change.get_changes(exclude={"id", "state"}))
     if change.state is ItemState.SKIPPED and item.skip_reason is None:
         raise ApiError(ErrorReason.INVALID_REQUEST, f"Item {item.id} has state=skipped but no skipReason")
-    if has_photos or change.state is ItemState.TODO:
+    if change.state is ItemState.TODO or has_photos:
         item.skip_reason = None
