@@ -14,6 +14,9 @@ const MODULE_NAME_MAPPER = {
   '^@assets/(.*)$': '<rootDir>/assets/$1',
   // The React Native build needs XMLHttpRequest, which Jest does not have.
   '^axios$': require.resolve('axios'),
+  // Metro takes the source. In the CommonJS build, Babel does not recognize the gesture callbacks as worklets.
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
 };
 
 // Packages that publish only ES modules, in addition to those that jest-expo lists.
