@@ -2,8 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/contexts/ServicesContext';
-import { useUser } from '@/hooks/useAccount';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { readAccountValue } from '@/db/accountValues';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -58,8 +58,7 @@ interface LocationChoice {
 }
 
 export function useLocationChoice(): LocationChoice {
-  const { location } = useServices();
-  const locationDefault = useUser()?.locationDefault ?? 'ask';
+  const { database, services } = useWorkspace();
   const [isOpen, setIsOpen] = useState(false);
   const questionRef = useRef<{ answer?: LocationAnswer; resolve(answer: LocationAnswer): void }>(null);
 
@@ -83,8 +82,10 @@ export function useLocationChoice(): LocationChoice {
   }
 
   async function chooseLocation(): Promise<LocationAnswer> {
+    const user = await database.read((sql) => readAccountValue(sql, 'user'));
+    const locationDefault = user?.locationDefault ?? 'ask';
     const answer = locationDefault === 'ask' ? await askQuestion() : locationDefault === 'on';
-    return answer && location.requestPermission().catch(() => false);
+    return answer && services.location.requestPermission().catch(() => false);
   }
 
   return {
