@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -16,6 +16,9 @@ import { radii, spacing } from '@/theme';
 
 import { EmptyMosaic, PhotoMosaic } from './PhotoMosaic';
 
+/** Below this width, a row's text needs the space of its trailing mark. */
+const MIN_WINDOW_WIDTH_FOR_MARK = 360;
+
 interface FileCardProps {
   file: FileListEntry;
   isLarge: boolean;
@@ -28,6 +31,7 @@ export function FileCard({ file, isLarge, onPress, onDelete }: FileCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const coverPhotos = useCoverPhotos(file.id);
+  const hasTrailingMark = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_MARK;
   const summary = t('files.summary', { count: file.photoCount, date: formatDate(file.createdAt) });
   const reminder = isSealable(file) ? t('files.notSealedYet') : null;
   const labels = [file.title, t(`templates.types.${file.type}`), summary, t(`common.status.${file.status}`), reminder];
@@ -83,11 +87,12 @@ export function FileCard({ file, isLarge, onPress, onDelete }: FileCardProps) {
             {heading}
             {status}
           </View>
-          {file.status === 'sealed' ? (
-            <SealMark size={40} />
-          ) : (
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
-          )}
+          {hasTrailingMark &&
+            (file.status === 'sealed' ? (
+              <SealMark size={40} />
+            ) : (
+              <Icon name="chevron-forward" size={18} color="textSecondary" />
+            ))}
         </>
       )}
     </Touchable>

@@ -14,13 +14,16 @@ import { spacing } from '@/theme';
 
 /** The height that the name, the form and the insets need. The illustration gets the rest. */
 const RESERVED_HEIGHT = 470;
+const NOTICE_HEIGHT = 100;
 const STACK_ASPECT_RATIO = 1.35;
-const MIN_STACK_WIDTH = 120;
+const MIN_STACK_WIDTH = 170;
 const MAX_STACK_WIDTH = 350;
+const STANDALONE_MARK_SIZE = 80;
 
-export function SignInHero() {
+export function SignInHero({ noticeCount }: { noticeCount: number }) {
   const { t } = useTranslation();
-  const availableHeight = useWindowDimensions().height - useKeyboardHeight() - RESERVED_HEIGHT;
+  const reservedHeight = RESERVED_HEIGHT + noticeCount * NOTICE_HEIGHT + useKeyboardHeight();
+  const availableHeight = useWindowDimensions().height - reservedHeight;
   const stackWidth = Math.min(MAX_STACK_WIDTH, availableHeight * STACK_ASPECT_RATIO);
   const markSize = stackWidth / 4;
 
@@ -32,6 +35,9 @@ export function SignInHero() {
           <Image source={entranceDoor} alt="" style={StyleSheet.absoluteFill} />
           <Image source={livingRoomWall} alt="" style={StyleSheet.absoluteFill} />
         </PhotoStack>
+      )}
+      {stackWidth < MIN_STACK_WIDTH && availableHeight >= STANDALONE_MARK_SIZE && (
+        <SealMark size={STANDALONE_MARK_SIZE} />
       )}
       <AppText role="heading" variant="largeTitle" align="center">
         {t('signIn.appName')}

@@ -79,7 +79,7 @@ export function SignInScreen() {
         </>
       }
     >
-      <SignInHero />
+      <SignInHero noticeCount={[expiredEmail, isOffline].filter(Boolean).length} />
       {!!expiredEmail && <Notice tone="info" title={t('signIn.expired.title')} message={t('signIn.expired.message')} />}
       {isOffline && (
         <Notice
