@@ -45,7 +45,7 @@ export function PurchaseFooter({ purchase, isSealIncluded, isDisabled, declinedM
   }
 
   function renderButton() {
-    if (purchase.isStoreUnavailable) return <Button label={t('common.retry')} onPress={purchase.reconnect} />;
+    if (purchase.isStoreUnavailable) return <Button label={t('common.retry')} onPress={purchase.reloadProducts} />;
     if (!selection) return <Button label={t('seal.buyCredit')} isDisabled onPress={onBuy} />;
     if (isBuying || pendingProduct === selection.product) {
       return <Button label={t('seal.processing')} isLoading onPress={onBuy} />;

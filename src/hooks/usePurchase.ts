@@ -73,6 +73,9 @@ export function usePurchase(defaultProduct: Product) {
     },
 
     restorePurchases: () => restoring.mutate(),
-    reconnect: () => Promise.all([engine.syncNow(), productQuery.refetch()]),
+    reloadProducts(): void {
+      void engine.syncNow();
+      void productQuery.refetch();
+    },
   };
 }
