@@ -7,13 +7,19 @@ import { getReadingSpecification, parseReading, type ParsedReading, type Reading
 import { createOptionalTextSchema, createRequiredTextSchema } from './text';
 import type { Item } from './types';
 
+export const AMBIGUOUS_READING_ERROR = 'capture.reading.ambiguous';
+
 const readingEntrySchema = z.object({
   text: z.string(),
   /** The value that `text` is known to mean, because it was stored or chosen. Typing clears it. */
   confirmedValue: z.string().nullable(),
 });
 
-export type ReadingEntry = z.infer<typeof readingEntrySchema>;
+type ReadingEntry = z.infer<typeof readingEntrySchema>;
+
+export function buildReadingEntry(value: string | null): ReadingEntry {
+  return { text: formatDecimal(value ?? ''), confirmedValue: value };
+}
 
 function resolveEntry({ text, confirmedValue }: ReadingEntry, specification: ReadingSpecification): ParsedReading {
   return confirmedValue === null ? parseReading(text, specification) : { status: 'valid', value: confirmedValue };
@@ -32,7 +38,7 @@ export function createItemDetailsSchema(specification: ReadingSpecification | nu
         if (!specification) return entry.confirmedValue;
         const reading = resolveEntry(entry, specification);
         if (reading.status === 'valid') return reading.value;
-        if (reading.status === 'ambiguous') context.addIssue('capture.reading.ambiguous');
+        if (reading.status === 'ambiguous') context.addIssue(AMBIGUOUS_READING_ERROR);
         if (reading.status === 'invalid') context.addIssue(`capture.reading.errors.${specification.kind}`);
         return null;
       }),
@@ -48,13 +54,12 @@ export type ItemDetails = z.output<ReturnType<typeof createItemDetailsSchema>>;
 
 /** `baselineUnit` is the default unit, so that the two readings can be compared. */
 export function getItemDetailsValues(item: Item, baselineUnit?: string): ItemDetailsValues {
-  const value = item.reading?.value ?? null;
   return {
     label: item.label,
     condition: item.condition,
     note: item.note ?? '',
     unit: item.reading?.unit ?? baselineUnit ?? getReadingSpecification(item.templateKey)?.units[0] ?? '',
     serialNumber: item.reading?.serialNumber ?? '',
-    entry: { text: formatDecimal(value ?? ''), confirmedValue: value },
+    entry: buildReadingEntry(item.reading?.value ?? null),
   };
 }

@@ -13,7 +13,13 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useFileEdit } from '@/hooks/useFileEdit';
 import { useFormSheet } from '@/hooks/useFormSheet';
 import { findBaselineItem, getItemPhotos } from '@/inspection/checklist';
-import { createItemDetailsSchema, getItemDetailsValues, type ItemDetails } from '@/inspection/itemDetails';
+import {
+  AMBIGUOUS_READING_ERROR,
+  buildReadingEntry,
+  createItemDetailsSchema,
+  getItemDetailsValues,
+  type ItemDetails,
+} from '@/inspection/itemDetails';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import { getReadingSpecification } from '@/inspection/readings';
 import type { InspectionFile, Item, Photo } from '@/inspection/types';
@@ -21,6 +27,7 @@ import type { InspectionFile, Item, Photo } from '@/inspection/types';
 import { BaselineSummary } from './BaselineSummary';
 import { ConditionPicker } from './ConditionPicker';
 import { PhotoStrip } from './PhotoStrip';
+import { ReadingChoice } from './ReadingChoice';
 import { ReadingField } from './ReadingField';
 
 interface ItemDetailsSheetProps {
@@ -39,11 +46,11 @@ export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }
   const photos = getItemPhotos(file, item.id);
   const baselineItem = findBaselineItem(file, item);
   const specification = getReadingSpecification(item.templateKey);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(createItemDetailsSchema(specification)),
     defaultValues: getItemDetailsValues(item, baselineItem?.reading?.unit),
   });
-  const { isDirty, dirtyFields } = formState;
+  const { isDirty, dirtyFields, errors } = formState;
   const { field: conditionField } = useController({ control, name: 'condition' });
   const { sheetProps, closeSheet } = useFormSheet({ hasUnsavedText: isDirty, onClosed });
 
@@ -65,6 +72,11 @@ export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }
     })();
   }
 
+  function saveChosenValue(value: string) {
+    setValue('entry', buildReadingEntry(value), { shouldDirty: true });
+    return saveAndClose();
+  }
+
   async function confirmRemoval() {
     const isConfirmed = await presentation.confirm({
       title: t('capture.detailsSheet.removeTitle', { label: item.label }),
@@ -81,7 +93,13 @@ export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }
       {...sheetProps}
       title={item.label}
       subtitle={t('capture.detailsSheet.subtitle', { zone: item.zone, count: photos.length })}
-      footer={<Button label={t('common.save')} onPress={() => saveAndClose()} />}
+      footer={
+        errors.entry?.message === AMBIGUOUS_READING_ERROR ? (
+          <ReadingChoice control={control} onChoose={saveChosenValue} />
+        ) : (
+          <Button label={t('common.save')} onPress={() => saveAndClose()} />
+        )
+      }
     >
       <PhotoStrip
         photos={photos}

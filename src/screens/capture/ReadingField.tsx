@@ -2,11 +2,10 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RadioRow } from '@/components/RadioRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
-import type { ItemDetails, ItemDetailsValues } from '@/inspection/itemDetails';
-import { formatReading, MAX_READING_LENGTH, parseReading, type ReadingSpecification } from '@/inspection/readings';
+import { AMBIGUOUS_READING_ERROR, type ItemDetails, type ItemDetailsValues } from '@/inspection/itemDetails';
+import { MAX_READING_LENGTH, type ReadingSpecification } from '@/inspection/readings';
 import { spacing } from '@/theme';
 
 interface ReadingFieldProps {
@@ -14,18 +13,16 @@ interface ReadingFieldProps {
   specification: ReadingSpecification;
 }
 
-/** The number and its unit. Once an ambiguous number is submitted, its meanings are offered. */
 export function ReadingField({ control, specification }: ReadingFieldProps) {
   const { t } = useTranslation();
   const {
     field: { ref, value: entry, onChange },
-    fieldState: { error, isDirty },
-    formState: { isSubmitted },
+    fieldState: { error },
   } = useController({ control, name: 'entry' });
   const { field: unitField } = useController({ control, name: 'unit' });
   const { kind, units } = specification;
-  const reading = parseReading(entry.text, specification);
-  const meanings = isSubmitted && isDirty && reading.status === 'ambiguous' ? reading.values : [];
+  // `ReadingChoice` shows this error, in the sheet's footer.
+  const errorKey = error?.message === AMBIGUOUS_READING_ERROR ? undefined : error?.message;
 
   return (
     <View>
@@ -35,25 +32,12 @@ export function ReadingField({ control, specification }: ReadingFieldProps) {
         label={t(`capture.reading.labels.${kind}`)}
         value={entry.text}
         suffix={unitField.value}
-        error={error && t(error.message ?? '', { defaultValue: t('common.invalidValue') })}
+        error={errorKey && t(errorKey, { defaultValue: t('common.invalidValue') })}
         maxLength={MAX_READING_LENGTH}
         inputMode={kind === 'count' ? 'numeric' : 'decimal'}
         enterKeyHint="done"
         onChangeText={(text) => onChange({ text, confirmedValue: null })}
       />
-      {meanings.length > 0 && (
-        <View role="radiogroup" aria-label={t('capture.reading.meaning')}>
-          {meanings.map((value) => (
-            <RadioRow
-              key={value}
-              title={formatReading({ value, unit: unitField.value }) ?? value}
-              subtitle={t(value.includes('.') ? 'capture.reading.withDecimals' : 'capture.reading.wholeNumber')}
-              isSelected={value === entry.confirmedValue}
-              onSelect={() => onChange({ text: entry.text, confirmedValue: value })}
-            />
-          ))}
-        </View>
-      )}
       {units.length > 1 && (
         <View style={styles.units}>
           <SegmentedControl

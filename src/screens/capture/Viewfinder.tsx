@@ -12,6 +12,7 @@ import { spacing } from '@/theme';
 
 import { BaselineControls, BaselineOverlay, useBaselinePhoto } from './BaselineReference';
 import { ShutterFlash } from './ShutterFlash';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const ASPECT_RATIO = 3 / 4;
 
@@ -39,6 +40,7 @@ interface ViewfinderProps {
 export function Viewfinder(props: ViewfinderProps) {
   const { cameraRef, isActive, isReady, exposureCount, baseline, baselineItem, band, onStatusChange } = props;
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const fullHeight = useWindowDimensions().width / ASPECT_RATIO;
   const [height, setHeight] = useState(fullHeight);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -67,7 +69,7 @@ export function Viewfinder(props: ViewfinderProps) {
         <ShutterFlash exposureCount={exposureCount} />
       </View>
       <View style={styles.controls}>
-        <View style={styles.topRow}>
+        <View style={[styles.topRow, isNarrow && styles.narrowTopRow]}>
           <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
           <AccountSyncIndicator variant="overlay" />
           <ZoomButton factor={zoomFactor} onPress={selectNextZoom} />
@@ -87,8 +89,8 @@ export function Viewfinder(props: ViewfinderProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  viewfinder: { flexShrink: 1, alignItems: 'center', overflow: 'hidden' },
-  frame: { flex: 1, backgroundColor: colors.surface },
+  viewfinder: { flexShrink: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: colors.surface },
+  frame: { flex: 1 },
   controls: { position: 'absolute', inset: 0 },
   topRow: {
     flexDirection: 'row',
@@ -99,4 +101,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
   },
+  narrowTopRow: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
 }));
