@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { useEffect, useImperativeHandle, useRef, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,16 @@ import { TestWebSocket } from './webSocket';
 import { getWorkspace, launchSession, waitUntilIdle, type RunningPhone } from './workspaces';
 
 globalThis.WebSocket = TestWebSocket;
+
+// React Query's cache timers run for minutes, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+let getRenderedPathname = () => '';
 
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 20_000 });
@@ -80,6 +91,7 @@ export async function renderAppOnPhone(phone: TestPhone, initialUrl = '/') {
   }
   const router = renderRouter('src/app', { initialUrl, wrapper: Wrapper });
   jest.useRealTimers();
+  getRenderedPathname = router.getPathname;
   addCleanUp(async () => {
     router.unmount();
     await session.state.getState().workspace?.close();
@@ -110,5 +122,5 @@ export async function renderApp(arrange?: (running: RunningPhone) => Promise<str
 }
 
 export async function waitForPathname(pathname: string): Promise<void> {
-  await waitFor(() => expect(screen).toHavePathname(pathname));
+  await waitFor(() => expect(getRenderedPathname()).toBe(pathname));
 }

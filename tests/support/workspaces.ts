@@ -1,8 +1,8 @@
 import { readFile } from '@/db/fileQueries';
+import type { NewFile } from '@/inspection/checklist';
 import { buildChecklist } from '@/inspection/templates';
 import type { InspectionFile } from '@/inspection/types';
 import type { Services, StoredSession } from '@/services/types';
-import type { NewFile } from '@/sync/edits';
 import { createSession, type Session } from '@/sync/session';
 import type { Workspace } from '@/sync/workspace';
 
