@@ -33,6 +33,7 @@ class Mail:
     to: str
     subject: str
     text: str
+    html: str
 
 
 class MailSender(Protocol):
