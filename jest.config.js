@@ -43,6 +43,8 @@ function createPhoneProject(displayName, preset) {
 }
 
 module.exports = {
+  // The default leaves one core free, which is half of a 2-core CI machine.
+  maxWorkers: process.env.CI ? '100%' : '50%',
   globalSetup: '<rootDir>/tests/support/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
   projects: [
