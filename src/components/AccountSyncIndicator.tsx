@@ -4,7 +4,7 @@ import { useIsOffline, usePendingCount } from '@/hooks/useSyncStatus';
 import { SyncIndicator } from './SyncIndicator';
 
 /** The signed-in account's sync state. A tap retries at once. */
-export function AccountSyncIndicator({ variant }: { variant?: 'surface' | 'overlay' }) {
+export function AccountSyncIndicator({ variant, isCompact }: { variant?: 'surface' | 'overlay'; isCompact?: boolean }) {
   const { engine } = useWorkspace();
   const isOffline = useIsOffline();
   const pendingCount = usePendingCount();
@@ -13,6 +13,7 @@ export function AccountSyncIndicator({ variant }: { variant?: 'surface' | 'overl
       isOffline={isOffline}
       pendingCount={pendingCount}
       variant={variant}
+      isCompact={isCompact}
       onPress={() => void engine.syncNow()}
     />
   );

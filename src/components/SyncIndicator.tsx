@@ -10,15 +10,23 @@ interface SyncIndicatorProps {
   pendingCount: number;
   onPress?: PressHandler;
   variant?: 'surface' | 'overlay';
+  /** While photos are pending, only the icon shows that the phone is offline. */
+  isCompact?: boolean;
 }
 
-export function SyncIndicator({ isOffline, pendingCount, onPress, variant = 'surface' }: SyncIndicatorProps) {
+export function SyncIndicator({
+  isOffline,
+  pendingCount,
+  onPress,
+  variant = 'surface',
+  isCompact,
+}: SyncIndicatorProps) {
   const { t } = useTranslation();
   const overlayColor = variant === 'overlay' ? 'textOnOverlay' : undefined;
 
-  function getLabel() {
+  function getLabel(isShort = false) {
     if (pendingCount === 0) return t(isOffline ? 'common.sync.offline' : 'common.sync.synced');
-    return t(isOffline ? 'common.sync.offlinePending' : 'common.sync.pending', { count: pendingCount });
+    return t(isOffline && !isShort ? 'common.sync.offlinePending' : 'common.sync.pending', { count: pendingCount });
   }
 
   function renderIcon() {
@@ -27,5 +35,13 @@ export function SyncIndicator({ isOffline, pendingCount, onPress, variant = 'sur
     return <Icon name="cloud-done-outline" size={20} color={overlayColor ?? 'success'} />;
   }
 
-  return <PillButton label={getLabel()} leading={renderIcon()} variant={variant} onPress={onPress} />;
+  return (
+    <PillButton
+      label={getLabel(isCompact)}
+      aria-label={getLabel()}
+      leading={renderIcon()}
+      variant={variant}
+      onPress={onPress}
+    />
+  );
 }
