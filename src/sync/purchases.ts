@@ -22,7 +22,13 @@ export function createPurchases(context: AccountContext) {
   async function submitReceipt(receipt: StoreReceipt): Promise<PurchaseStatus> {
     const { data: purchase } = await api.createPurchase({ client, body: receipt });
     await pullCredits(context);
-    if (purchase.status !== 'pending') await billing.finish(receipt).catch(context.services.crashReporter.reportError);
+    if (purchase.status === 'pending') return purchase.status;
+    await billing.finish(receipt).catch(context.services.crashReporter.reportError);
+    // A pending payment that fails adds no credit, so only its receipt can end the wait.
+    await database.write(async (sql) => {
+      const pendingPurchase = await readAccountValue(sql, 'pendingPurchase');
+      if (pendingPurchase?.product === purchase.product) await writeAccountValue(sql, 'pendingPurchase', null);
+    });
     return purchase.status;
   }
 
@@ -45,7 +51,6 @@ export function createPurchases(context: AccountContext) {
       await database.write((sql) => writeAccountValue(sql, 'pendingPurchase', pendingPurchase));
       const status = result.receipt ? await submitReceipt(result.receipt).catch(() => 'pending') : 'pending';
       if (status === 'pending') return 'pending';
-      await database.write((sql) => writeAccountValue(sql, 'pendingPurchase', null));
       if (status !== 'paid') throw new AppError('payment_declined', `The purchase has status=${status}.`);
       return 'paid';
     },

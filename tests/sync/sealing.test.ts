@@ -2,7 +2,7 @@ import { readAccountValue } from '@/db/accountValues';
 import { isSealConsistent } from '@/sync/sealCheck';
 
 import type { ProxiedRequest } from '../support/faultProxy';
-import { getServerFile, grantCredits } from '../support/testApi';
+import { createStoreReceipt, getServerFile, grantCredits } from '../support/testApi';
 import {
   capturePhoto,
   createReadyFile,
@@ -200,6 +200,18 @@ describe('a purchase', () => {
 
     expect(outcome).toBe('pending');
     expect(finish).not.toHaveBeenCalled();
+  });
+
+  it('stops being pending when its receipt reports a failure', async () => {
+    const running = await startPhone();
+    running.phone.storeResult = 'pending';
+    await running.workspace.purchases.buy('home');
+    // The server's `paymentResult` fault would also decline the purchases of concurrent tests.
+    jest.spyOn(running.workspace.client, 'post').mockResolvedValueOnce({ data: { product: 'home', status: 'failed' } });
+
+    await running.workspace.purchases.submitReceipt(await createStoreReceipt(running.account.user.id, 'home'));
+
+    expect(await readValue(running, 'pendingPurchase')).toBeNull();
   });
 
   it('stops being pending when its credit arrives', async () => {
