@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccountSyncIndicator } from '@/components/AccountSyncIndicator';
 import { AppText } from '@/components/AppText';
@@ -15,12 +15,16 @@ import { findNextTodoItem } from '@/inspection/checklist';
 import { getFileProgress, isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
 import { joinDetails } from '@/lang/format';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { RecordSection } from '../fileRecord/RecordSection';
 import { FileHeading } from './FileHeading';
 import { ChangeRefusalNotice, NotSealedNotice, RecoveryNotice, UploadFailureNotices } from './FileNotices';
 import { PhotoGrid } from './PhotoGrid';
+
+/** What the gutters and the three buttons take of the header's width. */
+const HEADER_CONTROLS_WIDTH = 2 * spacing.gutter + 3 * (sizes.touchTarget + spacing.sm);
+const MIN_FULL_INDICATOR_WIDTH = 190;
 
 interface DraftDetailProps {
   file: InspectionFile;
@@ -31,6 +35,7 @@ interface DraftDetailProps {
 export function DraftDetail({ file, onOpenMenu, onDelete }: DraftDetailProps) {
   const { t } = useTranslation();
   const { photoCount, verifiedPhotoCount, queuedPhotoCount, failedPhotoCount, todoItemCount } = getFileProgress(file);
+  const indicatorWidth = useWindowDimensions().width - HEADER_CONTROLS_WIDTH;
   const nextItem = findNextTodoItem(file.items);
   const openCapture = () => router.navigate(`/files/${file.id}/capture${nextItem ? `?itemId=${nextItem.id}` : ''}`);
 
@@ -39,7 +44,9 @@ export function DraftDetail({ file, onOpenMenu, onDelete }: DraftDetailProps) {
       navigation="back"
       trailing={
         <>
-          <AccountSyncIndicator />
+          <View style={{ maxWidth: indicatorWidth }}>
+            <AccountSyncIndicator isCompact={indicatorWidth < MIN_FULL_INDICATOR_WIDTH} />
+          </View>
           <IconButton
             icon="camera-outline"
             label={t('fileDetail.takePhotos')}

@@ -13,7 +13,10 @@ export function PhotoDetails({ photo, note }: { photo: Photo; note: string | nul
   const { sha256, capturedAt, serverReceivedAt, location } = photo;
 
   function formatLocation({ lat, lng, accuracyM }: Location): string {
-    const coordinates = { lat: lat.toFixed(COORDINATE_DIGIT_COUNT), lng: lng.toFixed(COORDINATE_DIGIT_COUNT) };
+    const coordinates = {
+      latitude: lat.toFixed(COORDINATE_DIGIT_COUNT),
+      longitude: lng.toFixed(COORDINATE_DIGIT_COUNT),
+    };
     return accuracyM === null
       ? t('fileDetail.photo.coordinates', coordinates)
       : t('fileDetail.photo.coordinatesWithAccuracy', { ...coordinates, accuracy: Math.ceil(accuracyM) });

@@ -1,0 +1,64 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+
+import { getReportPath } from '@/db/paths';
+
+import { pressButton } from '../support/queries';
+import { renderApp } from '../support/renderApp';
+import { createSealedFile } from '../support/workspaces';
+
+const LOADED_SUBTITLE = 'PDF report · 4 pages';
+
+function openReport({ isOffline = false, isStored = true } = {}) {
+  return renderApp(async (running) => {
+    const { phone, workspace } = running;
+    const file = await createSealedFile(running, { title: 'Flat 3/B' });
+    await workspace.downloads.fetchReport(file.id);
+    if (!isStored) await phone.fileStorage.delete(workspace.resolvePath(getReportPath(file.id)));
+    phone.setOffline(isOffline);
+    return `/files/${file.id}/report`;
+  });
+}
+
+it('shows a stored report offline', async () => {
+  await openReport({ isOffline: true });
+
+  expect(await screen.findByText(LOADED_SUBTITLE)).toBeOnTheScreen();
+});
+
+it('downloads a missing report when the connection returns', async () => {
+  const { phone, workspace } = await openReport({ isOffline: true, isStored: false });
+  await screen.findByText(/This report is not on your phone yet/);
+  await act(() => workspace.engine.waitUntilIdle());
+
+  act(() => phone.setOffline(false));
+
+  expect(await screen.findByText(LOADED_SUBTITLE)).toBeOnTheScreen();
+});
+
+it('saves the report under a safe name', async () => {
+  const { phone } = await openReport();
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(phone.savedFiles).toMatchObject([{ fileName: 'Flat 3 B.pdf' }]));
+});
+
+it('shares the evidence archive', async () => {
+  const { phone } = await openReport();
+
+  await pressButton('Share');
+  await pressButton(/^Evidence archive/);
+
+  await waitFor(() => expect(phone.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]));
+});
+
+it('aborts the download of the archive when it is cancelled', async () => {
+  const { services } = await openReport();
+  const download = jest.spyOn(services.fileTransfer, 'download').mockReturnValue(new Promise(() => undefined));
+  await pressButton('Share');
+  await pressButton(/^Evidence archive/);
+
+  await pressButton('Cancel download');
+
+  expect(download.mock.lastCall?.[0].signal.aborted).toBe(true);
+});
