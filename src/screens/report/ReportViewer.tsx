@@ -61,7 +61,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
           onRetry={() => setHasFailed(false)}
         />
       ) : (
-        <>
+        <View style={[styles.pages, { backgroundColor: colors.surfaceStrong }]}>
           <PdfView
             path={path}
             backgroundColor={colors.surfaceStrong}
@@ -73,7 +73,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
               <LoadingState />
             </View>
           )}
-        </>
+        </View>
       )}
       {exportSheet}
     </Screen>
@@ -81,6 +81,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
 }
 
 const styles = StyleSheet.create({
+  pages: { flex: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   action: { flexGrow: 1, flexBasis: 130, paddingHorizontal: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CreditSummary } from '@/components/CreditSummary';
@@ -25,9 +25,13 @@ import { radii, spacing } from '@/theme';
 import { CreditFooter } from './CreditFooter';
 import { SealChecks } from './SealChecks';
 
+/** On a shorter window, the photos would push the checks under the footer. */
+const MIN_HEIGHT_FOR_PHOTOS = 700;
+
 export function SealForm({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
   const { sealFile } = useWorkspace();
+  const windowHeight = useWindowDimensions().height;
   const purchase = usePurchase(file.type);
   const credits = getCreditsForType(useCredits(), file.type);
   const outdatedCount = useOutdatedAcknowledgements(file).length;
@@ -71,7 +75,7 @@ export function SealForm({ file }: { file: InspectionFile }) {
 
   return (
     <Screen header={<ScreenHeader navigation="close" title={t('seal.title')} />} footer={footer}>
-      {coverPhotos.length > 0 && (
+      {windowHeight >= MIN_HEIGHT_FOR_PHOTOS && coverPhotos.length > 0 && (
         <View style={styles.photos}>
           {coverPhotos.map((photo) => (
             <PhotoThumbnail key={photo.id} photo={photo} style={styles.photo} />
