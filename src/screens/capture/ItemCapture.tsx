@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { Band } from '@/components/CameraControls';
 import { returnToFile } from '@/components/EditableFileLoader';
 import { useFileEdit } from '@/hooks/useFileEdit';
 import { getItemPhotos } from '@/inspection/checklist';
@@ -14,7 +13,7 @@ import type { CameraHandle } from '@/services/types';
 import { ActionBar } from './ActionBar';
 import { CameraScreen } from './CameraScreen';
 import { CaptureHeader } from './CaptureHeader';
-import { ConditionPicker } from './ConditionPicker';
+import { ConditionBand } from './ConditionBand';
 import { HintBand } from './HintBand';
 import { ItemDetailsSheet } from './ItemDetailsSheet';
 import { ItemPhotoStack } from './ItemPhotoStack';
@@ -90,13 +89,7 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
         }
         band={
           item.state === 'done' ? (
-            <Band>
-              <ConditionPicker
-                variant="chips"
-                value={item.condition}
-                onChange={(condition) => updateItem({ condition })}
-              />
-            </Band>
+            <ConditionBand key={item.id} condition={item.condition} onSave={(condition) => updateItem({ condition })} />
           ) : (
             <HintBand file={file} item={item} />
           )
