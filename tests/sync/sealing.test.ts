@@ -1,3 +1,5 @@
+import { AxiosHeaders } from 'axios';
+
 import { readAccountValue } from '@/db/accountValues';
 import { isSealConsistent } from '@/sync/sealCheck';
 
@@ -207,7 +209,14 @@ describe('a purchase', () => {
     running.phone.storeResult = 'pending';
     await running.workspace.purchases.buy('home');
     // The server's `paymentResult` fault would also decline the purchases of concurrent tests.
-    jest.spyOn(running.workspace.client, 'post').mockResolvedValueOnce({ data: { product: 'home', status: 'failed' } });
+    jest.spyOn(running.workspace.client, 'post').mockResolvedValueOnce({
+      data: { product: 'home', status: 'failed' },
+      error: undefined,
+      status: 200,
+      statusText: 'OK',
+      headers: {},
+      config: { headers: new AxiosHeaders() },
+    });
 
     await running.workspace.purchases.submitReceipt(await createStoreReceipt(running.account.user.id, 'home'));
 
