@@ -7,6 +7,8 @@ import type { Workspace } from '@/sync/workspace';
 
 import { createQueryClient, DATABASE_QUERY_KEY } from './queryClient';
 
+const MAX_REFRESH_PAUSE_MS = 500;
+
 const WorkspaceContext = createContext<Workspace | null>(null);
 
 /** Each workspace has its own query cache, so that no account sees another's data. */
@@ -14,10 +16,14 @@ export function WorkspaceProvider({ workspace, children }: { workspace: Workspac
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    const refreshTask = createCoalescedTask(
-      () => queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] }),
-      workspace.services.crashReporter.reportError,
-    );
+    async function refreshQueries(): Promise<void> {
+      const startedAtMs = performance.now();
+      await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+      // During a run of writes, such as a first pull, this leaves the sync engine most of the database's time.
+      const pauseMs = Math.min(2 * (performance.now() - startedAtMs), MAX_REFRESH_PAUSE_MS);
+      await new Promise((resolve) => setTimeout(resolve, pauseMs));
+    }
+    const refreshTask = createCoalescedTask(refreshQueries, workspace.services.crashReporter.reportError);
     return workspace.database.subscribe(() => void refreshTask.request());
   }, [workspace, queryClient]);
 

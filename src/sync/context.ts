@@ -8,6 +8,8 @@ import type { Services } from '@/services/types';
 export interface SyncState {
   /** Whether the last attempt to reach the server got no response. */
   isOffline: boolean;
+  /** The files that are known to differ on the server, and are yet to be pulled. */
+  staleFileCount: number;
   /** The fraction sent of each photo that is uploading now, by photo id. */
   uploadProgress: Record<string, number>;
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { isServerReachable } from '@/api/health';
 import { writeAccountValue } from '@/db/accountValues';
 import { AppError, getFailureReason } from '@/inspection/AppError';
@@ -12,6 +14,12 @@ import { createRetrySchedule } from './retrySchedule';
 import { listUploadablePhotos, uploadPhoto } from './upload';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
+const MAX_CONCURRENT_DOWNLOAD_COUNT = 4;
+
+async function downloadConcurrently<T>(subjects: T[], download: (subject: T) => Promise<void>): Promise<void> {
+  const runLimited = pLimit(MAX_CONCURRENT_DOWNLOAD_COUNT);
+  await Promise.all(subjects.map((subject) => runLimited(download, subject)));
+}
 
 export interface SyncEngine {
   /** Starts whatever work is due. Work that failed keeps its backoff. */
@@ -100,20 +108,21 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     await context.database.write((sql) => writeAccountValue(sql, 'hasPulledFiles', true));
   }
 
-  async function pullStaleFiles(): Promise<void> {
-    for (const fileId of [...staleFileIds]) {
-      if (isProbeDue) return;
-      // The file is pulled once, after its last upload, and not after each.
-      if ([...activeUploads.values()].some((upload) => upload.fileId === fileId)) continue;
-      await attempt(`pull:${fileId}`, async () => {
-        staleFileIds.delete(fileId);
-        await pullFile(context, fileId).catch((error: unknown) => {
-          staleFileIds.add(fileId);
-          throw error;
-        });
+  async function pullStaleFile(fileId: string): Promise<void> {
+    // A file is pulled once, after its last upload, and not after each.
+    if (isProbeDue || [...activeUploads.values()].some((upload) => upload.fileId === fileId)) return;
+    await attempt(`pull:${fileId}`, async () => {
+      staleFileIds.delete(fileId);
+      await pullFile(context, fileId).catch((error: unknown) => {
+        staleFileIds.add(fileId);
+        throw error;
       });
-      void downloadTask.request();
-    }
+    });
+    syncState.setState({ staleFileCount: staleFileIds.size });
+  }
+
+  async function pullStaleFiles(): Promise<void> {
+    await downloadConcurrently([...staleFileIds], pullStaleFile);
   }
 
   async function exchangeChanges(): Promise<void> {
@@ -154,10 +163,9 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     for (const { id, baseline } of await downloads.listFilesToPrefetch()) {
       if (baseline) await attempt(`baseline:${id}`, () => downloads.prefetchBaseline(id, baseline));
     }
-    for (const photo of await downloads.listPhotosWithoutThumbnail()) {
-      if (isProbeDue) return;
-      await attempt(`thumbnail:${photo.id}`, () => downloads.storeThumbnail(photo));
-    }
+    await downloadConcurrently(await downloads.listPhotosWithoutThumbnail(), async (photo) => {
+      if (!isProbeDue) await attempt(`thumbnail:${photo.id}`, () => downloads.storeThumbnail(photo));
+    });
   }
 
   return {

@@ -39,7 +39,7 @@ export async function openWorkspace(services: Services, { token, user }: StoredS
     database,
     client: createApiClient(services.apiUrl, credentials),
     transfers: createTransfers(services.apiUrl, services.fileTransfer, credentials),
-    syncState: createStore<SyncState>(() => ({ isOffline: false, uploadProgress: {} })),
+    syncState: createStore<SyncState>(() => ({ isOffline: false, staleFileCount: 0, uploadProgress: {} })),
     activeCaptures: new Map(),
     signal: controller.signal,
     resolvePath: (path) => `${accountDirectory}/${path}`,
