@@ -8,7 +8,7 @@ export const acknowledgement = {
   },
   list: {
     emptyTitle: 'Agree on it together',
-    emptyMessage: 'Optional, and hard to argue with later.',
+    emptyMessage: 'Optional. It records what each side saw.',
     steps: {
       review: 'The other party sees the photos and entries, and cannot change them.',
       sign: 'They agree, add remarks or decline, and sign with a finger.',

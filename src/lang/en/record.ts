@@ -17,6 +17,7 @@ export const record = {
     details: 'Details',
     detailsPrompt: { home: 'Address and parties', vehicle: 'Plate, model and parties' },
     add: 'Add',
+    added: 'Added',
     acknowledgement: 'Acknowledgement',
     optional: 'Optional',
     recorded_one: '{{count}} recorded',

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,9 @@ import { spacing } from '@/theme';
 import { PhotoLightbox } from './PhotoLightbox';
 import { ReviewListRow } from './ReviewListRow';
 import { buildReviewRows } from './reviewRows';
+
+/** "Continue" appears where the button that opened this step was, so a double tap would skip the review. */
+const DOUBLE_TAP_GUARD_MS = 400;
 
 function ReviewHeader({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
@@ -52,6 +55,12 @@ export function ReviewStep({ file, onClose, onContinue }: ReviewStepProps) {
   const { t } = useTranslation();
   const [enlargedPhotoId, setEnlargedPhotoId] = useState<string | null>(null);
   const rows = useMemo(() => buildReviewRows(file), [file]);
+  const [canContinue, setCanContinue] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanContinue(true), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Screen
@@ -64,7 +73,7 @@ export function ReviewStep({ file, onClose, onContinue }: ReviewStepProps) {
           subtitle={t('acknowledgement.review.subtitle')}
         />
       }
-      footer={<Button label={t('acknowledgement.review.continue')} onPress={onContinue} />}
+      footer={<Button label={t('acknowledgement.review.continue')} isDisabled={!canContinue} onPress={onContinue} />}
     >
       <FlashList
         data={rows}

@@ -15,13 +15,23 @@ interface SideEntriesProps {
   isNew?: boolean;
   difference?: string | null;
   hasSerialNumber: boolean;
+  hasNote: boolean;
 }
 
 function formatDifference(difference: string): string {
   return formatDecimal(difference.startsWith('-') ? difference.replace('-', '−') : `+${difference}`);
 }
 
-function SideEntries({ item, isNew, difference, hasSerialNumber }: SideEntriesProps) {
+function Note({ text }: { text: string | null | undefined }) {
+  if (!text) return null;
+  return (
+    <AppText variant="callout" color="textSecondary">
+      {text}
+    </AppText>
+  );
+}
+
+function SideEntries({ item, isNew, difference, hasSerialNumber, hasNote }: SideEntriesProps) {
   const { t } = useTranslation();
   const reading = formatReading(item?.reading ?? null);
   return (
@@ -47,11 +57,7 @@ function SideEntries({ item, isNew, difference, hasSerialNumber }: SideEntriesPr
           {t('record.item.serialNumber', { serialNumber: item.reading.serialNumber })}
         </AppText>
       )}
-      {!!item?.note && (
-        <AppText variant="callout" color="textSecondary">
-          {item.note}
-        </AppText>
-      )}
+      {hasNote && <Note text={item?.note} />}
     </View>
   );
 }
@@ -60,12 +66,15 @@ function SideEntries({ item, isNew, difference, hasSerialNumber }: SideEntriesPr
 export function ComparisonEntries({ comparison }: { comparison: ItemComparison }) {
   const { t } = useTranslation();
   const { before, after, readingDifference, isMeterReplaced } = comparison;
+  // Without an earlier note to stand beside, the later one takes the full width.
+  const sharedProps = { hasSerialNumber: isMeterReplaced, hasNote: !!before?.note };
   return (
     <View style={styles.entries}>
       <View style={styles.sides}>
-        <SideEntries item={before} hasSerialNumber={isMeterReplaced} />
-        <SideEntries item={after} isNew={!before} difference={readingDifference} hasSerialNumber={isMeterReplaced} />
+        <SideEntries item={before} {...sharedProps} />
+        <SideEntries item={after} isNew={!before} difference={readingDifference} {...sharedProps} />
       </View>
+      {!sharedProps.hasNote && <Note text={after?.note} />}
       {isMeterReplaced && (
         <AppText variant="footnote" color="warning">
           {t('compare.meterReplaced')}

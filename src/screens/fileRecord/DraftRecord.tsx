@@ -25,7 +25,7 @@ export function DraftRecord({ file }: { file: InspectionFile }) {
       <ListRow
         icon="people-outline"
         title={t(`record.section.detailsPrompt.${file.type}`)}
-        value={hasDetails ? undefined : t('record.section.add')}
+        value={t(hasDetails ? 'record.section.added' : 'record.section.add')}
         onPress={() => router.navigate(`/files/${file.id}/details`)}
       />
       <ListRow
