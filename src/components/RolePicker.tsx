@@ -59,6 +59,11 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 6,
   },
   target: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  chip: { padding: spacing.sm, borderRadius: radii.full, backgroundColor: colors.surfaceSelected },
+  chip: {
+    paddingHorizontal: 6,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceSelected,
+  },
   selectedChip: { backgroundColor: colors.textPrimary },
 }));

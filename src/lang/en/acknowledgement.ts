@@ -44,7 +44,7 @@ export const acknowledgement = {
   },
   review: {
     title: 'Review',
-    subtitle: 'Nothing here can be changed',
+    subtitle: 'Read only',
     introduction: 'Check that this matches what you see. Tap a photo to enlarge it.',
     enlarge: 'Enlarge photo {{number}}: {{label}}, {{zone}}',
     continue: 'Continue',

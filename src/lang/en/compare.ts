@@ -2,7 +2,7 @@ export const compare = {
   title: 'Compare',
   dates: '{{before}} and {{after}}',
   filter: 'Items to show',
-  different: 'Marked different · {{itemCount}}',
+  different: 'Marked different\u00A0·\u00A0{{itemCount}}',
   all: 'All items · {{itemCount}}',
   enlarge: 'Enlarge {{contextName}} photo {{number}}: {{label}}, {{zone}}',
   placeholders: {
