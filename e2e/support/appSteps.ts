@@ -24,6 +24,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 interface NewFileOptions {
   title: string;
   type?: 'Home' | 'Vehicle';
+  bedroomCount?: number;
   locationAnswer?: 'No thanks' | 'Attach location';
 }
 
@@ -32,8 +33,14 @@ export async function createFile(page: Page, options: NewFileOptions): Promise<s
   await tapButton(page, 'New file');
   await page.getByRole('radio', { name: options.type ?? 'Home', exact: true }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill(options.title);
+  for (let count = 1; count < (options.bedroomCount ?? 1); count++) await tapButton(page, 'Add one: Bedroom');
   await tapButton(page, 'Create');
-  await tapButton(page, options.locationAnswer ?? 'No thanks');
+  return answerLocationQuestion(page, options.locationAnswer);
+}
+
+/** Goes on to the new file's Capture, and returns that file's id. */
+export async function answerLocationQuestion(page: Page, answer = 'No thanks'): Promise<string> {
+  await tapButton(page, answer);
   await page.waitForURL(/\/capture/);
   return new URL(page.url()).pathname.split('/')[2] ?? '';
 }
