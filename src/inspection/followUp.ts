@@ -4,7 +4,7 @@ import type { NewFile, NewItem } from './checklist';
 import { sortById } from './content';
 import { MAX_TEXT_LENGTHS } from './limits';
 import { truncateText } from './text';
-import type { Baseline, FileContext, FileFields, InspectionFile, Item, Photo } from './types';
+import type { Baseline, FileContext, FileFields, InspectionFile, Item, Photo, Seal } from './types';
 
 export const NEXT_CONTEXTS: Record<FileContext, FileContext> = {
   move_in: 'move_out',
@@ -13,7 +13,9 @@ export const NEXT_CONTEXTS: Record<FileContext, FileContext> = {
   return: 'pick_up',
 };
 
-interface SealedFile extends FileFields, Pick<InspectionFile, 'items' | 'seal'> {
+export interface SealedFile extends FileFields {
+  items: Item[];
+  seal: Pick<Seal, 'id' | 'manifestHash' | 'serverTimestamp'> | null;
   photos: Pick<Photo, 'id' | 'itemId' | 'sha256'>[];
 }
 

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { InspectionFile } from '@/inspection/types';
+
+import { pressButton } from '../support/queries';
+import { renderApp } from '../support/renderApp';
+import { createStandInApi } from '../support/standInApi';
+import { API_URL, getServerFile } from '../support/testApi';
+import { createFile, createReadyFile, syncPhone, type RunningPhone } from '../support/workspaces';
+
+const LANDLORD = { name: 'Example Lettings', role: 'landlord' } as const;
+
+async function renderAcknowledge(arrange?: (running: RunningPhone, file: InspectionFile) => Promise<void>) {
+  let fileId = '';
+  const app = await renderApp(async (running) => {
+    const file = await createReadyFile(running, { parties: [LANDLORD] });
+    await arrange?.(running, file);
+    fileId = file.id;
+    return `/files/${fileId}`;
+  });
+  await pressButton(/^Acknowledgement/);
+  return { ...app, fileId };
+}
+
+async function giveOutcome(startButtonName: string, outcome: string) {
+  await pressButton(startButtonName);
+  await pressButton('Continue');
+  await pressButton(LANDLORD.name);
+  fireEvent.press(screen.getByRole('radio', { name: outcome }));
+}
+
+it('saves the other party’s remarks and signature', async () => {
+  const { account, fileId } = await renderAcknowledge();
+  await giveOutcome('Hand over the phone', 'Agrees with remarks');
+  fireEvent.changeText(await screen.findByLabelText('Remarks'), 'The oven is dirty.');
+  await pressButton('Continue to sign');
+  await screen.findByLabelText('Signature pad');
+
+  const points = [10, 10, 200].map((x) => ({ x, y: 100 }));
+  await act(async () => fireGestureHandler(getByGestureTestId('signature'), points));
+  await pressButton('Save signature');
+
+  expect(await screen.findByText(/Please hand the phone back/)).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect((await getServerFile(account, fileId)).acknowledgements).toMatchObject([
+      { ...LANDLORD, remarks: 'The oven is dirty.', signatureSvgPath: 'M10 100 L10 100 L200 100', photoCount: 2 },
+    ]),
+  );
+});
+
+it('refuses an agreement without a signature', async () => {
+  await renderAcknowledge();
+  await giveOutcome('Hand over the phone', 'Agrees');
+  await pressButton('Continue to sign');
+
+  await pressButton('Save signature');
+
+  expect(await screen.findByText('Draw your signature first.')).toBeOnTheScreen();
+});
+
+it('records an absence without a signature', async () => {
+  await renderAcknowledge();
+  await giveOutcome('Sign, or record an absence', 'Absent');
+
+  await pressButton('Save answer');
+
+  expect(await screen.findByRole('button', { name: /Remove the acknowledgement of Example/ })).toBeOnTheScreen();
+});
+
+it('keeps the other party in the review when the back button is pressed', async () => {
+  const { services } = await renderAcknowledge();
+  services.presentation.confirm.mockResolvedValue(false);
+  await pressButton('Hand over the phone');
+
+  await act(async () => router.back());
+
+  expect(services.presentation.confirm).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Read only')).toBeOnTheScreen();
+});
+
+it('asks for a new review when the file changes during it', async () => {
+  const { workspace, fileId } = await renderAcknowledge();
+  await pressButton('Hand over the phone');
+
+  await act(() => workspace.edits.updateFile(fileId, { note: 'Lease 014' }));
+
+  expect(await screen.findByRole('button', { name: 'Review again' })).toBeOnTheScreen();
+});
+
+it('points out the items that are still to do', async () => {
+  await renderApp(async (running) => `/files/${(await createFile(running)).id}/acknowledge`);
+
+  expect(await screen.findByText('16 items are still to do')).toBeOnTheScreen();
+});
+
+it('removes an acknowledgement that another phone’s edit made outdated', async () => {
+  await renderAcknowledge(async (running, file) => {
+    const absence = { ...LANDLORD, outcome: 'absent', remarks: null, signatureSvgPath: null } as const;
+    await running.workspace.edits.addAcknowledgement(file, absence);
+    await syncPhone(running);
+    const { client } = await createStandInApi(API_URL).signIn(running.account.user.email);
+    await client.patch(`/files/${file.id}`, { note: 'Lease 014' });
+  });
+  await screen.findByText('Outdated');
+
+  await pressButton(/Remove the acknowledgement of Example/);
+
+  expect(await screen.findByText('Agree on it together')).toBeOnTheScreen();
+});
