@@ -4,7 +4,7 @@ interface FileContent extends Pick<InspectionFile, 'title' | 'note' | 'assetDesc
   photos: Pick<Photo, 'id' | 'itemId' | 'sha256'>[];
 }
 
-export function sortById<T extends { id: string }>(entries: T[]): T[] {
+function sortById<T extends { id: string }>(entries: T[]): T[] {
   return [...entries].sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 

@@ -1,7 +1,6 @@
 import { i18n } from '@/lang';
 
 import type { NewFile, NewItem } from './checklist';
-import { sortById } from './content';
 import { MAX_TEXT_LENGTHS } from './limits';
 import { truncateText } from './text';
 import type { Baseline, FileContext, FileFields, InspectionFile, Item, Photo, Seal } from './types';
@@ -27,10 +26,9 @@ export function isLaterFinding({ context, baseline }: Pick<InspectionFile, 'cont
   return baseline?.context === context;
 }
 
-/** Equals the copy that the server makes from the sealed manifest, which lists photos by id. */
+/** Equals the copy that the server makes from the sealed manifest, with each item's photos in the order of capture. */
 export function buildBaseline({ id: fileId, title, context, seal, items, photos }: SealedFile): Baseline {
   if (!seal) throw new Error(`File ${fileId} has no seal.`);
-  const sortedPhotos = sortById(photos);
   return {
     fileId,
     title,
@@ -40,7 +38,7 @@ export function buildBaseline({ id: fileId, title, context, seal, items, photos 
     serverTimestamp: seal.serverTimestamp,
     items: items.map(({ order, isExtra, templateKey, baselineItemId, ...entries }) => ({
       ...entries,
-      photos: sortedPhotos.filter((photo) => photo.itemId === entries.id).map(({ id, sha256 }) => ({ id, sha256 })),
+      photos: photos.filter((photo) => photo.itemId === entries.id).map(({ id, sha256 }) => ({ id, sha256 })),
     })),
   };
 }

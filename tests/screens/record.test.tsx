@@ -5,7 +5,7 @@ import { buildBaseline, buildFollowUpFile } from '@/inspection/followUp';
 import { pressButton } from '../support/queries';
 import { renderApp } from '../support/renderApp';
 import { getServerFile, listServerFiles } from '../support/testApi';
-import { createFile, createSealedFile } from '../support/workspaces';
+import { capturePhoto, createFile, createReadyFile, createSealedFile, sealFile } from '../support/workspaces';
 
 describe('details', () => {
   async function renderDraftDetails() {
@@ -61,7 +61,10 @@ describe('linked files', () => {
   async function createLinkedFile(buttonName: string) {
     let expectedBaseline;
     const { account } = await renderApp(async (running) => {
-      const sealedFile = await createSealedFile(running);
+      const file = await createReadyFile(running);
+      // The order of an item's photos is part of the baseline.
+      for (let count = 0; count < 3; count++) await capturePhoto(running, file);
+      const sealedFile = await sealFile(running, file.id);
       expectedBaseline = buildBaseline(sealedFile);
       return `/files/${sealedFile.id}`;
     });
