@@ -23,6 +23,7 @@ const serverPort = Number(process.env.PORT ?? 8000);
 const metroPort = Number(process.env.METRO_PORT ?? 8081);
 const host = options.phone ? getLanAddress() : '127.0.0.1';
 const apiUrl = `http://${host}:${serverPort}`;
+const previewUrl = `http://localhost:${metroPort}`;
 
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -41,6 +42,7 @@ function startProcess(executablePath: string, args: string[], env: Record<string
 function startServer(): ChildProcess {
   const env = {
     ...PYTHON_ENVIRONMENT,
+    APP_URL: previewUrl,
     DATA_DIRECTORY,
     DATABASE_URL,
     HOST: host,
@@ -74,9 +76,7 @@ function superviseProcesses(children: ChildProcess[]): void {
 }
 
 function printInstructions(): void {
-  const appLine = options.phone
-    ? `Open in Expo Go:  exp://${host}:${metroPort}`
-    : `Open the app:     http://localhost:${metroPort}`;
+  const appLine = options.phone ? `Open in Expo Go:  exp://${host}:${metroPort}` : `Open the app:     ${previewUrl}`;
   console.log(
     [
       '',
@@ -99,7 +99,7 @@ async function start(): Promise<void> {
   await seedDemoAccount(apiUrl, DATA_DIRECTORY).catch((error: unknown) =>
     console.error(`The files of ${DEMO_EMAIL} were not added: ${String(error)}`),
   );
-  if (hasApp) await waitUntilHealthy(`http://localhost:${metroPort}/status`);
+  if (hasApp) await waitUntilHealthy(`${previewUrl}/status`);
   printInstructions();
 }
 

@@ -5,7 +5,7 @@ from fastapi import FastAPI
 from fastapi.concurrency import run_in_threadpool
 from pydantic.alias_generators import to_camel
 
-from handseal import health
+from handseal import health, well_known
 from handseal.accounts import routes as account_routes
 from handseal.auth import routes as auth_routes
 from handseal.body_limit import BodyLimitMiddleware
@@ -13,6 +13,8 @@ from handseal.context import Context
 from handseal.error_handlers import ErrorResponse, add_error_handlers
 from handseal.events import routes as event_routes
 from handseal.files import routes as file_routes
+from handseal.pages import routes as page_routes
+from handseal.passkeys import routes as passkey_routes
 from handseal.photos import routes as photo_routes
 from handseal.purchases import routes as purchase_routes
 from handseal.reports import routes as report_routes
@@ -21,19 +23,20 @@ from handseal.seals import routes as seal_routes
 from handseal.seals.keys import register_signing_keys
 from handseal.services import Services
 from handseal.settings import Settings
-from handseal.verification import page as verify_page
 from handseal.verification import routes as verification_routes
 
 ROUTERS = [
     auth_routes.router,
     account_routes.router,
+    passkey_routes.router,
     file_routes.router,
     photo_routes.router,
     seal_routes.router,
     report_routes.router,
     archive_routes.router,
     verification_routes.router,
-    verify_page.router,
+    page_routes.router,
+    well_known.router,
     purchase_routes.router,
     event_routes.router,
     health.router,

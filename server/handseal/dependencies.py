@@ -22,6 +22,13 @@ async def get_context(connection: HTTPConnection) -> Context:
 AppContext = Annotated[Context, Depends(get_context)]
 
 
+async def get_client_host(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else ""
+
+
+ClientHost = Annotated[str, Depends(get_client_host)]
+
+
 def get_current_session(
     context: AppContext, credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 ) -> AuthSessionRow:

@@ -18,6 +18,8 @@ class ErrorReason(StrEnum):
         return reason
 
     INVALID_CODE = "invalid_code", 400
+    INVALID_PASSKEY = "invalid_passkey", 400
+    UNKNOWN_PASSKEY = "unknown_passkey", 400
     INVALID_RECEIPT = "invalid_receipt", 400
     UNAUTHORIZED = "unauthorized", 401
     NOT_FOUND = "not_found", 404
@@ -44,8 +46,10 @@ class ErrorReason(StrEnum):
     TOO_MANY_PIXELS = "too_many_pixels", 422
     TOO_MANY_PHOTOS = "too_many_photos", 422
     TOO_MANY_ITEMS = "too_many_items", 422
+    TOO_MANY_PASSKEYS = "too_many_passkeys", 422
     TOO_MANY_ATTEMPTS = "too_many_attempts", 429
     TOO_MANY_CODES = "too_many_codes", 429
+    TOO_MANY_CHALLENGES = "too_many_challenges", 429
     INTERNAL_ERROR = "internal_error", 500
     SERVICE_UNAVAILABLE = "service_unavailable", 503
 
@@ -62,6 +66,11 @@ class RateLimitError(ApiError):
     def __init__(self, reason: ErrorReason, message: str, retry_at: datetime) -> None:
         delay_seconds = math.ceil((retry_at - get_utc_now()).total_seconds())
         super().__init__(reason, message, {"Retry-After": str(max(delay_seconds, 1))})
+
+
+class InvalidCodeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorReason.INVALID_CODE, "code is wrong, expired or already used")
 
 
 class UnauthorizedError(ApiError):

@@ -4,7 +4,7 @@ from importlib import import_module
 
 from sqlmodel import SQLModel
 
-for package_name in ("accounts", "auth", "files", "photos", "purchases", "reports", "seals", "storage"):
+for package_name in ("accounts", "auth", "files", "passkeys", "photos", "purchases", "reports", "seals", "storage"):
     import_module(f"handseal.{package_name}.models")
 
 metadata = SQLModel.metadata

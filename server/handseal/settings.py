@@ -1,7 +1,11 @@
+from typing import Annotated
+
 from pydantic import BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MEBIBYTE = 1024 * 1024
+
+CertificateFingerprint = Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]
 
 
 class Limits(BaseModel):
@@ -15,6 +19,8 @@ class Limits(BaseModel):
     attempts_per_code: int = 5
     hourly_codes_per_email: int = 5
     hourly_codes_per_client: int = 30
+    hourly_passkey_challenges_per_client: int = 120
+    passkeys_per_account: int = 10
     upload_checkpoint_idle_seconds: float = 2
     upload_timeout_idle_seconds: float = 120
 
@@ -32,5 +38,15 @@ class Settings(BaseSettings):
     )
     signing_keys: list[SecretStr] = Field(
         min_length=1, description="PEM P-256 private keys; the first signs new seals, the others their seals' reports"
+    )
+    app_id: str = Field(default="app.handseal", description="The iOS bundle identifier and the Android package name")
+    apple_team_id: str | None = Field(
+        default=None, pattern=r"^[0-9A-Z]{10}$", description="Without it, iOS has no passkeys and no app links"
+    )
+    android_certificate_fingerprints: list[CertificateFingerprint] = Field(
+        default=[], description="SHA-256 of the app signing certificates; without one, the same holds for Android"
+    )
+    passkey_origin: str | None = Field(
+        default=None, pattern=r"^https?://[^/\s]+$", description="Its host is the relying party; defaults to public_url"
     )
     limits: Limits = Limits()

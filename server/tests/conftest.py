@@ -12,6 +12,7 @@ from sqlmodel import delete
 from handseal.accounts.models import UserRow
 from handseal.auth.models import RateLimitRow
 from handseal.errors import ServiceUnavailableError
+from handseal.passkeys.models import PasskeyChallengeRow
 from handseal.storage.models import ObjectDeletionRow
 from stand_in_server.app import create_stand_in_app, create_stand_in_settings
 from stand_in_server.database import drop_database, prepare_database
@@ -60,7 +61,7 @@ def client(shared_client):
     state = shared_client.app.state
     state.faults = Faults()
     with state.context.begin_transaction() as session:
-        for table in (UserRow, RateLimitRow, ObjectDeletionRow):
+        for table in (UserRow, RateLimitRow, PasskeyChallengeRow, ObjectDeletionRow):
             session.exec(delete(table))
     state.stand_ins.job_queue.run_queued_jobs(state.context)
 

@@ -46,9 +46,16 @@ FILE_FIELDS = {
     "language": "de",
     "parties": [{"name": "A", "role": "agent"}],
 }
+PASSKEY_FIELDS = ["credentialId", "clientDataJson"]
 VALID_REQUESTS = [
     ("POST", "/auth/code", {"email": "mutation@example.com", "language": "en"}),
     ("POST", "/auth/verify", {"email": "mutation@example.com", "code": "123456"}),
+    ("POST", "/auth/passkey", dict.fromkeys([*PASSKEY_FIELDS, "authenticatorData", "signature", "userHandle"], "e30")),
+    ("POST", "/account/passkeys", dict.fromkeys([*PASSKEY_FIELDS, "attestationObject"], "e30")),
+    ("POST", "/account/email/code", {"email": "mutation@example.com", "language": "en"}),
+    ("PUT", "/account/email", {"email": "mutation@example.com", "code": "123456", "language": "en"}),
+    ("POST", "/account/deletion/code", {"email": "mutation@example.com", "language": "en"}),
+    ("POST", "/account/deletion", {"email": "mutation@example.com", "code": "123456"}),
     ("PATCH", "/account", {"locationDefault": "on"}),
     ("POST", "/files", build_file(**FILE_FIELDS, items=[FULL_ITEM], baselineFileId=generate_id())),
     ("PATCH", "/files/{id}", {"title": "T", **FILE_FIELDS, "items": [FULL_ITEM], "removedItemIds": [generate_id()]}),

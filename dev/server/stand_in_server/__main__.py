@@ -21,6 +21,8 @@ class Environment(BaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     public_url: str | None = None
+    # The browser preview, which is the origin of its passkeys.
+    app_url: str | None = None
     data_directory: Path = Path(__file__).parents[2] / ".data"
 
 
@@ -33,7 +35,9 @@ def run_server(environment: Environment) -> None:
 
     public_url = (environment.public_url or f"http://{environment.host}:{environment.port}").rstrip("/")
     stand_ins = StandIns(environment.data_directory)
-    settings = create_stand_in_settings(environment.database_url, public_url, environment.data_directory)
+    settings = create_stand_in_settings(
+        environment.database_url, public_url, environment.data_directory, environment.app_url
+    )
     app = create_stand_in_app(settings, stand_ins)
     stand_ins.job_queue.start_workers(app.state.context)
     # Outside the app, so that its 500 responses get the headers too.

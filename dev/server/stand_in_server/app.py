@@ -10,14 +10,20 @@ from stand_in_server.keys import load_or_create_keys
 from stand_in_server.stand_ins import StandIns
 
 # Every local client has the same address.
-HOURLY_CODES_PER_CLIENT = 1_000_000
+HOURLY_REQUESTS_PER_CLIENT = 1_000_000
 
 
-def create_stand_in_settings(database_url: str, public_url: str, data_directory: Path) -> Settings:
+def create_stand_in_settings(
+    database_url: str, public_url: str, data_directory: Path, preview_url: str | None = None
+) -> Settings:
     return Settings(
         database_url=database_url,
         public_url=public_url,
-        limits=Limits(hourly_codes_per_client=HOURLY_CODES_PER_CLIENT),
+        passkey_origin=preview_url,
+        limits=Limits(
+            hourly_codes_per_client=HOURLY_REQUESTS_PER_CLIENT,
+            hourly_passkey_challenges_per_client=HOURLY_REQUESTS_PER_CLIENT,
+        ),
         **load_or_create_keys(data_directory / "keys.json"),
     )
 

@@ -1,4 +1,4 @@
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from handseal.accounts.models import UserRow
 from handseal.errors import UnauthorizedError
@@ -10,6 +10,10 @@ def lock_user(session: Session, user_id: str) -> UserRow:
     if user is None:
         raise UnauthorizedError
     return user
+
+
+def find_user_by_email(session: Session, email: str) -> UserRow | None:
+    return session.exec(select(UserRow).where(UserRow.email == email)).first()
 
 
 def format_user_key_prefix(user_id: str) -> str:

@@ -1,10 +1,14 @@
 import hmac
 import secrets
+from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import timedelta
+from enum import StrEnum
 
 from email_validator import EmailNotValidError, validate_email
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete
 
+from handseal.accounts.access import find_user_by_email, lock_user
 from handseal.accounts.models import UserRow
 from handseal.accounts.schemas import User
 from handseal.auth.mail import create_code_mail
@@ -14,11 +18,27 @@ from handseal.auth.schemas import CodeRequest, CodeVerification, SignInResult
 from handseal.auth.sessions import create_session
 from handseal.clock import get_utc_now
 from handseal.context import Context
-from handseal.errors import ApiError, ErrorReason, RateLimitError, ServiceUnavailableError
+from handseal.errors import ApiError, ErrorReason, InvalidCodeError, RateLimitError, ServiceUnavailableError
+from handseal.services import Mail
 
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME_MINUTES = 10
 MAX_EMAIL_LENGTH = 254
+
+
+class CodePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    EMAIL_CHANGE = "email_change"
+    ACCOUNT_DELETION = "account_deletion"
+
+
+@dataclass(frozen=True)
+class CodeScope:
+    """What a code is valid for. Every field enters its hash, so in any other scope it is a wrong code."""
+
+    purpose: CodePurpose
+    email: str
+    user_id: str | None = None
 
 
 def normalize_email(email: str) -> str:
@@ -37,9 +57,23 @@ def compute_keyed_hash(context: Context, *parts: str) -> str:
     return hmac.digest(secret_key, "\0".join(parts).encode(), "sha256").hex()
 
 
-def send_code(context: Context, code_request: CodeRequest, client_host: str) -> None:
-    limits = context.settings.limits
+def compute_code_hash(context: Context, scope: CodeScope, code: str) -> str:
+    return compute_keyed_hash(context, "code", scope.purpose, scope.email, scope.user_id or "", code)
+
+
+def send_sign_in_code(context: Context, code_request: CodeRequest, client_host: str) -> None:
     email = normalize_email(code_request.email)
+
+    def create_mail(code: str) -> Mail:
+        return create_code_mail(email, code, CODE_LIFETIME_MINUTES, code_request.language)
+
+    send_code(context, CodeScope(CodePurpose.SIGN_IN, email), client_host, create_mail)
+
+
+def send_code(context: Context, scope: CodeScope, client_host: str, create_mail: Callable[[str], Mail]) -> None:
+    """Replace the code of `scope.email`, and send the mail that `create_mail` returns for the new code."""
+    limits = context.settings.limits
+    email = scope.email
     code = f"{secrets.randbelow(10**CODE_DIGIT_COUNT):0{CODE_DIGIT_COUNT}}"
     max_counts_by_subject = {
         compute_keyed_hash(context, "client", get_client_network(client_host)): limits.hourly_codes_per_client,
@@ -47,15 +81,20 @@ def send_code(context: Context, code_request: CodeRequest, client_host: str) -> 
     }
     with context.begin_transaction() as session:
         for subject_hash, max_count in max_counts_by_subject.items():
-            count_request(session, subject_hash, max_count)
+            count_request(session, subject_hash, max_count, ErrorReason.TOO_MANY_CODES)
         session.exec(delete(SignInCodeRow).where(col(SignInCodeRow.email) == email))
-        code_hash = compute_keyed_hash(context, "code", email, code)
+        if scope.user_id is not None:
+            lock_user(session, scope.user_id)
+        code_hash = compute_code_hash(context, scope, code)
         expires_at = get_utc_now() + timedelta(minutes=CODE_LIFETIME_MINUTES)
-        session.add(SignInCodeRow(email=email, code_hash=code_hash, attempt_count=0, expires_at=expires_at))
+        session.add(
+            SignInCodeRow(
+                email=email, user_id=scope.user_id, code_hash=code_hash, attempt_count=0, expires_at=expires_at
+            )
+        )
 
     try:
-        mail = create_code_mail(email, code, CODE_LIFETIME_MINUTES, code_request.language)
-        context.services.mail_sender.send_mail(mail)
+        context.services.mail_sender.send_mail(create_mail(code))
     except ServiceUnavailableError:
         # A mail outage must not lock the user out. A code that was guessed at stays counted, which bounds guesses.
         with context.begin_transaction() as session:
@@ -70,22 +109,22 @@ def send_code(context: Context, code_request: CodeRequest, client_host: str) -> 
 def verify_code(context: Context, verification: CodeVerification) -> SignInResult:
     email = normalize_email(verification.email)
     with context.begin_transaction() as session:
-        if consume_code(context, session, email, verification.code):
+        if consume_code(context, session, CodeScope(CodePurpose.SIGN_IN, email), verification.code):
             user = find_or_create_user(session, email)
             return SignInResult(token=create_session(context, session, user.id), user=User.model_validate(user))
-    # Raised after the commit, so that the failed attempt is counted.
-    raise ApiError(ErrorReason.INVALID_CODE, "code is wrong, expired or already used")
+    raise InvalidCodeError
 
 
-def consume_code(context: Context, session: Session, email: str, code: str) -> bool:
-    stored_code = session.get(SignInCodeRow, email, with_for_update=True)
+def consume_code(context: Context, session: Session, scope: CodeScope, code: str) -> bool:
+    """On False, the caller must commit before it raises, so that the failed attempt is counted."""
+    stored_code = session.get(SignInCodeRow, scope.email, with_for_update=True)
     if stored_code is None or stored_code.expires_at <= get_utc_now():
         return False
     max_attempt_count = context.settings.limits.attempts_per_code
     if stored_code.attempt_count >= max_attempt_count:
         message = f"The limit is {max_attempt_count} attempts per code; request a new code"
         raise RateLimitError(ErrorReason.TOO_MANY_ATTEMPTS, message, stored_code.expires_at)
-    code_hash = compute_keyed_hash(context, "code", email, "".join(code.split()))
+    code_hash = compute_code_hash(context, scope, "".join(code.split()))
     if not hmac.compare_digest(code_hash, stored_code.code_hash):
         stored_code.attempt_count += 1
         return False
@@ -94,7 +133,7 @@ def consume_code(context: Context, session: Session, email: str, code: str) -> b
 
 
 def find_or_create_user(session: Session, email: str) -> UserRow:
-    user = session.exec(select(UserRow).where(UserRow.email == email)).first()
+    user = find_user_by_email(session, email)
     if user is None:
         user = UserRow(email=email)
         session.add(user)
@@ -102,9 +141,10 @@ def find_or_create_user(session: Session, email: str) -> UserRow:
     return user
 
 
-def delete_codes_of_email(context: Context, session: Session, email: str) -> None:
+def delete_codes_of_account(context: Context, session: Session, user_id: str, email: str) -> None:
     session.exec(delete(RateLimitRow).filter_by(subject_hash=compute_keyed_hash(context, "email", email)))
     session.exec(delete(SignInCodeRow).filter_by(email=email))
+    session.exec(delete(SignInCodeRow).filter_by(user_id=user_id))
 
 
 def delete_expired_codes(context: Context) -> None:

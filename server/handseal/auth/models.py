@@ -15,11 +15,12 @@ class AuthSessionRow(SQLModel, table=True):
 
 
 class SignInCodeRow(SQLModel, table=True):
-    """The newest code of an address. Signing in deletes it."""
+    """The newest code of an address, whatever its purpose. `user_id` is the account that asked to take the address."""
 
     __tablename__ = "sign_in_code"
 
     email: str = Field(sa_type=EMAIL_TYPE, primary_key=True)
+    user_id: str | None = Field(sa_type=ID_TYPE, foreign_key="user_account.id", ondelete="CASCADE", index=True)
     code_hash: str = Field(sa_type=SHA256_TYPE)
     attempt_count: int
     expires_at: datetime = Field(sa_type=UtcTime)

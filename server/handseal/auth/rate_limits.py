@@ -23,7 +23,7 @@ def get_client_network(client_host: str) -> str:
     return str(address.ipv4_mapped or IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
 
 
-def count_request(session: Session, subject_hash: str, max_count: int) -> None:
+def count_request(session: Session, subject_hash: str, max_count: int, reason: ErrorReason) -> None:
     now = get_utc_now()
     # The upsert locks the row whether or not it existed, which serializes concurrent requests.
     session.exec(
@@ -36,8 +36,7 @@ def count_request(session: Session, subject_hash: str, max_count: int) -> None:
         rate_limit.request_count = 0
         rate_limit.window_ends_at = now + WINDOW_DURATION
     if rate_limit.request_count >= max_count:
-        message = f"The limit is {max_count} codes an hour"
-        raise RateLimitError(ErrorReason.TOO_MANY_CODES, message, rate_limit.window_ends_at)
+        raise RateLimitError(reason, f"The limit is {max_count} requests an hour", rate_limit.window_ends_at)
     rate_limit.request_count += 1
 
 

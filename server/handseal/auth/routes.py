@@ -1,15 +1,15 @@
-from fastapi import APIRouter, Request, status
+from fastapi import APIRouter, status
 
 from handseal.auth import codes, sessions
 from handseal.auth.schemas import CodeRequest, CodeVerification, SignInResult
-from handseal.dependencies import AppContext, CurrentSession
+from handseal.dependencies import AppContext, ClientHost, CurrentSession
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/code", status_code=status.HTTP_204_NO_CONTENT)
-def request_code(context: AppContext, request: Request, body: CodeRequest) -> None:
-    codes.send_code(context, body, request.client.host if request.client else "")
+def request_code(context: AppContext, client_host: ClientHost, body: CodeRequest) -> None:
+    codes.send_sign_in_code(context, body, client_host)
 
 
 @router.post("/verify")

@@ -12,6 +12,10 @@ class CodeVerification(RequestModel):
     code: str
 
 
+class EmailChange(CodeVerification):
+    language: Language = Language.EN
+
+
 class SignInResult(ApiModel):
     token: str
     user: User

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from handseal.auth.codes import delete_expired_codes
 from handseal.context import Context
+from handseal.passkeys.challenges import delete_expired_challenges
 from handseal.photos.partial_uploads import expire_partial_uploads
 from handseal.photos.renditions import enqueue_overdue_renditions
 from handseal.reports.service import enqueue_overdue_reports
@@ -18,3 +19,4 @@ def run_maintenance(context: Context, now: datetime) -> None:
     expire_reservations(context, now)
     delete_scheduled_objects(context)
     delete_expired_codes(context)
+    delete_expired_challenges(context, now)

@@ -3,9 +3,18 @@
 import pytest
 
 from handseal.app import create_api
-from tests.support.api import build_acknowledgement, build_file, generate_id, get_refusal, sign_in
+from tests.support.api import build_acknowledgement, build_file, generate_id, get_json, get_refusal, sign_in
+from tests.support.authenticator import Authenticator
 
-PUBLIC_OPERATION_IDS = {"requestCode", "verifyCode", "getHealth"}
+PUBLIC_OPERATION_IDS = {
+    "requestCode",
+    "verifyCode",
+    "startPasskeySignIn",
+    "signInWithPasskey",
+    "requestDeletionCode",
+    "deleteAccountWithCode",
+    "getHealth",
+}
 PUBLIC_TAG = "verification"
 PRIVATE_ROUTES = [
     pytest.param(method.upper(), path, id=operation["operationId"])
@@ -14,11 +23,14 @@ PRIVATE_ROUTES = [
     if operation["operationId"] not in PUBLIC_OPERATION_IDS and PUBLIC_TAG not in operation["tags"]
 ]
 FILE_ROUTES = [route for route in PRIVATE_ROUTES if "{fileId}" in route.values[1]]
+PASSKEY_ROUTES = [route for route in PRIVATE_ROUTES if "{passkeyId}" in route.values[1]]
 
 
 @pytest.mark.parametrize(("method", "path"), PRIVATE_ROUTES)
 def test_route_refuses_a_request_without_a_token(client, method, path):
-    url = path.format(fileId=generate_id(), photoId=generate_id(), acknowledgementId=generate_id())
+    url = path.format(
+        fileId=generate_id(), photoId=generate_id(), acknowledgementId=generate_id(), passkeyId=generate_id()
+    )
 
     assert client.request(method, url).status_code == 401
 
@@ -40,6 +52,28 @@ def test_route_hides_a_file_from_another_account(account, other_account, draft_f
 
     assert response.status_code == 404
     assert draft_file.get_detail() == expected_detail
+
+
+@pytest.mark.parametrize(("method", "path"), PASSKEY_ROUTES)
+def test_route_hides_a_passkey_from_another_account(account, other_account, method, path):
+    passkey = get_json(Authenticator().register(account))
+
+    response = other_account.send(method, path.format(passkeyId=passkey["id"]))
+
+    assert response.status_code == 404
+    assert account.send("GET", "/account/passkeys").json() == [passkey]
+
+
+def test_every_route_with_an_id_is_called_by_another_account():
+    assert [
+        route.id for route in PRIVATE_ROUTES if "{" in route.values[1] and route not in FILE_ROUTES + PASSKEY_ROUTES
+    ] == []
+
+
+def test_passkey_list_omits_other_accounts(account, other_account):
+    get_json(Authenticator().register(account))
+
+    assert other_account.send("GET", "/account/passkeys").json() == []
 
 
 def test_file_id_of_another_account_cannot_be_created(other_account, draft_file):

@@ -63,6 +63,10 @@ def build_acknowledgement(**fields):
 
 def request_code(client, email):
     client.post("/auth/code", json={"email": email}).raise_for_status()
+    return read_code(client, email)
+
+
+def read_code(client, email):
     newest_mail = client.get("/dev/mail", params={"to": email}).json()[0]
     return re.search(r"\d{6}", newest_mail["text"])[0]
 

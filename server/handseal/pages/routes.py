@@ -1,9 +1,9 @@
-"""Serves the verify page. Its checks run in the browser, in the modules under static/."""
+"""Serves the web pages. Their logic runs in the browser, in the modules under static/."""
 
 from pathlib import Path
 from typing import Annotated
 
-from fastapi import APIRouter, Header
+from fastapi import APIRouter, Depends, Header
 from fastapi.responses import FileResponse, HTMLResponse
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
@@ -35,24 +35,40 @@ RESPONSE_HEADERS = {
 router = APIRouter(include_in_schema=False)
 
 
+def get_page_language(lang: str = "", accept_language: Annotated[str, Header()] = "") -> Language:
+    return select_language([lang, *accept_language.split(",")])
+
+
+PageLanguage = Annotated[Language, Depends(get_page_language)]
+
+
 @router.get("/verify")
-def get_verify_page(lang: str = "", accept_language: Annotated[str, Header()] = "") -> HTMLResponse:
-    language = select_language([lang, *accept_language.split(",")])
+def get_verify_page(language: PageLanguage) -> HTMLResponse:
+    return render_page("verify", language)
+
+
+@router.get("/delete-account")
+def get_account_deletion_page(language: PageLanguage) -> HTMLResponse:
+    return render_page("delete-account", language)
+
+
+@router.get("/static/{name}")
+def get_page_asset(name: str) -> FileResponse:
+    if name not in ASSET_PATHS_BY_NAME:
+        raise ApiError(ErrorReason.NOT_FOUND, "The pages have no such asset")
+    return FileResponse(ASSET_PATHS_BY_NAME[name], headers=RESPONSE_HEADERS)
+
+
+def render_page(page_name: str, language: Language) -> HTMLResponse:
     localizer = Localizer(language)
-    html = TEMPLATES.get_template("verify.html").render(
+    html = TEMPLATES.get_template(f"{page_name}.html").render(
+        page_name=page_name,
         t=localizer.translate,
         language=language,
         language_names=LANGUAGE_NAMES,
         catalog={"locale": str(localizer.locale).replace("_", "-"), "sections": localizer.catalog},
     )
     return HTMLResponse(html, headers={**RESPONSE_HEADERS, "Vary": "Accept-Language"})
-
-
-@router.get("/verify/{name}")
-def get_verify_page_asset(name: str) -> FileResponse:
-    if name not in ASSET_PATHS_BY_NAME:
-        raise ApiError(ErrorReason.NOT_FOUND, "The verify page has no such asset")
-    return FileResponse(ASSET_PATHS_BY_NAME[name], headers=RESPONSE_HEADERS)
 
 
 def select_language(language_ranges: list[str]) -> Language:

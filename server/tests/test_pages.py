@@ -19,8 +19,9 @@ def test_page_language_follows_the_query_and_then_the_browser(client, query, acc
     assert f'<html lang="{expected}">' in response.text
 
 
-def test_page_policy_allows_no_other_origin_and_no_inline_code(client):
-    directives = client.get("/verify").headers["Content-Security-Policy"].split("; ")
+@pytest.mark.parametrize("path", ["/verify", "/delete-account"])
+def test_page_policy_allows_no_other_origin_and_no_inline_code(client, path):
+    directives = client.get(path).headers["Content-Security-Policy"].split("; ")
 
     sources = {source for directive in directives if "-src " in directive for source in directive.split()[1:]}
     assert "default-src 'none'" in directives
@@ -28,9 +29,9 @@ def test_page_policy_allows_no_other_origin_and_no_inline_code(client):
 
 
 def test_module_is_served_as_javascript(client):
-    assert client.get("/verify/main.js").headers["Content-Type"].startswith("text/javascript")
+    assert client.get("/static/verify.js").headers["Content-Type"].startswith("text/javascript")
 
 
-@pytest.mark.parametrize("name", ["page.py", "%2e%2e", "..%2fpage.py"])
+@pytest.mark.parametrize("name", ["routes.py", "%2e%2e", "..%2froutes.py"])
 def test_only_the_page_assets_are_served(client, name):
-    assert get_refusal(client.get(f"/verify/{name}")) == (404, "not_found")
+    assert get_refusal(client.get(f"/static/{name}")) == (404, "not_found")

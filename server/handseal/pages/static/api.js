@@ -29,3 +29,22 @@ export async function fetchSealKeys() {
 export async function fetchReportRecord(sha256) {
   return /** @type {{ result: string, seal: Seal | null } | null} */ (await fetchJson(`reports/${sha256}`));
 }
+
+/**
+ * @param {string} path
+ * @param {object} body
+ * @returns {Promise<string | null>} Null on success, else the server's reason or `unreachable`.
+ */
+export async function postJson(path, body) {
+  try {
+    const response = await fetch(path, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    return response.ok ? null : String((await response.json()).reason);
+  } catch {
+    return 'unreachable';
+  }
+}
