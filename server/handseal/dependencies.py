@@ -29,10 +29,17 @@ async def get_client_host(connection: HTTPConnection) -> str:
 ClientHost = Annotated[str, Depends(get_client_host)]
 
 
-def get_current_session(
-    context: AppContext, credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
-) -> AuthSessionRow:
-    auth_session = find_session(context, credentials.credentials) if credentials else None
+async def get_bearer_token(credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]) -> str:
+    if credentials is None:
+        raise UnauthorizedError
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+def get_current_session(context: AppContext, token: BearerToken) -> AuthSessionRow:
+    auth_session = find_session(context, token)
     if auth_session is None:
         raise UnauthorizedError
     return auth_session

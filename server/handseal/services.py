@@ -10,7 +10,7 @@ from typing import IO, Protocol
 
 from handseal.events.schemas import Event
 from handseal.jobs.schemas import Job
-from handseal.purchases.schemas import Store, StoreTransaction
+from handseal.purchases.schemas import GooglePlayNotification, StoreTransaction
 
 
 class ObjectNotFoundError(Exception):
@@ -18,6 +18,9 @@ class ObjectNotFoundError(Exception):
 
 
 class ObjectStore(Protocol):
+    def check_access(self) -> None:
+        """Return only if the store is reachable and accepts the credentials."""
+
     def put_object(self, storage_key: str, content: IO[bytes]) -> None:
         """Store `content` under a key that is never used twice, and return only once it is durable."""
 
@@ -53,8 +56,21 @@ class EventBus(Protocol):
 
 
 class StoreVerifier(Protocol):
-    def verify_receipt(self, store: Store, receipt: str) -> StoreTransaction | None:
-        """Return the store's current record of the purchase, or None if the store did not issue `receipt`."""
+    def verify_receipt(self, receipt: str) -> StoreTransaction | None:
+        """Return None unless the store issued `receipt` for one of this app's products and it names an account."""
+
+
+class AppStore(StoreVerifier, Protocol):
+    def verify_notification(self, signed_payload: str) -> StoreTransaction | None:
+        """Return None if the notification changes no purchase. Raises a 401 `ApiError` if it is not authentic."""
+
+
+class GooglePlay(StoreVerifier, Protocol):
+    def verify_notification(self, push_token: str, data: bytes) -> GooglePlayNotification | None:
+        """Return None if the notification concerns no purchase. Raises a 401 `ApiError` if it is not authentic."""
+
+    def consume_purchase(self, purchase_token: str) -> None:
+        """A purchase that is already consumed or no longer paid counts as consumed."""
 
 
 @dataclass(frozen=True)
@@ -63,4 +79,5 @@ class Services:
     mail_sender: MailSender
     job_queue: JobQueue
     event_bus: EventBus
-    store_verifier: StoreVerifier
+    app_store: AppStore
+    google_play: GooglePlay

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import BaseModel, Field, SecretStr
+from pydantic import BaseModel, Field, SecretStr, StringConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MEBIBYTE = 1024 * 1024
@@ -48,5 +48,8 @@ class Settings(BaseSettings):
     )
     passkey_origin: str | None = Field(
         default=None, pattern=r"^https?://[^/\s]+$", description="Its host is the relying party; defaults to public_url"
+    )
+    tester_emails: set[Annotated[str, StringConstraints(to_lower=True)]] = Field(
+        default=set(), description="The accounts to which sandbox and test purchases grant credits"
     )
     limits: Limits = Limits()

@@ -1,7 +1,9 @@
 from dataclasses import replace
 from enum import StrEnum
+from typing import NoReturn
 
 from handseal.database import generate_id
+from handseal.errors import ApiError, ErrorReason
 from handseal.purchases.schemas import Product, PurchaseCreate, PurchaseStatus, Store, StoreTransaction
 
 
@@ -42,5 +44,11 @@ class MemoryAppStore:
             if transaction.status is PurchaseStatus.PENDING
         ]
 
-    def verify_receipt(self, store: Store, receipt: str) -> StoreTransaction | None:
+    def verify_receipt(self, receipt: str) -> StoreTransaction | None:
         return self._transactions.get(receipt)
+
+    def verify_notification(self, *_arguments: object, **_keyword_arguments: object) -> NoReturn:
+        raise ApiError(ErrorReason.UNAUTHORIZED, "The stand-in store notifies through POST /dev/store/confirmations")
+
+    def consume_purchase(self, purchase_token: str) -> None:
+        """Its transactions are the App Store's, which need no consumption."""

@@ -31,6 +31,10 @@ class DirectoryObjectStore:
         storage_keys = (unquote(path.name) for path in self._directory.iterdir())
         return sorted(key for key in storage_keys if key.startswith(key_prefix))
 
+    def check_access(self) -> None:
+        with translate_os_errors():
+            self._directory.stat()
+
     def put_object(self, storage_key: str, content: IO[bytes]) -> None:
         with translate_os_errors(), self.get_path(storage_key).open("xb") as file:
             shutil.copyfileobj(content, file)

@@ -22,5 +22,6 @@ class StandIns:
             mail_sender=self.mailbox,
             job_queue=self.job_queue,
             event_bus=self.event_bus,
-            store_verifier=self.app_store,
+            app_store=self.app_store,
+            google_play=self.app_store,
         )

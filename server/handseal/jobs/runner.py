@@ -3,8 +3,9 @@ from handseal.context import Context
 from handseal.errors import ApiError, ErrorReason
 from handseal.files.access import FileRef
 from handseal.jobs.maintenance import run_maintenance
-from handseal.jobs.schemas import Job, MaintenanceJob, RenditionJob, ReportJob
+from handseal.jobs.schemas import ConsumptionJob, Job, MaintenanceJob, RenditionJob, ReportJob
 from handseal.photos.renditions import create_pending_renditions
+from handseal.purchases.consumption import consume_pending_purchase
 from handseal.reports.job import create_pending_report
 
 
@@ -16,6 +17,8 @@ def run_job(context: Context, job: Job) -> None:
                 create_pending_renditions(context, FileRef(job.user_id, job.file_id), job.photo_id)
             case ReportJob():
                 create_pending_report(context, FileRef(job.user_id, job.file_id))
+            case ConsumptionJob():
+                consume_pending_purchase(context, job.purchase_id)
             case MaintenanceJob():
                 run_maintenance(context, get_utc_now())
     except ApiError as error:

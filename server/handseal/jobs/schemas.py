@@ -18,8 +18,13 @@ class ReportJob(BaseModel):
     file_id: str
 
 
+class ConsumptionJob(BaseModel):
+    type: Literal["consumption"] = "consumption"
+    purchase_id: str
+
+
 class MaintenanceJob(BaseModel):
     type: Literal["maintenance"] = "maintenance"
 
 
-Job = RenditionJob | ReportJob | MaintenanceJob
+Job = RenditionJob | ReportJob | ConsumptionJob | MaintenanceJob

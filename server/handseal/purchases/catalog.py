@@ -20,3 +20,4 @@ OFFERS_BY_PRODUCT = {
     Product.VEHICLE: Offer(299, 1, CreditSource.SINGLE, FileType.VEHICLE),
     Product.PACK3: Offer(999, 3, CreditSource.PACK3, None),
 }
+PRODUCTS_BY_STORE_ID = {"seal_home": Product.HOME, "seal_vehicle": Product.VEHICLE, "seal_pack3": Product.PACK3}

@@ -1,8 +1,9 @@
 from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Base64Bytes, Field
 
 from handseal.files.enums import FileType
 from handseal.schemas import ApiModel, RequestModel, ServerTime
@@ -47,6 +48,27 @@ class StoreTransaction:
     product: Product
     status: PurchaseStatus
     quantity: int = 1
+    is_test: bool = False
+    # When the App Store refunded the purchase or, with the status `paid`, reversed the refund.
+    refund_changed_at: datetime | None = None
+
+
+@dataclass(frozen=True)
+class GooglePlayNotification:
+    purchase_token: str
+    is_voided: bool
+
+
+class AppStoreWebhook(RequestModel):
+    signed_payload: str
+
+
+class PubSubMessage(RequestModel):
+    data: Base64Bytes
+
+
+class GooglePlayWebhook(RequestModel):
+    message: PubSubMessage
 
 
 class PurchaseCreate(RequestModel):

@@ -7,12 +7,26 @@ from handseal.context import Context
 from handseal.errors import ApiError, ErrorReason
 from handseal.events.schemas import CreditsChanged
 from handseal.files.models import FileRow
+from handseal.jobs.schemas import ConsumptionJob
 from handseal.purchases.catalog import LIST_PRICE_CURRENCY, OFFERS_BY_PRODUCT
 from handseal.purchases.models import CreditRow, PurchaseRow
-from handseal.purchases.schemas import Credit, CreditState, Purchase, PurchaseCreate, PurchaseStatus, StoreTransaction
+from handseal.purchases.schemas import (
+    Credit,
+    CreditState,
+    Purchase,
+    PurchaseCreate,
+    PurchaseStatus,
+    Store,
+    StoreTransaction,
+)
 
-# A purchase only moves forward in this order, so reports may arrive in any order and any number of times.
+# Unless a refund is reversed, a purchase only moves forward in this order.
 STATUS_ORDER = [PurchaseStatus.PENDING, PurchaseStatus.FAILED, PurchaseStatus.PAID, PurchaseStatus.REFUNDED]
+
+
+class UnlistedTesterError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorReason.INVALID_RECEIPT, "This is a test purchase, and TESTER_EMAILS omits the account")
 
 
 def list_credits(context: Context, user_id: str) -> list[Credit]:
@@ -22,7 +36,9 @@ def list_credits(context: Context, user_id: str) -> list[Credit]:
 
 
 def redeem_receipt(context: Context, user_id: str, purchase_create: PurchaseCreate) -> Purchase:
-    transaction = context.services.store_verifier.verify_receipt(purchase_create.store, purchase_create.receipt)
+    services = context.services
+    store_verifier = services.app_store if purchase_create.store is Store.APP_STORE else services.google_play
+    transaction = store_verifier.verify_receipt(purchase_create.receipt)
     if transaction is None or transaction.user_id != user_id:
         raise ApiError(ErrorReason.INVALID_RECEIPT, "The store did not issue this receipt to this account")
     return record_store_transaction(context, transaction)
@@ -31,23 +47,40 @@ def redeem_receipt(context: Context, user_id: str, purchase_create: PurchaseCrea
 def record_store_transaction(context: Context, transaction: StoreTransaction) -> Purchase:
     """Apply a verified receipt or webhook. Raises `UnauthorizedError` if the account has been deleted."""
     with context.begin_transaction() as session:
-        lock_user(session, transaction.user_id)
+        user = lock_user(session, transaction.user_id)
+        if transaction.is_test and user.email not in context.settings.tester_emails:
+            raise UnlistedTesterError
         purchase = find_or_create_purchase(session, transaction)
-        has_advanced = STATUS_ORDER.index(transaction.status) > STATUS_ORDER.index(purchase.status)
-        if has_advanced:
+        previous_status = purchase.status
+        if supersedes_purchase(transaction, purchase):
             purchase.status = transaction.status
-            if purchase.status is PurchaseStatus.PAID:
-                grant_credits(session, purchase, transaction.quantity)
-            elif purchase.status is PurchaseStatus.REFUNDED:
-                refund_available_credits(session, purchase)
-    if has_advanced:
+            purchase.refund_changed_at = transaction.refund_changed_at
+        has_changed = purchase.status is not previous_status
+        if has_changed and purchase.status is PurchaseStatus.PAID:
+            grant_credits(session, purchase, transaction.quantity)
+            purchase.is_consumption_pending = purchase.store is Store.GOOGLE_PLAY
+        elif has_changed and purchase.status is PurchaseStatus.REFUNDED:
+            change_credit_states(session, purchase, CreditState.AVAILABLE, CreditState.REFUNDED)
+    if purchase.is_consumption_pending:
+        context.enqueue_job(ConsumptionJob(purchase_id=purchase.id))
+    if has_changed:
         context.publish_event(transaction.user_id, CreditsChanged())
     return Purchase.model_validate(purchase)
 
 
+def supersedes_purchase(transaction: StoreTransaction, purchase: PurchaseRow) -> bool:
+    """Reports arrive in any order and any number of times. Of refunds and their reversals, the latest counts."""
+    if transaction.refund_changed_at is not None:
+        return purchase.refund_changed_at is None or transaction.refund_changed_at > purchase.refund_changed_at
+    return STATUS_ORDER.index(transaction.status) > STATUS_ORDER.index(purchase.status)
+
+
+def find_purchase(session: Session, store: Store, transaction_id: str) -> PurchaseRow | None:
+    return session.exec(select(PurchaseRow).filter_by(store=store, transaction_id=transaction_id)).first()
+
+
 def find_or_create_purchase(session: Session, transaction: StoreTransaction) -> PurchaseRow:
-    statement = select(PurchaseRow).filter_by(store=transaction.store, transaction_id=transaction.transaction_id)
-    purchase = session.exec(statement).first()
+    purchase = find_purchase(session, transaction.store, transaction.transaction_id)
     if purchase is None:
         purchase = PurchaseRow(
             user_id=transaction.user_id,
@@ -64,6 +97,10 @@ def find_or_create_purchase(session: Session, transaction: StoreTransaction) -> 
 
 
 def grant_credits(session: Session, purchase: PurchaseRow, quantity: int) -> None:
+    """Create the purchase's credits, or reinstate them if they exist, which means that a refund is reversed."""
+    if session.exec(select(CreditRow.id).filter_by(purchase_id=purchase.id)).first():
+        change_credit_states(session, purchase, CreditState.REFUNDED, CreditState.AVAILABLE)
+        return
     offer = OFFERS_BY_PRODUCT[purchase.product]
     session.add_all(
         CreditRow(user_id=purchase.user_id, purchase_id=purchase.id, kind=offer.credit_kind, source=offer.credit_source)
@@ -71,12 +108,10 @@ def grant_credits(session: Session, purchase: PurchaseRow, quantity: int) -> Non
     )
 
 
-def refund_available_credits(session: Session, purchase: PurchaseRow) -> None:
-    session.exec(
-        update(CreditRow)
-        .filter_by(purchase_id=purchase.id, state=CreditState.AVAILABLE)
-        .values(state=CreditState.REFUNDED)
-    )
+def change_credit_states(
+    session: Session, purchase: PurchaseRow, old_state: CreditState, new_state: CreditState
+) -> None:
+    session.exec(update(CreditRow).filter_by(purchase_id=purchase.id, state=old_state).values(state=new_state))
 
 
 def consume_credit(session: Session, file: FileRow) -> None:

@@ -114,6 +114,9 @@ class Account:
     def buy_product(self, product):
         return get_json(self.send("POST", "/purchases", json=self.order_product(product)))
 
+    def submit_receipt(self, store, receipt):
+        return self.send("POST", "/purchases", json={"store": store.name, "receipt": receipt})
+
     def list_credits(self):
         return get_json(self.send("GET", "/credits"))
 
