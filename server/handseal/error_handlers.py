@@ -36,7 +36,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         if isinstance(error, ServiceUnavailableError):
-            logger.warning("service_unavailable", message=error.detail)
+            logger.warning("service_unavailable", message=error.detail, exc_info=error.__cause__)
         return create_error_response(error)
 
     @app.exception_handler(RequestValidationError)

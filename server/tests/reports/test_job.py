@@ -8,12 +8,12 @@ from cryptography.hazmat.primitives.serialization import load_pem_public_key
 from pydantic import SecretStr
 from pypdf import PdfReader
 
+from handseal.keys import generate_signing_key
 from handseal.photos.images import LARGE_SIDE, PREVIEW_SIDE, THUMBNAIL_SIDE
 from handseal.reports.models import ReportRow
 from handseal.reports.rendering import ImageRequest
 from handseal.seals.models import SigningKeyRow
 from handseal.seals.signing import Signer
-from stand_in_server.keys import generate_signing_key
 from tests.support.api import compute_sha256, get_refusal
 from tests.support.jpegs import build_jpeg, get_image_size
 

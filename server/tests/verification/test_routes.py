@@ -6,10 +6,10 @@ import pytest
 from pydantic import SecretStr
 
 from handseal.clock import get_utc_now
+from handseal.keys import generate_signing_key
 from handseal.seals.models import SigningKeyRow
 from handseal.seals.signing import Signer
 from handseal.verification.link import encode_base64url
-from stand_in_server.keys import generate_signing_key
 from tests.support.api import compute_sha256, get_json, get_refusal
 from tests.support.evidence import download_rendered, scan_cover
 
