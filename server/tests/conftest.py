@@ -1,6 +1,6 @@
 import os
 from contextlib import contextmanager
-from unittest.mock import patch
+from unittest.mock import Mock, patch
 from uuid import uuid4
 
 import pytest
@@ -110,9 +110,10 @@ def simulate_outage():
 
 @pytest.fixture
 def fake_renderer():
-    """Replace the slow PDF renderer with a mock."""
-    with patch("handseal.reports.job.render_report", return_value=b"%PDF-1.7 report") as render_report:
-        yield render_report
+    """Replace the slow PDF renderer with a mock, whose return value becomes the PDF."""
+    renderer = Mock(return_value=b"%PDF-1.7 report")
+    with patch("handseal.reports.job.render_report", lambda output, **options: output.write(renderer(**options))):
+        yield renderer
 
 
 @pytest.fixture(scope="session")

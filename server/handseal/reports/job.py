@@ -1,4 +1,5 @@
 import hashlib
+from contextlib import closing
 from datetime import timedelta
 
 from sqlmodel import delete, update
@@ -15,7 +16,8 @@ from handseal.reports.rendering import render_report
 from handseal.seals.documents import encode_report_statement
 from handseal.seals.models import SealRow
 from handseal.storage.data_keys import load_data_key
-from handseal.storage.objects import delete_scheduled_objects, schedule_object_deletion, spool_object, write_objects
+from handseal.storage.objects import delete_scheduled_objects, schedule_object_deletion, write_objects
+from handseal.storage.spool import EncryptedSpool
 
 # After this long an attempt counts as crashed. If it is only slow, the first of two attempts to commit wins.
 ATTEMPT_TIMEOUT = timedelta(minutes=5)
@@ -57,28 +59,36 @@ def create_report(context: Context, file_ref: FileRef) -> None:
         file_ids = [file.id, baseline.content.file_id] if baseline else [file.id]
         image_loader = ImageLoader(context, session, file.user_id, file_ids)
 
-    pdf = render_report(
-        manifest_bytes=seal.manifest,
-        statement_bytes=seal.statement,
-        signature=seal.signature,
-        public_url=context.settings.public_url,
-        load_image=image_loader.load_image,
-    )
-    sha256 = hashlib.sha256(pdf).hexdigest()
-    statement = encode_report_statement(seal.statement, sha256)
+    with closing(EncryptedSpool(data_key, f"{file_ref.key_prefix}report-{generate_id()}")) as spool:
+        render_report(
+            manifest_bytes=seal.manifest,
+            statement_bytes=seal.statement,
+            signature=seal.signature,
+            public_url=context.settings.public_url,
+            load_image=image_loader.load_image,
+            output=spool,
+        )
+        store_report(context, file_ref, seal, spool)
+
+
+def store_report(context: Context, file_ref: FileRef, seal: SealRow, spool: EncryptedSpool) -> None:
+    digest = hashlib.sha256()
+    for segment in spool.read_segments():
+        digest.update(segment)
+    statement = encode_report_statement(seal.statement, digest.hexdigest())
     report = ReportRow(
-        file_id=file.id,
-        sha256=sha256,
-        size_bytes=len(pdf),
-        storage_key=f"{file_ref.key_prefix}report-{generate_id()}",
+        file_id=file_ref.file_id,
+        sha256=digest.hexdigest(),
+        size_bytes=spool.size_bytes,
+        storage_key=spool.storage_key,
         statement=statement,
         signature=context.signer.sign_message(seal.key_id, statement),
         created_at=get_utc_now(),
     )
 
-    with spool_object(data_key, report.storage_key, [pdf]) as spool, write_objects(context, [spool]) as session:
+    with write_objects(context, [spool]) as session:
         get_file(session, file_ref, lock=True)
-        if session.exec(delete(PendingReportRow).filter_by(file_id=file.id)).rowcount:
+        if session.exec(delete(PendingReportRow).filter_by(file_id=file_ref.file_id)).rowcount:
             session.add(report)
         else:
             schedule_object_deletion(session, [report.storage_key])

@@ -1,6 +1,7 @@
 """Builds manifests without a database, and renders them."""
 
 from datetime import UTC, datetime
+from io import BytesIO
 
 from handseal.reports.rendering import render_report
 from handseal.seals.canonical_json import encode_canonical_json
@@ -101,10 +102,13 @@ def build_statement(manifest):
 
 
 def render_manifest(manifest, load_image=lambda request: encode_image((48, 64))):
-    return render_report(
+    output = BytesIO()
+    render_report(
         manifest_bytes=encode_canonical_json(manifest),
         statement_bytes=build_statement(manifest),
         signature=SIGNATURE,
         public_url=PUBLIC_URL,
         load_image=load_image,
+        output=output,
     )
+    return output.getvalue()

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import timedelta
 from pathlib import Path
+from typing import TYPE_CHECKING
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from weasyprint import HTML  # type: ignore[import-untyped]
@@ -19,6 +20,9 @@ from handseal.reports.rendering.graphics import draw_hash_ring, draw_qr_code
 from handseal.reports.rendering.resources import ImageLoader, ReportResources
 from handseal.verification.link import build_verification_link, build_verify_page_url
 
+if TYPE_CHECKING:
+    from _typeshed import SupportsWrite
+
 TEMPLATES = Environment(
     loader=FileSystemLoader(Path(__file__).parent / "templates"),
     autoescape=True,
@@ -29,9 +33,15 @@ TEMPLATES = Environment(
 
 
 def render_report(
-    *, manifest_bytes: bytes, statement_bytes: bytes, signature: bytes, public_url: str, load_image: ImageLoader
-) -> bytes:
-    """Return the PDF. load_image returns a rendition, which is embedded unchanged, or None for a placeholder."""
+    *,
+    manifest_bytes: bytes,
+    statement_bytes: bytes,
+    signature: bytes,
+    public_url: str,
+    load_image: ImageLoader,
+    output: "SupportsWrite[bytes]",
+) -> None:
+    """Write the PDF. load_image returns a rendition, which is embedded unchanged, or None for a placeholder."""
     manifest = Manifest.model_validate_json(manifest_bytes)
     statement = SealStatement.model_validate_json(statement_bytes)
     localizer = Localizer(manifest.file.language, manifest.file.created_at.utcoffset() or timedelta())
@@ -59,8 +69,7 @@ def render_report(
         thumbnail_side=THUMBNAIL_SIDE,
     )
     with pause_garbage_collection():
-        pdf: bytes = HTML(string=html, url_fetcher=resources).write_pdf()
-    return pdf
+        HTML(string=html, url_fetcher=resources).write_pdf(output)
 
 
 @contextmanager
