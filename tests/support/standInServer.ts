@@ -7,7 +7,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { DATABASE_URL, PYTHON_ENVIRONMENT, PYTHON_PATH } from '../../dev/scripts/environment';
-import { reservePort, waitUntilHealthy } from '../../dev/scripts/network';
+import { waitUntilHealthy } from '../../dev/scripts/network';
 
 export interface StandInServer {
   url: string;
@@ -25,14 +25,12 @@ function createTemporaryDatabaseUrl(): string {
 
 /** Starts the stand-in server on a free port, with a new database on the MySQL server of `DATABASE_URL`. */
 export async function startStandInServer(): Promise<StandInServer> {
-  const port = await reservePort();
-  const url = `http://127.0.0.1:${port}`;
   const env = {
     ...process.env,
     ...PYTHON_ENVIRONMENT,
     HOST: '127.0.0.1',
-    PORT: String(port),
-    PUBLIC_URL: url,
+    PORT: '0',
+    PUBLIC_URL: '',
     DATABASE_URL: createTemporaryDatabaseUrl(),
     DATA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'handseal-test-')),
   };
@@ -56,10 +54,12 @@ export async function startStandInServer(): Promise<StandInServer> {
   }
 
   try {
+    const [firstChunk] = await once(serverProcess.stdout, 'data', { signal: exitController.signal });
+    const url = /http:\S+/.exec(String(firstChunk))?.[0] ?? '';
     await waitUntilHealthy(`${url}/health`, exitController.signal);
+    return { url, getOutput: () => output, stop };
   } catch (error) {
     await Promise.allSettled([stop()]);
     throw new Error(`The stand-in server did not start:\n${output}`, { cause: error });
   }
-  return { url, getOutput: () => output, stop };
 }

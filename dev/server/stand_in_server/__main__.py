@@ -1,4 +1,6 @@
+import socket
 import sys
+from contextlib import suppress
 from pathlib import Path
 
 import uvicorn
@@ -33,7 +35,9 @@ def run_server(environment: Environment) -> None:
         address = make_url(environment.database_url).render_as_string(hide_password=True)
         sys.exit(f"Cannot use MySQL at {address}: {error.orig}. Start MySQL, or set DATABASE_URL.")
 
-    public_url = (environment.public_url or f"http://{environment.host}:{environment.port}").rstrip("/")
+    # PORT=0 takes a free port, which the links in a report need to know.
+    listener = socket.create_server((environment.host, environment.port))
+    public_url = (environment.public_url or f"http://{environment.host}:{listener.getsockname()[1]}").rstrip("/")
     stand_ins = StandIns(environment.data_directory)
     settings = create_stand_in_settings(
         environment.database_url, public_url, environment.data_directory, environment.app_url
@@ -49,13 +53,9 @@ def run_server(environment: Environment) -> None:
         expose_headers=["Upload-Offset", "Retry-After", "Content-Length"],
     )
     print(f"Stand-in server: {public_url}", flush=True)
-    uvicorn.run(
-        app_with_cors,
-        host=environment.host,
-        port=environment.port,
-        log_level="warning",
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-    )
+    config = uvicorn.Config(app_with_cors, log_level="warning", timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS)
+    with suppress(KeyboardInterrupt):
+        uvicorn.Server(config).run(sockets=[listener])
 
 
 if __name__ == "__main__":
