@@ -7,9 +7,9 @@ from itertools import groupby
 from qrcode import ERROR_CORRECT_L, QRCode  # type: ignore[import-untyped]
 
 RING_CENTER = 50
-TICK_OUTER_RADIUS = 45.5
-TICK_MIN_LENGTH = 1.5
-TICK_LENGTH_PER_UNIT = 0.25
+TICK_OUTER_RADIUS = 43
+TICK_MIN_LENGTH = 0.5
+TICK_LENGTH_PER_UNIT = 0.35
 
 
 @dataclass(frozen=True)

@@ -20,8 +20,8 @@
 
 {% macro seal_emblem() %}
   <div class="emblem">
-    <svg viewBox="0 0 100 100" fill="none" stroke="#08754E">
-      <circle cx="50" cy="50" r="49" stroke-width="1.3"/>
+    <svg viewBox="3 3 94 94" fill="none" stroke="#08754E">
+      <circle cx="50" cy="50" r="46" stroke-width="1.3"/>
       <path d="{{ hash_ring_path }}" stroke-width="1" stroke-linecap="round"/>
     </svg>
     <img src="asset:mark.svg" alt="">
