@@ -8,6 +8,7 @@ export function AccountSyncIndicator({ variant, isCompact }: { variant?: 'surfac
   const { engine } = useWorkspace();
   const isOffline = useIsOffline();
   const pendingCount = usePendingCount();
+  if (pendingCount === undefined) return null;
   return (
     <SyncIndicator
       isOffline={isOffline}

@@ -10,10 +10,10 @@ export function useIsOffline(): boolean {
 }
 
 /** Counts the queued photos. With none queued, it counts whatever else keeps the account from being synced. */
-export function usePendingCount(): number {
+export function usePendingCount(): number | undefined {
   const { data: counts } = useDatabaseQuery(['unsentCounts'], readUnsentCounts);
   const staleFileCount = useStore(useWorkspace().syncState, (state) => (state.isOffline ? 0 : state.staleFileCount));
-  return counts?.queuedPhotoCount || counts?.failedPhotoCount || counts?.changedSubjectCount || staleFileCount;
+  return counts && (counts.queuedPhotoCount || counts.failedPhotoCount || counts.changedSubjectCount || staleFileCount);
 }
 
 /** Returns the fraction sent, or null if the photo is not uploading. Only this photo's progress re-renders the caller. */
