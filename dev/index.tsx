@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { ColorSchemeProvider } from '@/contexts/ThemeContext';
 import type { Services } from '@/services/types';
 import { registerBackgroundSync } from '@/sync/backgroundSync';
 
@@ -17,7 +18,9 @@ function startPreview(services: Services): void {
   registerRootComponent(() => (
     <>
       <App services={services} />
-      <ConfirmationHost />
+      <ColorSchemeProvider>
+        <ConfirmationHost />
+      </ColorSchemeProvider>
     </>
   ));
 }

@@ -1,18 +1,29 @@
 import { createContext, use, useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { themes, type AppearancePreference, type Theme } from '@/theme';
+import { themes, type AppearancePreference, type ColorScheme, type Theme } from '@/theme';
 
 import { useServices } from './ServicesContext';
 
-const AppearanceContext = createContext<AppearancePreference>('system');
+const ColorSchemeContext = createContext<ColorScheme>('light');
 const ForcedDarkContext = createContext(false);
 
-/** Applies the user's choice of appearance. Without this provider, the theme follows the system. */
+/** Follows the system once for the whole tree, so that no component needs a listener of its own. */
+export function ColorSchemeProvider({
+  appearance = 'system',
+  children,
+}: PropsWithChildren<{ appearance?: AppearancePreference }>) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <ColorSchemeContext value={appearance === 'system' ? systemScheme : appearance}>{children}</ColorSchemeContext>
+  );
+}
+
+/** Applies the user's choice of appearance, to the app and to what the system draws. */
 export function AppearanceProvider({ appearance, children }: PropsWithChildren<{ appearance: AppearancePreference }>) {
   const { presentation } = useServices();
   useEffect(() => presentation.setAppearance(appearance), [presentation, appearance]);
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  return <ColorSchemeProvider appearance={appearance}>{children}</ColorSchemeProvider>;
 }
 
 /** Forces the dark theme, for camera and photo screens. */
@@ -27,9 +38,7 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
 
 /** Returns the app's theme, ignoring any `DarkThemeProvider`. */
 export function useAppTheme(): Theme {
-  const appearance = use(AppearanceContext);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return themes[appearance === 'system' ? systemScheme : appearance];
+  return themes[use(ColorSchemeContext)];
 }
 
 export function useTheme(): Theme {

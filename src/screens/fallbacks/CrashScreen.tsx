@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ErrorState';
 import { useServices } from '@/contexts/ServicesContext';
+import { ColorSchemeProvider } from '@/contexts/ThemeContext';
 
 import { FallbackScreen } from './FallbackScreen';
 
@@ -17,8 +18,10 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   }, [crashReporter, error]);
 
   return (
-    <FallbackScreen>
-      <ErrorState title={t('errors.crash.title')} message={t('errors.crash.message')} onRetry={retry} />
-    </FallbackScreen>
+    <ColorSchemeProvider>
+      <FallbackScreen>
+        <ErrorState title={t('errors.crash.title')} message={t('errors.crash.message')} onRetry={retry} />
+      </FallbackScreen>
+    </ColorSchemeProvider>
   );
 }
