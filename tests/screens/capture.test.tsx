@@ -207,6 +207,20 @@ describe('the camera', () => {
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
   });
 
+  it('is released in the background only after the running exposure', async () => {
+    const { phone } = await renderFileRoute('capture');
+    const finishExposure = delayExposure(phone);
+    await pressButton('Take photo');
+
+    await changeAppState('background');
+    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+    finishExposure();
+
+    await screen.findByText('1/16 done');
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+    await changeAppState('active');
+  });
+
   it('is released while the Checklist covers it', async () => {
     await renderFileRoute('capture');
     await screen.findByTestId('camera-preview');

@@ -40,7 +40,7 @@ export function CameraScreen(props: CameraScreenProps) {
   const { t } = useTranslation();
   const insets = useScreenInsets();
   const { permission, openSettings } = useCameraPermission();
-  const isCameraActive = useIsInFront() && permission === 'granted';
+  const isCameraActive = (useIsInFront() || shutter.isExposing) && permission === 'granted';
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>('starting');
   if (!isCameraActive && cameraStatus !== 'starting') setCameraStatus('starting');
 

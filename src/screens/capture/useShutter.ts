@@ -22,6 +22,7 @@ export function useShutter(file: InspectionFile, cameraRef: RefObject<CameraHand
   const { isStorageLow, checkStorage } = useStorageCheck();
   const confirmContentChange = useContentChangeConfirmation(file);
   const [exposureCount, setExposureCount] = useState(0);
+  const [isExposing, setIsExposing] = useState(false);
   const exposureRef = useRef<Promise<unknown>>(undefined);
   const lastShotRef = useRef<{ itemId: string; result: Promise<boolean> }>(undefined);
   // The acknowledgements stay in `file` until the first photo is recorded, and a second shot can come sooner.
@@ -31,7 +32,8 @@ export function useShutter(file: InspectionFile, cameraRef: RefObject<CameraHand
     if (!cameraRef.current) throw new Error('The camera preview is not mounted.');
     const exposure = cameraRef.current.takePhoto();
     // `capturePhoto` reports the failure.
-    exposureRef.current = exposure.catch(() => undefined);
+    exposureRef.current = exposure.catch(() => undefined).then(() => setIsExposing(false));
+    setIsExposing(true);
     playHaptic('shutter');
     setExposureCount((count) => count + 1);
     return exposure;
@@ -57,6 +59,8 @@ export function useShutter(file: InspectionFile, cameraRef: RefObject<CameraHand
   return {
     isStorageLow,
     exposureCount,
+    /** True until the camera has written the photo. The preview must stay mounted, even in the background. */
+    isExposing,
 
     /** Resolves when the camera is free again. The photo is saved afterwards. */
     async fireShutter(item: Item, replacedPhotoId?: string): Promise<void> {
