@@ -1,5 +1,5 @@
 import { BottomSheet, type BottomSheetMethods } from '@expo/ui/community/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { SheetProps } from '../types';
 
@@ -13,15 +13,18 @@ export function DeviceSheet({
   children,
 }: SheetProps) {
   const sheetRef = useRef<BottomSheetMethods>(null);
+  const [refusedDismissalCount, setRefusedDismissalCount] = useState(0);
 
   // On Android, closing through the `index` prop skips the animation.
   useEffect(() => {
     if (isOpen) sheetRef.current?.present();
     else sheetRef.current?.close();
-  }, [isOpen]);
+  }, [isOpen, refusedDismissalCount]);
 
   // The library reports every dismissal once it has ended. `isOpen` is still true if the user made it.
   function handleDismiss() {
+    // Android's back button can still close a sheet that was dismissible when it opened. `onClosed` would drop its text.
+    if (isOpen && !isDismissible) return setRefusedDismissalCount((count) => count + 1);
     if (isOpen) onClose();
     onClosed?.();
   }
