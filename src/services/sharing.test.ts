@@ -40,6 +40,12 @@ describe('share', () => {
     expect(readFiles(nativeSharing.shareAsync.mock.calls.map(([uri]) => uri))).toEqual({ [REPORT.fileName]: '%PDF' });
   });
 
+  it('escapes square brackets in the URI', async () => {
+    await sharing.share({ ...REPORT, fileName: 'Flat [3B].pdf' });
+
+    expect(nativeSharing.shareAsync.mock.lastCall?.[0]).toMatch(/\/Flat%20%5B3B%5D\.pdf$/);
+  });
+
   it('declares the type for both platforms', async () => {
     await sharing.share(REPORT);
 

@@ -15,7 +15,8 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<ExportedFile['mimeType'], string> = {
 const PICKER_CANCELLED_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
 async function createNamedCopy(path: string, fileName: string): Promise<File> {
-  const copy = new File(createTemporaryDirectory(), fileName);
+  // `File` leaves square brackets in a path segment unescaped, and Android then rejects the URI.
+  const copy = new File(`${createTemporaryDirectory().uri}/${encodeURIComponent(fileName)}`);
   await getStoredFile(path).copy(copy);
   return copy;
 }
