@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -10,6 +10,7 @@ import type { SheetProps } from '@/services/types';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 
 /** The height of the sheet's handle and of the gap above the sheet. */
@@ -54,15 +55,14 @@ export function BottomSheet({ title, subtitle, hasHeader = true, footer, childre
               <IconButton icon="close" label={t('common.close')} onPress={sheetProps.onClose} />
             </View>
           )}
-          <ScrollView
+          <FormScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             nestedScrollEnabled
             style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </AppThemeProvider>

@@ -4,7 +4,6 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
-  ScrollView,
   useWindowDimensions,
   View,
   type ScrollViewProps,
@@ -16,6 +15,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { createStyles } from '@/hooks/createStyles';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { spacing } from '@/theme';
+
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
   header?: ReactNode;
@@ -75,10 +76,9 @@ export function Screen({
         {layout === 'fill' ? (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         ) : (
-          <ScrollView
+          <FormScrollView
             // Lets a hardware keyboard scroll a page that has only text.
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
@@ -89,7 +89,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {!!footer && (
           <View style={[styles.footer, isSeparatorShown && styles.separatedFooter, { paddingBottom: insets.bottom }]}>
