@@ -61,6 +61,8 @@ export function PhotoGrid({ file, header, onScroll }: PhotoGridProps) {
       // Pulling a sealed file would detach its mosaic from the top edge.
       refreshControl={isSealed ? undefined : refreshControl}
       bounces={!isSealed}
+      // The title sheet is a React child of the header, so by default this list would take the first tap on its buttons.
+      keyboardShouldPersistTaps="handled"
       onScroll={onScroll}
       contentContainerStyle={styles.content}
     />
