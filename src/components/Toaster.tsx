@@ -1,4 +1,7 @@
+import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster as SonnerToaster } from 'sonner-native';
 
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -16,6 +19,11 @@ function renderToneIcon(tone: StatusTone) {
   return <Icon name={TONE_ICONS[tone]} size={20} color={tone} />;
 }
 
+/** The library's own overlay is modal, which hides the whole app from VoiceOver while a toast shows. */
+function NonModalOverlay({ children }: PropsWithChildren) {
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
 /** Mount it once, below `GestureHandlerRootView` and the safe area provider. */
 export function Toaster() {
   const { colors, colorScheme } = useAppTheme();
@@ -23,6 +31,7 @@ export function Toaster() {
     <SonnerToaster
       theme={colorScheme}
       position="top-center"
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
       animation={TOAST_ANIMATION}
       maxFontSizeMultiplier={maxFontScale.text}
       icons={{
