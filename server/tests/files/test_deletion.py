@@ -153,6 +153,20 @@ def test_report_in_flight_leaves_nothing_after_account_deletion(account, sealed_
     assert account.get_usage() == NO_USAGE
 
 
+@pytest.mark.parametrize("writer", ["upload", "rendition job"])
+def test_object_written_just_after_account_deletion_is_removed(account, ready_file, stand_ins, run_jobs, writer):
+    put_object = stand_ins.object_store.put_object
+
+    def delete_account_and_put_object(storage_key, content):
+        account.send("DELETE", "/account")
+        put_object(storage_key, content)
+
+    with patch.object(stand_ins.object_store, "put_object", delete_account_and_put_object):
+        {"upload": ready_file.build_photo().upload, "rendition job": run_jobs}[writer]()
+
+    assert account.get_usage() == NO_USAGE
+
+
 @pytest.mark.parametrize("round_index", range(3))
 def test_account_deletion_racing_other_writes_leaves_nothing(account, ready_file, round_index):
     account.buy_product("pack3")
