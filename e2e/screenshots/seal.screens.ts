@@ -38,7 +38,7 @@ test('a sealed pair', async ({ page, demoFiles: { moveIn, moveOut }, t, saveScre
   await page.goto(`/files/${moveIn.id}`);
   await saveScreen('file-sealed', t('fileDetail.viewReport'));
   await tapButton(page, t('fileDetail.viewReport'));
-  await page.frameLocator('iframe').locator('canvas').first().waitFor();
+  await page.frameLocator('iframe').locator('.textLayer span').first().waitFor();
   await saveScreen('report', t('report.share'));
   await tapButton(page, t('report.share'));
   await saveScreen('export', t('report.export.privacy'));
