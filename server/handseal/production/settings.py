@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated
-from urllib.parse import urlsplit
+from urllib.parse import parse_qs, urlsplit
 
 from cryptography import x509
 from pydantic import (
@@ -118,8 +118,11 @@ class ProductionSettings(Settings):
     @field_validator("redis_url")
     @classmethod
     def check_redis_url(cls, url: SecretStr) -> SecretStr:
-        if not url.get_secret_value().startswith(("redis://", "rediss://")):
+        parts = urlsplit(url.get_secret_value())
+        if parts.scheme not in ("redis", "rediss"):
             raise ValueError("must be a redis:// or rediss:// URL")
+        if parts.scheme == "rediss" and "ssl_cert_reqs" not in parse_qs(parts.query):
+            raise ValueError("needs ?ssl_cert_reqs=required, because Celery accepts any certificate by default")
         return check_url_password(url)
 
     @field_validator("master_keys")

@@ -53,6 +53,7 @@ def test_missing_variable_is_named(environment, variable_name):
         ("DATABASE_URL", "mysql+pymysql://handseal:changeme@127.0.0.1/handseal"),
         ("DATABASE_URL", "sqlite://"),
         ("REDIS_URL", "redis://:password@127.0.0.1"),
+        ("REDIS_URL", "rediss://127.0.0.1"),
         ("PUBLIC_URL", "http://handseal.example.com"),
         ("PUBLIC_URL", "http://localhost.example.com"),
         ("GOOGLE_CERTIFICATES_URL", "http://certificates.example.com"),
