@@ -9,7 +9,7 @@ export function ConnectionRequiredNotice() {
     <Notice
       tone="warning"
       icon="cloud-offline-outline"
-      title={t('seal.offline.title')}
+      title={t('common.offlineTitle')}
       message={t('seal.offline.message')}
     />
   );

@@ -33,7 +33,7 @@ export function ExportSheet({ fileId, title, isOpen, onClose }: ExportSheetProps
   }
 
   return (
-    <BottomSheet title={t('report.share')} subtitle={title} isOpen={isOpen} onClose={closeSheet}>
+    <BottomSheet title={t('common.share')} subtitle={title} isOpen={isOpen} onClose={closeSheet}>
       {failureReason && (
         <Notice tone="error" title={t('report.export.failed')} message={getFailureText(failureReason)} />
       )}

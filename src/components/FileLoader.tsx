@@ -31,7 +31,7 @@ export function FileLoader({ fileId, children }: FileLoaderProps) {
           icon="trash-outline"
           title={t('errors.fileGone.title')}
           message={t('errors.fileGone.message')}
-          action={{ label: t('errors.fileGone.action'), onPress: () => router.dismissTo('/') }}
+          action={{ label: t('common.showFiles'), onPress: () => router.dismissTo('/') }}
         />
       )}
     </Screen>

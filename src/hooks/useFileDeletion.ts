@@ -38,7 +38,7 @@ export function useFileDeletion({ onExport, onConfirm }: FileDeletionOptions): (
     return services.presentation.confirm({
       title: t('fileDetail.deletion.title', { title: file.title }),
       message: describeLoss(file, isBaseline),
-      confirmLabel: t('fileDetail.deletion.confirm'),
+      confirmLabel: t('common.delete'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
       alternative: file.seal ? { label: t('fileDetail.deletion.export'), onPress: () => onExport(file) } : undefined,

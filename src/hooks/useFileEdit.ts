@@ -38,7 +38,7 @@ export function useContentChangeConfirmation(file: InspectionFile): () => Promis
       title: t('errors.acknowledgedEdit.title', { count }),
       message: t('errors.acknowledgedEdit.message', { count }),
       confirmLabel: t('errors.acknowledgedEdit.confirm'),
-      cancelLabel: t('errors.acknowledgedEdit.cancel'),
+      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
 }

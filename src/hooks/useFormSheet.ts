@@ -26,10 +26,10 @@ export function useFormSheet({ hasUnsavedText, onClosed }: FormSheetOptions) {
     const canClose =
       !hasUnsavedText ||
       (await presentation.confirm({
-        title: t('capture.discard.title'),
+        title: t('common.discard.title'),
         message: t('capture.discard.message'),
-        confirmLabel: t('capture.discard.confirm'),
-        cancelLabel: t('capture.discard.cancel'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
         isDestructive: true,
       }));
     if (canClose) closeSheet();

@@ -26,7 +26,7 @@ export function usePhotoActions(file: InspectionFile, photo: Photo) {
       const isConfirmed = await presentation.confirm({
         title: t('fileDetail.photo.deletion.title'),
         message: t(`fileDetail.photo.deletion.${isLastOfItem ? 'lastOfItem' : 'message'}`, { label }),
-        confirmLabel: t('fileDetail.photo.deletion.confirm'),
+        confirmLabel: t('common.delete'),
         cancelLabel: t('common.cancel'),
         isDestructive: true,
       });

@@ -40,7 +40,6 @@ export const acknowledgement = {
     label: 'Remove the acknowledgement of {{name}}',
     title: 'Remove this acknowledgement?',
     message: '{{name}} would have to give it again.',
-    confirm: 'Remove',
   },
   review: {
     title: 'Review',

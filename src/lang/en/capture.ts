@@ -1,6 +1,5 @@
 export const capture = {
   zoneWithContext: '{{zone}} · {{contextName}}',
-  openChecklist: 'Checklist',
   backToFile: 'Back to file',
   shutter: 'Take photo',
   photoSaved: 'Photo saved',
@@ -14,7 +13,6 @@ export const capture = {
   undoSkip: 'Undo skip',
   skipKeepsPhotos: '“{{label}}” has photos, so it stays done.',
   extraDamage: 'Extra damage',
-  details: 'Details',
   condition: 'Condition',
   torch: 'Torch',
   zoomFactor: '{{factor}}×',
@@ -53,16 +51,11 @@ export const capture = {
     message: 'It can no longer be changed. Any photo that missed the seal is kept in a new file.',
   },
   emptyExtra: {
-    title: 'Remove “{{label}}”?',
     message: 'It has no photo. If you keep it, photograph or skip it before you seal the file.',
-    confirm: 'Remove',
     cancel: 'Keep',
   },
   discard: {
-    title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   skipSheet: {
     title: 'Skip {{label}}?',

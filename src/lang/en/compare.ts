@@ -26,6 +26,5 @@ export const compare = {
   noBaseline: {
     title: 'Nothing to compare',
     message: 'This file has no earlier one. Open a sealed file to start its move-out or return.',
-    action: 'Show files',
   },
 } as const;

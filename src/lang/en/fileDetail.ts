@@ -4,27 +4,20 @@ export const fileDetail = {
   locationOff: 'Location off',
   menu: {
     open: 'More actions',
-    checklist: 'Checklist',
-    share: 'Share',
     deleteFile: 'Delete file',
   },
   titleEdit: {
     open: 'Edit title',
-    label: 'Title',
     discard: {
       title: 'Discard the new title?',
       message: 'The file keeps its current title.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
     },
   },
   empty: {
-    title: 'No photos yet',
     message: 'The checklist shows you what to photograph, one item at a time.',
     action: 'Take the first photo',
   },
   nextItem: {
-    title: 'Continue with {{label}}',
     remaining_one: '{{zone}} · {{count}} item left',
     remaining_other: '{{zone}} · {{count}} items left',
   },
@@ -33,8 +26,6 @@ export const fileDetail = {
     message: 'Until you seal it, this file has no timestamp and can change.',
   },
   sealFailed: 'This file is not sealed yet. Your credit is still available, so you can try again.',
-  skipped_one: '{{count}} skipped',
-  skipped_other: '{{count}} skipped',
   upload: {
     queued: 'Queued',
     uploading: 'Uploading {{percentage}}%',
@@ -46,12 +37,9 @@ export const fileDetail = {
   tileLabel: '{{label}}, {{state}}',
   summary: {
     verified: '{{verifiedCount}} of {{photoCount}} verified',
-    pending_one: '{{count}} pending',
-    pending_other: '{{count}} pending',
     failed_one: '{{count}} to retake',
     failed_other: '{{count}} to retake',
   },
-  sealFile: 'Seal file',
   viewReport: 'View/Share PDF',
   uploadFailure: {
     mismatchTitle: '{{label}} photo doesn’t match',
@@ -99,9 +87,8 @@ export const fileDetail = {
       title: 'Delete this photo?',
       message: 'It is removed from your phone and from the server. This cannot be undone.',
       lastOfItem: 'It is the only photo of “{{label}}”, which will be to do again. This cannot be undone.',
-      confirm: 'Delete',
     },
-    gone: { title: 'This photo is gone', message: 'It was deleted or retaken.', action: 'Show the file' },
+    gone: { title: 'This photo is gone', message: 'It was deleted or retaken.' },
   },
   deletion: {
     title: 'Delete “{{title}}”?',
@@ -113,7 +100,6 @@ export const fileDetail = {
     sealed:
       'So are its report and its evidence archive, unless you export them first. The credit you used is not refunded.',
     baseline: 'A later report that compares with this file keeps its images.',
-    confirm: 'Delete',
     export: 'Export first',
   },
 } as const;

@@ -1,8 +1,6 @@
 export const files = {
   title: 'Files',
-  newFile: 'New file',
   search: 'Search files',
-  delete: 'Delete',
   summary_one: '{{count}} photo · {{date}}',
   summary_other: '{{count}} photos · {{date}}',
   notSealedYet: 'Not sealed yet',
@@ -13,7 +11,6 @@ export const files = {
     message: 'Photograph a home or a vehicle as the keys change hands. You only pay to seal.',
   },
   notLoaded: {
-    offlineTitle: 'You’re offline',
     title: 'Your files haven’t loaded',
     message: 'Your earlier files appear once Handseal can connect. You can start a new one now.',
   },
@@ -24,7 +21,6 @@ export const files = {
   },
   filter: {
     title: 'Filter files',
-    type: 'Type',
     status: 'Status',
     all: 'All',
     sealed: 'Sealed',

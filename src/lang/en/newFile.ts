@@ -12,16 +12,12 @@ export const newFile = {
   titlePlaceholders: { home: 'Flat 3B move-in', vehicle: 'Rental car pick-up' },
   noteLabel: 'Reference note (optional)',
   notePlaceholders: { home: 'Lease or contract number', vehicle: 'Booking or contract number' },
-  rooms: 'Rooms',
-  checklist: 'Checklist',
   itemCount_one: '{{count}} item to photograph',
   itemCount_other: '{{count}} items to photograph',
   create: 'Create',
   discard: {
     title: 'Discard this file?',
     message: 'It has not been created yet, so what you typed will be lost.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   location: {
     title: 'Attach location to this file’s photos?',

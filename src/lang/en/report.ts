@@ -1,11 +1,8 @@
 export const report = {
-  share: 'Share',
-  subtitle: 'PDF report',
   pageCount_one: 'PDF report · {{count}} page',
   pageCount_other: 'PDF report · {{count}} pages',
   preparing: 'Preparing your report. With many photos, this can take a minute.',
   offline: {
-    title: "You're offline",
     message: 'This report is not on your phone yet. Connect once, and it will open offline from then on.',
   },
   failedTitle: 'Could not get the report',
@@ -16,7 +13,6 @@ export const report = {
   notSealed: {
     title: 'No report yet',
     message: 'The report is made when you seal this file.',
-    action: 'Show the file',
   },
   export: {
     pdf: {

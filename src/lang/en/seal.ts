@@ -18,7 +18,6 @@ export const seal = {
     available_one: '{{count}} available',
     available_other: '{{count}} available',
     needed: '1 needed',
-    optional: 'Optional',
     missing: {
       home: { asset: 'Add the address', parties: 'Add the names', assetAndParties: 'Add address and names' },
       vehicle: { asset: 'Add the plate', parties: 'Add the names', assetAndParties: 'Add plate and names' },
@@ -32,7 +31,6 @@ export const seal = {
   creditKept: 'If sealing fails, you keep the credit.',
   notReady: 'Finish the checks above to seal this file.',
   useCredit: 'Use credit',
-  sealing: 'Sealing',
   buyCredit: 'Buy a credit',
   oneTime: 'One-time purchase',
   loadingPrices: 'Getting prices from the store',
@@ -48,7 +46,7 @@ export const seal = {
   processing: 'Processing',
   restore: 'Restore purchases',
   restored: 'Your credits are up to date',
-  offline: { title: "You're offline", message: 'Sealing and buying need a connection.' },
+  offline: { message: 'Sealing and buying need a connection.' },
   pending: {
     title: 'Waiting for the store',
     message: 'Your credit arrives once it confirms. You can leave this screen.',

@@ -6,7 +6,7 @@ export const signIn = {
   sendCode: 'Send code',
   verifyReport: 'Verify a report',
   promise: 'No ads, no trackers, no subscription.\nHandseal is not legal advice.',
-  offline: { title: 'You’re offline', message: 'Connect once to sign in.' },
+  offline: { message: 'Connect once to sign in.' },
   expired: {
     title: 'Your session has ended',
     message: 'Unsent photos are kept on this phone. Sign in with the same address to send them.',

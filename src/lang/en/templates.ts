@@ -1,3 +1,8 @@
+const METER_HINT = 'Get the reading and serial number in frame';
+const VEHICLE_END_HINT = 'Bumper, lights and number plate';
+const VEHICLE_SIDE_HINT = 'The full length, with the mirror and sills';
+const WHEEL_HINT = 'Rim and tyre, square on';
+
 export const templates = {
   types: { home: 'Home', vehicle: 'Vehicle' },
   contexts: { move_in: 'Move-in', move_out: 'Move-out', pick_up: 'Pick-up', return: 'Return' },
@@ -16,10 +21,10 @@ export const templates = {
   extraHint: 'One wide shot, then a close-up with a key for scale',
   items: {
     meter: {
-      electricity: { label: 'Electricity meter', hint: 'Get the reading and serial number in frame' },
-      water: { label: 'Water meter', hint: 'Get the reading and serial number in frame' },
-      gas: { label: 'Gas meter', hint: 'Get the reading and serial number in frame' },
-      heating: { label: 'Heating meter', hint: 'Get the reading and serial number in frame' },
+      electricity: { label: 'Electricity meter', hint: METER_HINT },
+      water: { label: 'Water meter', hint: METER_HINT },
+      gas: { label: 'Gas meter', hint: METER_HINT },
+      heating: { label: 'Heating meter', hint: METER_HINT },
     },
     entrance: { door: { label: 'Entrance door', hint: 'The whole door, with its lock and number' } },
     room: {
@@ -47,17 +52,17 @@ export const templates = {
     },
     damage: { existing: { label: 'Existing damage', hint: 'Anything not yet covered, wide and then close' } },
     vehicle: {
-      front: { label: 'Front', hint: 'Bumper, lights and number plate' },
+      front: { label: 'Front', hint: VEHICLE_END_HINT },
       windscreen: { label: 'Windscreen', hint: 'From an angle, so that chips catch the light' },
-      right: { label: 'Right side', hint: 'The full length, with the mirror and sills' },
-      rear: { label: 'Rear', hint: 'Bumper, lights and number plate' },
+      right: { label: 'Right side', hint: VEHICLE_SIDE_HINT },
+      rear: { label: 'Rear', hint: VEHICLE_END_HINT },
       roof: { label: 'Roof', hint: 'Hold the phone high to get all of it' },
-      left: { label: 'Left side', hint: 'The full length, with the mirror and sills' },
-      wheels: { label: 'Wheels', hint: 'Rim and tyre, square on' },
-      wheelFrontLeft: { label: 'Front left wheel', hint: 'Rim and tyre, square on' },
-      wheelFrontRight: { label: 'Front right wheel', hint: 'Rim and tyre, square on' },
-      wheelRearLeft: { label: 'Rear left wheel', hint: 'Rim and tyre, square on' },
-      wheelRearRight: { label: 'Rear right wheel', hint: 'Rim and tyre, square on' },
+      left: { label: 'Left side', hint: VEHICLE_SIDE_HINT },
+      wheels: { label: 'Wheels', hint: WHEEL_HINT },
+      wheelFrontLeft: { label: 'Front left wheel', hint: WHEEL_HINT },
+      wheelFrontRight: { label: 'Front right wheel', hint: WHEEL_HINT },
+      wheelRearLeft: { label: 'Rear left wheel', hint: WHEEL_HINT },
+      wheelRearRight: { label: 'Rear right wheel', hint: WHEEL_HINT },
       interior: { label: 'Interior', hint: 'Seats and floor, front and back' },
       boot: { label: 'Boot', hint: 'Open, with the cable, tools or spare wheel' },
     },

@@ -1,5 +1,6 @@
 /** The verdicts and checks have the wording of the server's verify page. */
 export const verify = {
+  title: 'Verify',
   checkPdf: 'Check a PDF',
   checkReportPdf: 'Check the PDF',
   checkAnotherPdf: 'Check another PDF',
@@ -68,7 +69,6 @@ export const verify = {
   },
   segments: { label: 'Seal', summary: 'Summary', details: 'Details' },
   seal: {
-    timestamp: 'Seal timestamp, by the server’s clock',
     contents: 'Contents',
     fileHash: 'File hash: compare it with the report',
     id: 'Seal ID',

@@ -32,7 +32,7 @@ export function AcknowledgementCard({ file, acknowledgement, isOutdated }: Ackno
     const isConfirmed = await presentation.confirm({
       title: t('acknowledgement.remove.title'),
       message: t('acknowledgement.remove.message', { name }),
-      confirmLabel: t('acknowledgement.remove.confirm'),
+      confirmLabel: t('common.remove'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });

@@ -36,7 +36,7 @@ export function ActionBar({ isSkipped, onToggleSkip, onAddExtra, onOpenDetails }
         ? renderAction(t('capture.undoSkip'), undefined, onToggleSkip)
         : renderAction(t('capture.skip'), 'play-skip-forward-outline', onToggleSkip)}
       {renderAction(t('capture.extraDamage'), 'add', onAddExtra)}
-      {renderAction(t('capture.details'), 'create-outline', onOpenDetails)}
+      {renderAction(t('common.details'), 'create-outline', onOpenDetails)}
     </ScrollView>
   );
 }

@@ -28,7 +28,7 @@ export function CaptureHeader({ file, item, onClose, onOpenChecklist }: CaptureH
         overline={file.baseline ? t('capture.zoneWithContext', { zone: item.zone, contextName }) : item.zone}
         title={item.label}
         titleKey={item.id}
-        trailing={<IconButton icon="list" label={t('capture.openChecklist')} onPress={onOpenChecklist} />}
+        trailing={<IconButton icon="list" label={t('checklist.title')} onPress={onOpenChecklist} />}
       />
       <View style={styles.progress}>
         <ChecklistProgress states={file.items.map(({ state }) => state)} currentIndex={file.items.indexOf(item)} />

@@ -81,7 +81,7 @@ export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }
     const isConfirmed = await presentation.confirm({
       title: t('capture.detailsSheet.removeTitle', { label: item.label }),
       message: t('capture.detailsSheet.removeMessage'),
-      confirmLabel: t('capture.emptyExtra.confirm'),
+      confirmLabel: t('common.remove'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });

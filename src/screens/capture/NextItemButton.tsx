@@ -14,7 +14,7 @@ export function NextItemButton({ nextItem, onPress }: { nextItem: Item | undefin
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
-  const label = nextItem?.label ?? t('capture.openChecklist');
+  const label = nextItem?.label ?? t('checklist.title');
   const textProps = { color: 'background', numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.title } as const;
   return (
     <Touchable

@@ -19,9 +19,9 @@ export function useItemExit(file: InspectionFile, item: Item, shutter: Shutter) 
     const isEmptyExtra = item.isExtra && item.state === 'todo' && item.baselineItemId === null;
     if (!isEmptyExtra || (await shutter.waitForSavedPhoto(item.id))) return false;
     return presentation.confirm({
-      title: t('capture.emptyExtra.title', { label: item.label }),
+      title: t('capture.detailsSheet.removeTitle', { label: item.label }),
       message: t('capture.emptyExtra.message'),
-      confirmLabel: t('capture.emptyExtra.confirm'),
+      confirmLabel: t('common.remove'),
       cancelLabel: t('capture.emptyExtra.cancel'),
       isDestructive: true,
     });

@@ -44,7 +44,7 @@ export function CompareScreen({ file }: { file: InspectionFile }) {
         icon="git-compare-outline"
         title={t('compare.noBaseline.title')}
         message={t('compare.noBaseline.message')}
-        action={{ label: t('compare.noBaseline.action'), onPress: () => router.dismissTo('/') }}
+        action={{ label: t('common.showFiles'), onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

@@ -70,7 +70,7 @@ export function DeleteAccountScreen() {
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          title={t('settings.deleteAccount.offline.title')}
+          title={t('common.offlineTitle')}
           message={t('settings.deleteAccount.offline.message')}
           actions={[{ label: t('common.retry'), onPress: () => workspace.engine.syncNow() }]}
         />

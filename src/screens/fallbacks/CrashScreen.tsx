@@ -20,7 +20,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   return (
     <ColorSchemeProvider>
       <FallbackScreen>
-        <ErrorState title={t('errors.crash.title')} message={t('errors.crash.message')} onRetry={retry} />
+        <ErrorState title={t('common.errorTitle')} message={t('errors.crash.message')} onRetry={retry} />
       </FallbackScreen>
     </ColorSchemeProvider>
   );

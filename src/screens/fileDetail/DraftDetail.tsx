@@ -67,11 +67,11 @@ export function DraftDetail({ file, onOpenMenu, onDelete }: DraftDetailProps) {
         <AppText variant="footnote" color="textSecondary" align="center">
           {joinDetails([
             t('fileDetail.summary.verified', { verifiedCount: verifiedPhotoCount, photoCount }),
-            queuedPhotoCount > 0 && t('fileDetail.summary.pending', { count: queuedPhotoCount }),
+            queuedPhotoCount > 0 && t('common.sync.pending', { count: queuedPhotoCount }),
             failedPhotoCount > 0 && t('fileDetail.summary.failed', { count: failedPhotoCount }),
           ])}
         </AppText>
-        <Button label={t('fileDetail.sealFile')} onPress={() => router.navigate(`/files/${file.id}/seal`)} />
+        <Button label={t('seal.title')} onPress={() => router.navigate(`/files/${file.id}/seal`)} />
       </>
     );
 
@@ -86,7 +86,7 @@ export function DraftDetail({ file, onOpenMenu, onDelete }: DraftDetailProps) {
         <ListGroup>
           <ListRow
             icon="camera-outline"
-            title={t('fileDetail.nextItem.title', { label: nextItem.label })}
+            title={t('checklist.continueWith', { label: nextItem.label })}
             subtitle={t('fileDetail.nextItem.remaining', { zone: nextItem.zone, count: todoItemCount })}
             onPress={openCapture}
           />
@@ -94,7 +94,7 @@ export function DraftDetail({ file, onOpenMenu, onDelete }: DraftDetailProps) {
       )}
       <RecordSection file={file} />
       {photoCount === 0 && (
-        <EmptyState icon="images-outline" title={t('fileDetail.empty.title')} message={t('fileDetail.empty.message')} />
+        <EmptyState icon="images-outline" title={t('files.noPhotos')} message={t('fileDetail.empty.message')} />
       )}
     </View>
   );

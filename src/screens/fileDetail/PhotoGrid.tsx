@@ -32,7 +32,7 @@ export function PhotoGrid({ file, header, onScroll }: PhotoGridProps) {
     if (row.type === 'zone') {
       const detail = joinDetails([
         t('common.photos', { count: row.photoCount }),
-        row.skippedCount > 0 && t('fileDetail.skipped', { count: row.skippedCount }),
+        row.skippedCount > 0 && t('checklist.counts.skipped', { count: row.skippedCount }),
       ]);
       return <SectionHeader size="large" title={row.name} detail={detail} style={styles.zone} />;
     }

@@ -42,8 +42,8 @@ export function TitleSheet({ file, isOpen, onClose }: TitleSheetProps) {
       (await presentation.confirm({
         title: t('fileDetail.titleEdit.discard.title'),
         message: t('fileDetail.titleEdit.discard.message'),
-        confirmLabel: t('fileDetail.titleEdit.discard.confirm'),
-        cancelLabel: t('fileDetail.titleEdit.discard.cancel'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
         isDestructive: true,
       }));
     if (isDiscarded) onClose();
@@ -61,7 +61,7 @@ export function TitleSheet({ file, isOpen, onClose }: TitleSheetProps) {
       <FormTextField
         control={control}
         name="title"
-        label={t('fileDetail.titleEdit.label')}
+        label={t('newFile.titleLabel')}
         maxLength={MAX_TEXT_LENGTHS.title}
         hasCounter
         autoFocus

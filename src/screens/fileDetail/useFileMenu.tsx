@@ -18,11 +18,11 @@ export function useFileMenu(file: InspectionFile) {
   const deleteFileById = useFileDeletion({ onExport: openExport, onConfirm: navigateBack });
   const deleteFile = () => deleteFileById(file.id);
 
-  const shareAction: MenuAction = { label: t('fileDetail.menu.share'), icon: 'share-outline', onPress: openExport };
+  const shareAction: MenuAction = { label: t('common.share'), icon: 'share-outline', onPress: openExport };
   const actions: MenuAction[] = [
     ...(file.seal ? [shareAction] : []),
     {
-      label: t('fileDetail.menu.checklist'),
+      label: t('checklist.title'),
       icon: 'list',
       onPress: () => router.navigate(`/files/${file.id}/checklist`),
     },

@@ -16,7 +16,7 @@ export function DraftRecord({ file }: { file: InspectionFile }) {
   function getAcknowledgementStatus() {
     const count = file.acknowledgements.length;
     if (outdatedCount > 0) return t('record.section.outdated', { count: outdatedCount });
-    return count > 0 ? t('record.section.recorded', { count }) : t('record.section.optional');
+    return count > 0 ? t('record.section.recorded', { count }) : t('common.optional');
   }
 
   return (
@@ -31,7 +31,7 @@ export function DraftRecord({ file }: { file: InspectionFile }) {
       <ListRow
         icon={outdatedCount > 0 ? 'warning' : 'create-outline'}
         color={outdatedCount > 0 ? 'warning' : undefined}
-        title={t('record.section.acknowledgement')}
+        title={t('acknowledgement.title')}
         value={getAcknowledgementStatus()}
         onPress={() => router.navigate(`/files/${file.id}/acknowledge`)}
       />

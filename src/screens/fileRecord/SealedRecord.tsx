@@ -52,7 +52,7 @@ export function SealedRecord({ file }: { file: InspectionFile }) {
         style={styles.scrollView}
         contentContainerStyle={styles.pills}
       >
-        <PillButton label={t('record.section.details')} onPress={() => router.navigate(`/files/${file.id}/details`)} />
+        <PillButton label={t('common.details')} onPress={() => router.navigate(`/files/${file.id}/details`)} />
         {acknowledgementCount > 0 && (
           <PillButton
             label={t('record.section.acknowledgements', { count: acknowledgementCount })}

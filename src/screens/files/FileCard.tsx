@@ -63,7 +63,7 @@ export function FileCard({ file, isLarge, onPress, onDelete }: FileCardProps) {
   return (
     <Touchable
       aria-label={labels.filter(Boolean).join(', ')}
-      accessibilityActions={[{ name: 'delete', label: t('files.delete') }]}
+      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
       onAccessibilityAction={onDelete}
       onPress={onPress}
       style={[styles.card, !isLarge && styles.row]}

@@ -34,7 +34,7 @@ export function FilesScreen() {
       trailing={
         <>
           <CreditBalance creditCount={creditCount} onPress={() => router.navigate('/credits')} />
-          <IconButton variant="primary" icon="add" label={t('files.newFile')} onPress={openNewFile} />
+          <IconButton variant="primary" icon="add" label={t('newFile.title')} onPress={openNewFile} />
         </>
       }
     />

@@ -26,9 +26,9 @@ export function FilterSheet({ isOpen, filter, resultCount, onChange, onClose }: 
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <View>
-        <SectionHeader title={t('files.filter.type')} />
+        <SectionHeader title={t('newFile.type')} />
         <SegmentedControl
-          label={t('files.filter.type')}
+          label={t('newFile.type')}
           options={[
             { value: 'all', label: t('files.filter.all') },
             { value: 'home', label: t('templates.types.home') },

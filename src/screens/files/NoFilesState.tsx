@@ -44,7 +44,7 @@ export function NoFilesState({ onCreate }: NoFilesStateProps) {
       }
       title={t('files.empty.title')}
       message={t('files.empty.message')}
-      action={{ label: t('files.newFile'), icon: 'add', onPress: onCreate }}
+      action={{ label: t('newFile.title'), icon: 'add', onPress: onCreate }}
     />
   );
 }
@@ -68,9 +68,9 @@ function FirstPullState({ onCreate }: NoFilesStateProps) {
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title={t(isOffline ? 'files.notLoaded.offlineTitle' : 'files.notLoaded.title')}
+      title={t(isOffline ? 'common.offlineTitle' : 'files.notLoaded.title')}
       message={t('files.notLoaded.message')}
-      action={{ label: t('files.newFile'), icon: 'add', onPress: onCreate }}
+      action={{ label: t('newFile.title'), icon: 'add', onPress: onCreate }}
     >
       <Button variant="text" label={t('common.retry')} isLoading={isFetching} onPress={() => void refetch()} />
     </EmptyState>

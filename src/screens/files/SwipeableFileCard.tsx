@@ -54,10 +54,10 @@ export const SwipeableFileCard = memo(function SwipeableFileCard({
     return (
       <View style={styles.actions}>
         {isSwiped && (
-          <Touchable aria-label={t('files.delete')} onPress={deleteFile} style={styles.deleteButton}>
+          <Touchable aria-label={t('common.delete')} onPress={deleteFile} style={styles.deleteButton}>
             <Icon name="trash-outline" color="background" />
             <AppText variant="footnoteStrong" color="background" numberOfLines={1} adjustsFontSizeToFit>
-              {t('files.delete')}
+              {t('common.delete')}
             </AppText>
           </Touchable>
         )}

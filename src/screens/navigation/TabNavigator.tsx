@@ -8,9 +8,9 @@ export function TabNavigator() {
   return (
     <Tabs
       tabs={[
-        { routeName: 'index', icon: 'files', label: t('common.tabs.files') },
-        { routeName: 'scanner', icon: 'verify', label: t('common.tabs.verify') },
-        { routeName: 'settings', icon: 'settings', label: t('common.tabs.settings') },
+        { routeName: 'index', icon: 'files', label: t('files.title') },
+        { routeName: 'scanner', icon: 'verify', label: t('verify.title') },
+        { routeName: 'settings', icon: 'settings', label: t('settings.title') },
       ]}
     />
   );

@@ -24,7 +24,7 @@ export function ChecklistOptions({ type, roomCounts, onChange }: ChecklistOption
     const zones = [...new Set(items.map((item) => item.zone))];
     const listLabels = (zone: string) => items.filter((item) => item.zone === zone).map((item) => item.label);
     return (
-      <ListGroup title={t('newFile.checklist')} detail={itemCountText}>
+      <ListGroup title={t('checklist.title')} detail={itemCountText}>
         {zones.map((zone) => (
           <ListRow key={zone} title={zone} titleVariant="body" subtitle={listLabels(zone).join(', ')} />
         ))}
@@ -34,7 +34,7 @@ export function ChecklistOptions({ type, roomCounts, onChange }: ChecklistOption
 
   const roomKinds = Object.keys(roomCounts) as (keyof RoomCounts)[];
   return (
-    <ListGroup title={t('newFile.rooms')} detail={itemCountText}>
+    <ListGroup title={t('checklist.rooms.title.home')} detail={itemCountText}>
       {roomKinds.map((kind) => (
         <ListRow
           key={kind}

@@ -42,8 +42,8 @@ export function NewFileScreen() {
   const allowLeaving = useLeaveConfirmation(formState.isDirty, {
     title: t('newFile.discard.title'),
     message: t('newFile.discard.message'),
-    confirmLabel: t('newFile.discard.confirm'),
-    cancelLabel: t('newFile.discard.cancel'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
     isDestructive: true,
   });
 

@@ -28,7 +28,7 @@ export function PhotoViewerScreen({ file, initialPhotoId }: { file: InspectionFi
           icon="image-outline"
           title={t('fileDetail.photo.gone.title')}
           message={t('fileDetail.photo.gone.message')}
-          action={{ label: t('fileDetail.photo.gone.action'), onPress: () => router.dismissTo(`/files/${file.id}`) }}
+          action={{ label: t('common.showFile'), onPress: () => router.dismissTo(`/files/${file.id}`) }}
         />
       </Screen>
     );

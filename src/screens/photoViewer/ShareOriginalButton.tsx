@@ -29,7 +29,7 @@ export function ShareOriginalButton({ photo, name }: { photo: Photo; name: strin
       variant="overlay"
       icon="share-outline"
       leading={download.isPending ? <Spinner color="textOnOverlay" trackColor="trackOnOverlay" /> : undefined}
-      label={t('report.share')}
+      label={t('common.share')}
       aria-label={t('fileDetail.photo.share')}
       isDisabled={download.isPending || photo.refusalReason === 'original_missing'}
       onPress={shareOriginal}

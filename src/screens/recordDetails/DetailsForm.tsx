@@ -43,10 +43,10 @@ export function DetailsForm({ file, header }: { file: InspectionFile; header: Re
     defaultValues: getDefaultValues(openedFile),
   });
   const allowLeaving = useLeaveConfirmation(formState.isDirty, {
-    title: t('record.details.discard.title'),
+    title: t('common.discard.title'),
     message: t('record.details.discard.message'),
-    confirmLabel: t('record.details.discard.confirm'),
-    cancelLabel: t('record.details.discard.cancel'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
     isDestructive: true,
   });
 
@@ -82,7 +82,7 @@ export function DetailsForm({ file, header }: { file: InspectionFile; header: Re
           control={control}
           name="note"
           label={t('record.details.note')}
-          placeholder={t(`record.details.notePlaceholder.${file.type}`)}
+          placeholder={t(`newFile.notePlaceholders.${file.type}`)}
           maxLength={MAX_TEXT_LENGTHS.fileNote}
           enterKeyHint="done"
         />
@@ -96,7 +96,7 @@ export function DetailsForm({ file, header }: { file: InspectionFile; header: Re
           render={({ field }) => (
             <SegmentedControl
               label={t('record.details.language')}
-              options={REPORT_LANGUAGES.map((value) => ({ value, label: t(`record.details.languages.${value}`) }))}
+              options={REPORT_LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
               value={field.value}
               onChange={field.onChange}
             />

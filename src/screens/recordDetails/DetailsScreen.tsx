@@ -12,7 +12,7 @@ import { DetailsForm } from './DetailsForm';
 
 export function DetailsScreen({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
-  const header = <ScreenHeader navigation="back" title={t('record.details.title')} subtitle={file.title} />;
+  const header = <ScreenHeader navigation="back" title={t('common.details')} subtitle={file.title} />;
   if (isEditable(file)) return <DetailsForm file={file} header={header} />;
 
   return (
@@ -20,11 +20,11 @@ export function DetailsScreen({ file }: { file: InspectionFile }) {
       <Notice
         tone={file.seal ? 'success' : 'info'}
         icon="lock-closed"
-        title={t(file.seal ? 'record.details.locked.sealed' : 'record.details.locked.sealing')}
+        title={t(file.seal ? 'record.details.locked.sealed' : 'capture.locked.sealing')}
         message={t('record.details.lockedMessage')}
       />
       <RecordDetails file={file}>
-        <KeyValueRow label={t('record.details.language')} value={t(`record.details.languages.${file.language}`)} />
+        <KeyValueRow label={t('record.details.language')} value={t(`common.languages.${file.language}`)} />
       </RecordDetails>
     </Screen>
   );

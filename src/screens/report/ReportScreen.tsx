@@ -40,7 +40,7 @@ export function ReportScreen({ file }: { file: InspectionFile }) {
           icon="document-text-outline"
           title={t('report.notSealed.title')}
           message={t('report.notSealed.message')}
-          action={{ label: t('report.notSealed.action'), onPress: () => router.dismissTo(`/files/${file.id}`) }}
+          action={{ label: t('common.showFile'), onPress: () => router.dismissTo(`/files/${file.id}`) }}
         />
       );
     }
@@ -49,7 +49,7 @@ export function ReportScreen({ file }: { file: InspectionFile }) {
       return (
         <ErrorState
           icon="cloud-offline-outline"
-          title={t('report.offline.title')}
+          title={t('common.offlineTitle')}
           message={t('report.offline.message')}
           onRetry={retryDownload}
         />
@@ -59,7 +59,7 @@ export function ReportScreen({ file }: { file: InspectionFile }) {
   }
 
   return (
-    <Screen header={<ScreenHeader navigation="close" title={file.title} subtitle={t('report.subtitle')} />}>
+    <Screen header={<ScreenHeader navigation="close" title={file.title} subtitle={t('report.export.pdf.title')} />}>
       {renderState()}
     </Screen>
   );

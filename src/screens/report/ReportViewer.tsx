@@ -24,7 +24,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
   const [pageCount, setPageCount] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const { openExportSheet, sheet: exportSheet } = useExportSheet();
-  const subtitle = pageCount === null ? t('report.subtitle') : t('report.pageCount', { count: pageCount });
+  const subtitle = pageCount === null ? t('report.export.pdf.title') : t('report.pageCount', { count: pageCount });
 
   useEffect(() => {
     if (failureReason) toast.error(getFailureText(failureReason));
@@ -41,7 +41,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
       />
       <Button
         icon="share-outline"
-        label={t('report.share')}
+        label={t('common.share')}
         onPress={() => openExportSheet(file)}
         style={styles.action}
       />

@@ -41,7 +41,7 @@ export function CreditFooter({ isReady, isOffline, isSealing, failureReason, onS
       {renderNotice()}
       <Button
         variant="seal"
-        label={t(isSealing ? 'seal.sealing' : 'seal.useCredit')}
+        label={t(isSealing ? 'common.status.sealing' : 'seal.useCredit')}
         isLoading={isSealing}
         isDisabled={!isReady || isOffline}
         onPress={onSeal}

@@ -95,7 +95,7 @@ export function SealChecks({ file, creditCount, outdatedCount }: SealChecksProps
         <ListRow
           titleVariant="callout"
           title={t(`seal.checks.missing.${file.type}.${missingDetails}`)}
-          value={t('seal.checks.optional')}
+          value={t('common.optional')}
           leading={<Icon name="add-circle-outline" size={24} color="textSecondary" />}
           isDisabled={!isEditable(file)}
           onPress={() => router.navigate(`${filePath}/details`)}

@@ -22,15 +22,11 @@ export function CreditList() {
 
   return (
     <ListGroup
-      title={t('settings.credits.title')}
-      detail={t('settings.credits.availableCount', { count: getAvailableCredits(credits).length })}
+      title={t('seal.credits.title')}
+      detail={t('seal.checks.available', { count: getAvailableCredits(credits).length })}
     >
       {pendingPurchase && (
-        <ListRow
-          icon="time-outline"
-          title={t('settings.credits.pendingPurchase')}
-          value={t('settings.credits.processing')}
-        />
+        <ListRow icon="time-outline" title={t('settings.credits.pendingPurchase')} value={t('seal.processing')} />
       )}
       {shownGroups.map((group) => (
         <CreditRow key={group.purchaseId} {...group} />

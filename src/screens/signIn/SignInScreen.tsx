@@ -85,7 +85,7 @@ export function SignInScreen() {
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          title={t('signIn.offline.title')}
+          title={t('common.offlineTitle')}
           message={t('signIn.offline.message')}
         />
       )}

@@ -25,7 +25,7 @@ export function SealFacts({ seal, checkedAtMs }: { seal: PublicSeal; checkedAtMs
       />
       {segment === 'summary' ? (
         <ListGroup>
-          <KeyValueRow label={t('verify.seal.timestamp')} value={formatServerTime(seal.serverTimestamp)} />
+          <KeyValueRow label={t('seal.timestamp')} value={formatServerTime(seal.serverTimestamp)} />
           <KeyValueRow label={t('verify.seal.contents')} value={t('common.photos', { count: seal.photoCount })} />
           <KeyValueRow label={t('verify.seal.fileHash')} value={seal.manifestHash} format="hash" isCopyable />
         </ListGroup>
