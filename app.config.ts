@@ -1,9 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import germanPermissionTexts from './src/lang/de/permissions.json';
+import englishPermissionTexts from './src/lang/en/permissions.json';
+import frenchPermissionTexts from './src/lang/fr/permissions.json';
 
 const APP_ID = 'app.handseal';
 const BRAND_COLOR = '#08754E';
+const PERMISSION_TEXTS = { en: englishPermissionTexts, fr: frenchPermissionTexts, de: germanPermissionTexts };
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
 const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
@@ -41,6 +45,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   extra: { apiUrl },
+  locales: PERMISSION_TEXTS,
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(buildNumber),
@@ -100,17 +105,17 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Handseal uses the camera to photograph a handover and to scan the code on a report.',
+        cameraPermission: PERMISSION_TEXTS.en.ios.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Handseal attaches your location to the photos of a file if you choose that.',
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

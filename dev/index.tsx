@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { ColorSchemeProvider } from '@/contexts/ThemeContext';
+import { i18n } from '@/lang';
 import type { Services } from '@/services/types';
 import { registerBackgroundSync } from '@/sync/backgroundSync';
 
@@ -14,6 +15,7 @@ import { createPhoneServices } from './services/phoneServices';
 import { createPreviewServices } from './services/previewServices';
 
 function startPreview(services: Services): void {
+  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
   registerBackgroundSync(services);
   registerRootComponent(() => (
     <>

@@ -22,7 +22,7 @@ test('capture', async ({ page, t, saveScreen }) => {
   await tapButton(page, t('capture.shutter'));
   await saveScreen('capture', t('capture.showPhotos', { count: 2 }));
 
-  await tapButton(page, t('capture.details'));
+  await tapButton(page, t('common.details'));
   await page.getByRole('textbox', { name: t('capture.reading.labels.meter') }).fill('4.821');
   await saveScreen('item-details', t('common.save'));
   await tapButton(page, t('common.save'));
@@ -42,7 +42,7 @@ test('capture', async ({ page, t, saveScreen }) => {
   await saveScreen('skip', t('capture.skipSheet.submit'));
   await tapButton(page, t('capture.skipSheet.submit'));
 
-  await tapButton(page, t('capture.openChecklist'));
+  await tapButton(page, t('checklist.title'));
   await saveScreen('checklist', t('checklist.next'));
   await tapButton(page, t('checklist.rooms.entry.home'));
   await saveScreen('rooms', t('checklist.rooms.subtitle.home'));
@@ -66,7 +66,7 @@ test('a camera that cannot be used', async ({ page, device, t, saveScreen }) => 
 test('upload states', async ({ page, api, device, t, saveScreen }) => {
   const filePath = await createHomeFile(page, t);
   await page.goto(filePath);
-  await saveScreen('file-empty', t('fileDetail.empty.title'));
+  await saveScreen('file-empty', t('files.noPhotos'));
 
   await api.setFaults({ alterBytes: true });
   await tapButton(page, t('fileDetail.empty.action'));
@@ -76,7 +76,7 @@ test('upload states', async ({ page, api, device, t, saveScreen }) => {
   await tapButton(page, t('capture.shutter'));
   await tapButton(page, t('common.close'));
   await saveScreen('file-mismatch-offline', t('fileDetail.uploadFailure.reupload'));
-  await tapButton(page, t('fileDetail.sealFile'));
+  await tapButton(page, t('seal.title'));
   await saveScreen('seal-not-ready', t('seal.checks.failedPhotos', { count: 1 }));
 });
 
@@ -90,7 +90,7 @@ test('a file that is deleted on another phone', async ({ page, account, device, 
   await account.client.delete(filePath);
   await device.setOffline(false);
   await saveScreen('file-gone', t('errors.fileGone.title'));
-  await tapButton(page, t('errors.fileGone.action'));
+  await tapButton(page, t('common.showFiles'));
   await page.getByText(t('newFile.defaultTitles.move_in')).filter({ visible: true }).click();
   await saveScreen('file-recovered', t('fileDetail.recovery.title'));
 });

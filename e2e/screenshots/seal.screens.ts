@@ -6,7 +6,7 @@ import { test } from './fixtures';
 
 test('a draft and its record', async ({ page, demoFiles: { draft, ready }, t, saveScreen }) => {
   await page.goto(`/files/${draft.id}`);
-  await saveScreen('file-draft', t('fileDetail.sealFile'));
+  await saveScreen('file-draft', t('seal.title'));
   await tapButton(page, t('fileDetail.menu.open'));
   await saveScreen('file-menu', t('fileDetail.menu.deleteFile'));
   await page.goto(`/files/${draft.id}/photos/${draft.photos[0]?.id}`);
@@ -39,8 +39,8 @@ test('a sealed pair', async ({ page, demoFiles: { moveIn, moveOut }, t, saveScre
   await saveScreen('file-sealed', t('fileDetail.viewReport'));
   await tapButton(page, t('fileDetail.viewReport'));
   await page.frameLocator('iframe').locator('.textLayer span').first().waitFor();
-  await saveScreen('report', t('report.share'));
-  await tapButton(page, t('report.share'));
+  await saveScreen('report', t('common.share'));
+  await tapButton(page, t('common.share'));
   await saveScreen('export', t('report.export.privacy'));
   await page.goto(`/files/${moveIn.id}/acknowledge`);
   await saveScreen('acknowledge-sealed', t('acknowledgement.list.identityNote'));
@@ -59,7 +59,7 @@ test('buying a credit', async ({ page, api, account, device, t, saveScreen }) =>
   const file = await createDemoApi(account).recordHandover(CAR_FILE, CAR_PICK_UP);
   await page.goto('/');
   await getText(page, file.title).click();
-  await tapButton(page, t('fileDetail.sealFile'));
+  await tapButton(page, t('seal.title'));
   const payLabel = t('seal.payAndSeal', { price: '2.99 €' });
   await saveScreen('seal-buy', payLabel);
 
@@ -81,7 +81,7 @@ test('verifying', async ({ page, api, account, device, t, saveScreen }) => {
   }
   await device.storeSession(account);
   await page.goto('/');
-  await openTab(page, t('common.tabs.verify'));
+  await openTab(page, t('verify.title'));
   await saveScreen('scanner', t('verify.scanner.hint'));
 
   await page.goto(report.linkPath);

@@ -25,7 +25,7 @@ test('a new account', async ({ page, api, account, t, saveScreen }) => {
   await page.reload();
   await saveScreen('files-empty', t('files.empty.title'));
 
-  await tapButton(page, t('files.newFile'));
+  await tapButton(page, t('newFile.title'));
   await saveScreen('new-file', t('newFile.create'));
   await page.getByRole('radio', { name: t('templates.types.vehicle'), exact: true }).click();
   await saveScreen('new-file-vehicle', t('templates.contexts.pick_up'));
@@ -47,7 +47,7 @@ test('files and settings', async ({ page, demoFiles, t, saveScreen }) => {
   await page.getByLabel(t('files.search')).fill('boat');
   await saveScreen('files-no-results', t('files.noResults.title'));
 
-  await openTab(page, t('common.tabs.settings'));
+  await openTab(page, t('settings.title'));
   await saveScreen('settings', t('settings.account'));
   await page.getByRole('button', { name: t('settings.deleteAccount.title') }).scrollIntoViewIfNeeded();
   await saveScreen('settings-end', t('settings.signOut.action'));

@@ -1,17 +1,9 @@
-import keyValueStore from 'expo-sqlite/kv-store';
+import { useLocales } from 'expo-localization';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { z } from 'zod';
+
+import { applyLanguage, restorePreferences, writePreferences, type Preferences } from '@/services/preferences';
 
 import { useServices } from './ServicesContext';
-
-const STORAGE_KEY = 'preferences';
-
-/** The settings of this phone, whoever is signed in. A missing or unknown value falls back to its default. */
-const preferencesSchema = z.object({
-  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
-});
-
-type Preferences = z.infer<typeof preferencesSchema>;
 
 interface PreferencesState {
   preferences: Preferences;
@@ -21,28 +13,24 @@ interface PreferencesState {
 
 const PreferencesContext = createContext<PreferencesState | null>(null);
 
-async function readPreferences(): Promise<Preferences> {
-  return preferencesSchema.parse(JSON.parse((await keyValueStore.getItemAsync(STORAGE_KEY)) ?? '{}'));
-}
-
-/** Renders nothing until the preferences are read, so that the first screen never changes its theme. */
+/** Renders nothing until the preferences are read, so that the first screen never changes its theme or language. */
 export function PreferencesProvider({ children }: PropsWithChildren) {
   const { crashReporter } = useServices();
   const [preferences, setPreferences] = useState<Preferences | null>(null);
+  const systemLocales = useLocales();
+
+  useEffect(() => void restorePreferences(crashReporter).then(setPreferences), [crashReporter]);
 
   useEffect(() => {
-    readPreferences().then(setPreferences, (error: unknown) => {
-      crashReporter.reportError(error);
-      setPreferences(preferencesSchema.parse({}));
-    });
-  }, [crashReporter]);
+    if (preferences) applyLanguage(preferences.language, systemLocales);
+  }, [preferences, systemLocales]);
 
   if (!preferences) return null;
 
   const updatePreferences = (changes: Partial<Preferences>) => {
     const nextPreferences = { ...preferences, ...changes };
     setPreferences(nextPreferences);
-    return keyValueStore.setItemAsync(STORAGE_KEY, JSON.stringify(nextPreferences));
+    return writePreferences(nextPreferences);
   };
 
   return <PreferencesContext value={{ preferences, updatePreferences }}>{children}</PreferencesContext>;

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 
+import { LANGUAGES } from '@/lang';
+
 import { MAX_PARTY_COUNT, MAX_TEXT_LENGTHS } from './limits';
 import { createOptionalTextSchema } from './text';
-import type { FileType, Language, PartyRole } from './types';
+import type { FileType, PartyRole } from './types';
 
 /** The two sides of the handover come first. */
 export const ROLES_BY_TYPE = {
   home: ['tenant', 'landlord', 'agent', 'witness'],
   vehicle: ['renter', 'lender', 'agent', 'witness'],
 } as const satisfies Record<FileType, PartyRole[]>;
-
-export const REPORT_LANGUAGES = ['en', 'fr', 'de'] as const satisfies Language[];
 
 export const roleSchema = z.enum([...ROLES_BY_TYPE.home, ...ROLES_BY_TYPE.vehicle], 'record.roleRequired');
 
@@ -22,7 +22,7 @@ export const detailsSchema = z.object({
     .array(z.object({ name: createOptionalTextSchema(MAX_TEXT_LENGTHS.personName), role: roleSchema }))
     .max(MAX_PARTY_COUNT)
     .transform((parties) => parties.flatMap(({ name, role }) => (name ? [{ name, role }] : []))),
-  language: z.enum(REPORT_LANGUAGES),
+  language: z.enum(LANGUAGES),
 });
 
 export type DetailsInput = z.input<typeof detailsSchema>;

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { i18n } from '@/lang';
+
 import { buildFollowUpFile, buildLaterFindingFile, isLaterFinding, type SealedFile } from './followUp';
 import type { Item } from './types';
 
@@ -44,6 +46,18 @@ it.each([
   ['return', 'Returned van', 'Returned van · Pick-up'],
 ] as const)('titles the follow-up of a %s file "%s" as "%s"', (context, title, expectedTitle) => {
   expect(buildFollowUpFile(buildSealedFile({ context, title })).title).toBe(expectedTitle);
+});
+
+describe('in French', () => {
+  beforeEach(() => i18n.changeLanguage('fr'));
+  afterEach(() => i18n.changeLanguage('en'));
+
+  it.each([
+    ['move_in', 'État des lieux d’entrée 3B', 'État des lieux de sortie 3B'],
+    ['pick_up', 'Camionnette prise en charge', 'Camionnette restitution'],
+  ] as const)('titles the follow-up of a %s file "%s" as "%s"', (context, title, expectedTitle) => {
+    expect(buildFollowUpFile(buildSealedFile({ context, title })).title).toBe(expectedTitle);
+  });
 });
 
 it('keeps a linked file’s title within the limit, whatever the earlier title', () => {

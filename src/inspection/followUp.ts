@@ -49,15 +49,27 @@ function appendToTitle(title: string, suffix: string): string {
   return truncateText(title, MAX_TEXT_LENGTHS.title - [...tail].length) + tail;
 }
 
+/** Returns null unless `title` contains `phrase` as whole words, in any case. A lowercase match stays lowercase. */
+function replacePhrase(title: string, phrase: string, replacement: string): string | null {
+  const words = title.split(' ');
+  const wordCount = phrase.split(' ').length;
+  const getPhraseAt = (index: number) => words.slice(index, index + wordCount).join(' ');
+  const matchIndex = words.findIndex((_, index) => getPhraseAt(index).toLowerCase() === phrase.toLowerCase());
+  if (matchIndex < 0) return null;
+  const isLowercase = getPhraseAt(matchIndex) === phrase.toLowerCase();
+  words.splice(matchIndex, wordCount, isLowercase ? replacement.toLowerCase() : replacement);
+  return truncateText(words.join(' '), MAX_TEXT_LENGTHS.title);
+}
+
 /** "Flat 3B move-in" gives "Flat 3B move-out". A title that does not name its context gets the next one appended. */
 function buildFollowUpTitle({ title, context }: SealedFile): string {
-  const name = i18n.t(`templates.contexts.${context}`);
-  const nextName = i18n.t(`templates.contexts.${NEXT_CONTEXTS[context]}`);
-  const words = title.split(' ');
-  const index = words.findIndex((word) => word.toLowerCase() === name.toLowerCase());
-  if (index < 0) return appendToTitle(title, nextName);
-  words[index] = words[index] === name.toLowerCase() ? nextName.toLowerCase() : nextName;
-  return truncateText(words.join(' '), MAX_TEXT_LENGTHS.title);
+  const nextContext = NEXT_CONTEXTS[context];
+  const nextName = i18n.t(`templates.contexts.${nextContext}`);
+  return (
+    replacePhrase(title, i18n.t(`newFile.defaultTitles.${context}`), i18n.t(`newFile.defaultTitles.${nextContext}`)) ??
+    replacePhrase(title, i18n.t(`templates.contexts.${context}`), nextName) ??
+    appendToTitle(title, nextName)
+  );
 }
 
 function copyItem({ id, zone, label, order, isExtra, templateKey, reading }: Item): NewItem {

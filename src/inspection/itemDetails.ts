@@ -11,7 +11,7 @@ export const AMBIGUOUS_READING_ERROR = 'capture.reading.ambiguous';
 
 const readingEntrySchema = z.object({
   text: z.string(),
-  /** The value that `text` is known to mean, because it was stored or chosen. Typing clears it. */
+  /** The value that `text` is known to mean, because it was stored or chosen. */
   confirmedValue: z.string().nullable(),
 });
 
@@ -19,6 +19,14 @@ type ReadingEntry = z.infer<typeof readingEntrySchema>;
 
 export function buildReadingEntry(value: string | null): ReadingEntry {
   return { text: formatDecimal(value ?? ''), confirmedValue: value };
+}
+
+/** The decimal separator of a confirmed value stays one while the user corrects its digits. */
+export function editReadingEntry(entry: ReadingEntry, text: string, specification: ReadingSpecification): ReadingEntry {
+  const reading = parseReading(text, specification);
+  const value = reading.status === 'ambiguous' ? reading.values[0] : reading.status === 'valid' && reading.value;
+  const keepsSeparator = value && entry.confirmedValue?.includes('.') && formatDecimal(value) === text;
+  return { text, confirmedValue: keepsSeparator ? value : null };
 }
 
 function resolveEntry({ text, confirmedValue }: ReadingEntry, specification: ReadingSpecification): ParsedReading {

@@ -2,7 +2,10 @@ import { nativeBackgroundTask, runRegisteredTask } from '../../tests/support/nat
 
 import { BackgroundTaskResult } from 'expo-background-task';
 
+import { getAppLanguage } from '@/lang';
+
 import { createBackgroundTask } from './backgroundTask';
+import { writePreferences } from './preferences';
 
 const reportError = jest.fn();
 
@@ -20,6 +23,16 @@ it('runs the task when the system starts it', async () => {
   expect(await runRegisteredTask()).toBe(BackgroundTaskResult.Success);
 
   expect(runTask).toHaveBeenCalledTimes(1);
+});
+
+it('runs the task in the stored language', async () => {
+  const languages: string[] = [];
+  await writePreferences({ appearance: 'system', language: 'de' });
+  await registerTask(async () => void languages.push(getAppLanguage()));
+
+  await runRegisteredTask();
+
+  expect(languages).toEqual(['de']);
 });
 
 it('tells the system that a run failed', async () => {

@@ -1,6 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { restorePreferences } from './preferences';
 import type { BackgroundTask, CrashReporter } from './types';
 
 const TASK_NAME = 'sync';
@@ -12,6 +13,8 @@ export function createBackgroundTask(crashReporter: CrashReporter): BackgroundTa
     register(runTask) {
       defineTask(TASK_NAME, async () => {
         try {
+          // The task can run without any screen, and a sync can name a file of recovered photos.
+          await restorePreferences(crashReporter);
           await runTask();
           return BackgroundTaskResult.Success;
         } catch (error) {

@@ -11,7 +11,7 @@ const readProjectFile = (filePath: string) => readFileSync(path.join(projectDire
 const findAll = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map(([, match]) => match).sort();
 
 beforeAll(async () => {
-  for (const name of ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins']) {
+  for (const name of ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins', 'src/lang']) {
     cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'));
@@ -62,6 +62,15 @@ describe('iOS', () => {
       'NSLocalNetwork',
       'NSLocationWhenInUse',
     ]);
+  });
+
+  it.each([
+    ['fr', 'Handseal utilise'],
+    ['de', 'Handseal nutzt'],
+  ])('explains the camera permission in %s', (language, expectedText) => {
+    expect(readProjectFile(`ios/Handseal/Supporting/${language}.lproj/InfoPlist.strings`)).toContain(
+      `NSCameraUsageDescription = "${expectedText}`,
+    );
   });
 
   it('permits the background task', () => {

@@ -14,6 +14,7 @@ export const settings = {
   },
   location: { title: 'Location for new files', ask: 'Ask', on: 'On', off: 'Off' },
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  language: { title: 'Language', system: 'System' },
   preferenceNotSaved: 'This choice could not be saved. It lasts until you close Handseal.',
   help: 'Help',
   signOut: {

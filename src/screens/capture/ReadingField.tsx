@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
-import { AMBIGUOUS_READING_ERROR, type ItemDetails, type ItemDetailsValues } from '@/inspection/itemDetails';
+import {
+  AMBIGUOUS_READING_ERROR,
+  editReadingEntry,
+  type ItemDetails,
+  type ItemDetailsValues,
+} from '@/inspection/itemDetails';
 import { MAX_READING_LENGTH, type ReadingSpecification } from '@/inspection/readings';
 import { spacing } from '@/theme';
 
@@ -36,7 +41,7 @@ export function ReadingField({ control, specification }: ReadingFieldProps) {
         maxLength={MAX_READING_LENGTH}
         inputMode={kind === 'count' ? 'numeric' : 'decimal'}
         enterKeyHint="done"
-        onChangeText={(text) => onChange({ text, confirmedValue: null })}
+        onChangeText={(text) => onChange(editReadingEntry(entry, text, specification))}
       />
       {units.length > 1 && (
         <View style={styles.units}>

@@ -16,9 +16,10 @@ import { useEdit, useFileEdit } from '@/hooks/useFileEdit';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { pickChangedFields } from '@/inspection/changes';
 import { serializeContent } from '@/inspection/content';
-import { detailsSchema, REPORT_LANGUAGES, ROLES_BY_TYPE, type Details, type DetailsInput } from '@/inspection/details';
+import { detailsSchema, ROLES_BY_TYPE, type Details, type DetailsInput } from '@/inspection/details';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import type { InspectionFile } from '@/inspection/types';
+import { LANGUAGES } from '@/lang';
 import { spacing } from '@/theme';
 
 import { PartyFields } from './PartyFields';
@@ -96,7 +97,7 @@ export function DetailsForm({ file, header }: { file: InspectionFile; header: Re
           render={({ field }) => (
             <SegmentedControl
               label={t('record.details.language')}
-              options={REPORT_LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+              options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
               value={field.value}
               onChange={field.onChange}
             />

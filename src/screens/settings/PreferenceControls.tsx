@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { ListGroup } from '@/components/ListGroup';
+import { RadioRow } from '@/components/RadioRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useUser } from '@/hooks/useAccount';
 import { useEdit } from '@/hooks/useFileEdit';
+import { LANGUAGE_PREFERENCES, type Preferences } from '@/services/preferences';
 
 const LOCATION_DEFAULTS = ['ask', 'on', 'off'] as const;
 const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -28,9 +31,18 @@ export function LocationDefaultControl() {
   );
 }
 
+function useSavePreferences() {
+  const { t } = useTranslation();
+  const { updatePreferences } = usePreferences();
+  return (changes: Partial<Preferences>) => {
+    updatePreferences(changes).catch(() => toast.error(t('settings.preferenceNotSaved')));
+  };
+}
+
 export function AppearanceControl() {
   const { t } = useTranslation();
-  const { preferences, updatePreferences } = usePreferences();
+  const { preferences } = usePreferences();
+  const savePreferences = useSavePreferences();
   return (
     <View>
       <SectionHeader title={t('settings.appearance.title')} />
@@ -38,10 +50,26 @@ export function AppearanceControl() {
         label={t('settings.appearance.title')}
         options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearance.${value}`) }))}
         value={preferences.appearance}
-        onChange={(appearance) => {
-          updatePreferences({ appearance }).catch(() => toast.error(t('settings.preferenceNotSaved')));
-        }}
+        onChange={(appearance) => savePreferences({ appearance })}
       />
     </View>
+  );
+}
+
+export function LanguageControl() {
+  const { t } = useTranslation();
+  const { preferences } = usePreferences();
+  const savePreferences = useSavePreferences();
+  return (
+    <ListGroup title={t('settings.language.title')} role="radiogroup">
+      {LANGUAGE_PREFERENCES.map((language) => (
+        <RadioRow
+          key={language}
+          title={language === 'system' ? t('settings.language.system') : t(`common.languages.${language}`)}
+          isSelected={language === preferences.language}
+          onSelect={() => savePreferences({ language })}
+        />
+      ))}
+    </ListGroup>
   );
 }

@@ -11,7 +11,7 @@ import { useUser } from '@/hooks/useAccount';
 import { sizes, spacing } from '@/theme';
 
 import { CreditList } from './CreditList';
-import { AppearanceControl, LocationDefaultControl } from './PreferenceControls';
+import { AppearanceControl, LanguageControl, LocationDefaultControl } from './PreferenceControls';
 import { SignOutRow } from './SignOutRow';
 
 const HELP_PAGES = [
@@ -33,6 +33,7 @@ export function SettingsScreen() {
       <CreditList />
       <LocationDefaultControl />
       <AppearanceControl />
+      <LanguageControl />
       <ListGroup title={t('settings.help')}>
         {HELP_PAGES.map(({ name, icon }) => (
           <ListRow

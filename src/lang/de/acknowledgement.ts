@@ -1,0 +1,97 @@
+import type { Translation } from '../types';
+
+export const acknowledgement: Translation['acknowledgement'] = {
+  title: 'Bestätigung',
+  outcomes: {
+    agrees: 'Stimmt zu',
+    agrees_with_remarks: 'Stimmt mit Anmerkungen zu',
+    declines_to_sign: 'Verweigert die Unterschrift',
+    absent: 'Nicht anwesend',
+  },
+  list: {
+    emptyTitle: 'Gemeinsam bestätigen',
+    emptyMessage: 'Optional. So steht fest, was jede Seite gesehen hat.',
+    steps: {
+      review: 'Die Gegenseite sieht Fotos und Einträge, kann sie aber nicht ändern.',
+      sign: 'Sie stimmt zu, merkt etwas an oder lehnt ab und unterschreibt mit dem Finger.',
+      seal: 'Die Antwort wird mit der Akte versiegelt und steht im Protokoll.',
+    },
+    noneSealedTitle: 'Keine Bestätigung',
+    noneSealedMessage: 'Niemand hat diese Akte vor dem Versiegeln bestätigt.',
+    handOver: 'Handy weitergeben',
+    fillIn: 'Unterschreiben oder Abwesenheit vermerken',
+    covers_one: '{{time}} · {{count}} Foto',
+    covers_other: '{{time}} · {{count}} Fotos',
+    signatureOf: 'Unterschrift von {{name}}',
+    editWarning: 'Eine Änderung der Akte entfernt die Bestätigungen.',
+    identityNote: 'Das Siegel belegt nicht, wer unterschrieben hat.',
+    outdated: 'Veraltet',
+    outdatedMessage:
+      'Die Akte wurde danach auf einem anderen Handy geändert. Entfernen Sie die Bestätigung und holen Sie sie neu ein.',
+    todoTitle_one: '{{count}} Prüfpunkt ist noch offen',
+    todoTitle_other: '{{count}} Prüfpunkte sind noch offen',
+    todoMessage:
+      'Fotografieren oder überspringen Sie zuerst alles. Nach einer Unterschrift würde das die Bestätigung entfernen.',
+    openChecklist: 'Checkliste öffnen',
+    failedTitle_one: '{{count}} Foto wurde nicht hochgeladen',
+    failedTitle_other: '{{count}} Fotos wurden nicht hochgeladen',
+    failedMessage: 'Klären Sie das zuerst. Eine neue Aufnahme nach einer Unterschrift würde die Bestätigung entfernen.',
+    showPhotos: 'Fotos anzeigen',
+    limit: 'Eine Akte fasst bis zu {{maxCount}} Bestätigungen. Entfernen Sie eine, um eine weitere hinzuzufügen.',
+  },
+  remove: {
+    label: 'Bestätigung von {{name}} entfernen',
+    title: 'Diese Bestätigung entfernen?',
+    message: '{{name}} müsste sie neu erteilen.',
+  },
+  review: {
+    title: 'Durchsicht',
+    subtitle: 'Nur zum Lesen',
+    introduction: 'Prüfen Sie, ob alles dem entspricht, was Sie sehen. Tippen Sie auf ein Foto, um es zu vergrößern.',
+    enlarge: 'Foto {{number}} vergrößern: {{label}}, {{zone}}',
+    continue: 'Weiter',
+  },
+  changed: {
+    title: 'Diese Akte wurde gerade geändert',
+    message: 'Sehen Sie sie noch einmal durch, bevor Sie antworten.',
+    action: 'Erneut durchsehen',
+  },
+  form: {
+    title: 'Ihre Antwort',
+    role: 'Rolle',
+    outcome: 'Ergebnis',
+    outcomeRequired: 'Wählen Sie ein Ergebnis.',
+    remarks: 'Anmerkungen',
+    optionalRemarks: 'Anmerkungen (optional)',
+    remarksRequired: 'Schreiben Sie, was Sie anders sehen.',
+    remarksUnexpected: 'Wählen Sie „Stimmt mit Anmerkungen zu“ oder löschen Sie den Text.',
+    continue: 'Weiter zur Unterschrift',
+    save: 'Antwort speichern',
+  },
+  signature: {
+    title: 'Unterschrift',
+    pad: 'Unterschriftsfeld',
+    prompt: 'Hier mit dem Finger unterschreiben',
+    clear: 'Löschen',
+    required: 'Unterschreiben Sie zuerst.',
+    full: 'Das Feld ist voll. Speichern oder löschen Sie diese Unterschrift.',
+    covers_one: 'Sie unterschreiben für „{{title}}“ wie eben gesehen, mit {{count}} Foto.',
+    covers_other: 'Sie unterschreiben für „{{title}}“ wie eben gesehen, mit {{count}} Fotos.',
+    save: 'Unterschrift speichern',
+  },
+  handBack: {
+    title: 'Vielen Dank',
+    message: 'Ihre Antwort ist gespeichert. Bitte geben Sie das Handy zurück.',
+    action: 'Ich habe mein Handy wieder',
+  },
+  leave: {
+    title: 'Ohne Speichern verlassen?',
+    messages: {
+      otherParty:
+        'Das führt zurück zu den Akten dieses Kontos. Wenn das nicht Ihr Handy ist, geben Sie es zuerst zurück.',
+      owner: 'Ihre Eingaben wurden nicht gespeichert.',
+    },
+    confirm: 'Verlassen',
+    cancel: 'Bleiben',
+  },
+};

@@ -1,0 +1,88 @@
+import type { Translation } from '../types';
+
+export const record: Translation['record'] = {
+  roles: {
+    tenant: 'Mieter/in',
+    landlord: 'Vermieter/in',
+    agent: 'Verwaltung',
+    renter: 'Mieter/in',
+    lender: 'Vermieter/in',
+    witness: 'Zeuge/Zeugin',
+  },
+  roleRequired: 'Wählen Sie eine Rolle.',
+  item: {
+    skipped: 'Übersprungen: {{reason}}',
+    todo: 'Noch nicht fotografiert',
+    serialNumber: 'Zählernummer {{serialNumber}}',
+  },
+  section: {
+    detailsPrompt: { home: 'Adresse und Beteiligte', vehicle: 'Kennzeichen, Modell und Beteiligte' },
+    add: 'Ergänzen',
+    added: 'Ergänzt',
+    recorded_one: '{{count}} erfasst',
+    recorded_other: '{{count}} erfasst',
+    outdated_one: '{{count}} veraltet',
+    outdated_other: '{{count}} veraltet',
+    acknowledgements_one: '{{count}} Bestätigung',
+    acknowledgements_other: '{{count}} Bestätigungen',
+    compare: {
+      move_in: 'Mit dem Einzug vergleichen',
+      move_out: 'Mit dem Auszug vergleichen',
+      pick_up: 'Mit der Abholung vergleichen',
+      return: 'Mit der Rückgabe vergleichen',
+    },
+    openFollowUp: {
+      move_in: 'Akte zum nächsten Einzug öffnen',
+      move_out: 'Akte zum Auszug öffnen',
+      pick_up: 'Akte zur nächsten Abholung öffnen',
+      return: 'Akte zur Rückgabe öffnen',
+    },
+    openLaterFinding: 'Nachtrag vom {{date}}',
+    openBaseline: 'Ursprüngliche Akte öffnen',
+  },
+  followUp: {
+    start: {
+      move_in: 'Nächsten Einzug starten',
+      move_out: 'Auszug starten',
+      pick_up: 'Nächste Abholung starten',
+      return: 'Rückgabe starten',
+    },
+    copies: {
+      home: 'Räume, Adresse, Beteiligte, Zählernummern und Checkliste werden übernommen, samt ergänzten Schäden.',
+      vehicle: 'Kennzeichen, Modell, Beteiligte und Checkliste werden übernommen, samt ergänzten Schäden.',
+    },
+    guides: 'Das frühere Foto dient als Vorlage. Der Vergleich zeigt dann beide nebeneinander.',
+  },
+  laterFinding: {
+    start: 'Nachtrag hinzufügen',
+    purpose:
+      'Für Schäden, die Ihnen nach dem Versiegeln auffallen. Sie kommen in eine neue Akte, die auf dieses Siegel verweist.',
+    keepsSeal: 'Diese Akte bleibt unverändert versiegelt.',
+    zone: 'Nachträge',
+    label: 'Nachtrag',
+  },
+  linkedFile: {
+    ownCredit: 'Die neue Akte braucht einen eigenen Credit',
+    freeUntilSealed: 'Fotografieren ist kostenlos. Den Credit lösen Sie erst beim Versiegeln ein.',
+    create: 'Akte anlegen',
+  },
+  details: {
+    introduction: 'Alles optional. Ihre Angaben werden versiegelt und stehen im Protokoll.',
+    assetDescription: { home: 'Adresse', vehicle: 'Kennzeichen und Modell' },
+    assetPlaceholder: { home: 'Straße, Nr., Wohnung und Ort', vehicle: 'Kennzeichen, Marke und Modell' },
+    note: 'Referenz',
+    parties: 'Beteiligte',
+    partyName: 'Name der Partei {{number}}',
+    name: 'Name',
+    partyRole: 'Rolle der Partei {{number}}',
+    namePlaceholder: 'Person oder Firma',
+    addParty: 'Beteiligte hinzufügen',
+    removeParty: 'Partei {{number}} entfernen',
+    language: 'Sprache des Protokolls',
+    languageHint: 'Namen von Räumen und Prüfpunkten sowie Ihre eigenen Texte werden nicht übersetzt.',
+    notEntered: 'Keine Angabe',
+    locked: { sealed: 'Mit der Akte versiegelt' },
+    lockedMessage: 'Diese Angaben lassen sich nicht mehr ändern.',
+    discard: { message: 'Ihre Angaben wurden nicht gespeichert.' },
+  },
+};

@@ -1,0 +1,88 @@
+import type { Translation } from '../types';
+
+export const record: Translation['record'] = {
+  roles: {
+    tenant: 'Locataire',
+    landlord: 'Bailleur',
+    agent: 'Mandataire',
+    renter: 'Locataire',
+    lender: 'Loueur',
+    witness: 'Témoin',
+  },
+  roleRequired: 'Choisissez une qualité.',
+  item: {
+    skipped: 'Ignoré : {{reason}}',
+    todo: 'Pas encore de photo',
+    serialNumber: 'Compteur n° {{serialNumber}}',
+  },
+  section: {
+    detailsPrompt: { home: 'Adresse et parties', vehicle: 'Immatriculation, modèle et parties' },
+    add: 'Ajouter',
+    added: 'Ajoutés',
+    recorded_one: '{{count}} recueilli',
+    recorded_other: '{{count}} recueillis',
+    outdated_one: '{{count}} caduc',
+    outdated_other: '{{count}} caducs',
+    acknowledgements_one: '{{count}} avis',
+    acknowledgements_other: '{{count}} avis',
+    compare: {
+      move_in: 'Comparer avec l’entrée',
+      move_out: 'Comparer avec la sortie',
+      pick_up: 'Comparer avec la prise en charge',
+      return: 'Comparer avec la restitution',
+    },
+    openFollowUp: {
+      move_in: 'Ouvrir le dossier d’entrée suivant',
+      move_out: 'Ouvrir le dossier de sortie',
+      pick_up: 'Ouvrir la prise en charge suivante',
+      return: 'Ouvrir le dossier de restitution',
+    },
+    openLaterFinding: 'Constat ultérieur du {{date}}',
+    openBaseline: 'Ouvrir le dossier d’origine',
+  },
+  followUp: {
+    start: {
+      move_in: 'Commencer l’entrée suivante',
+      move_out: 'Faire l’état des lieux de sortie',
+      pick_up: 'Commencer la prise en charge suivante',
+      return: 'Commencer la restitution',
+    },
+    copies: {
+      home: 'Les pièces, l’adresse, les parties, les numéros de compteur et la check-list sont repris, dégradations comprises.',
+      vehicle: 'L’immatriculation, le modèle, les parties et la check-list sont repris, dégradations comprises.',
+    },
+    guides: 'La photo précédente guide chaque prise de vue. Vous pourrez ensuite les comparer côte à côte.',
+  },
+  laterFinding: {
+    start: 'Ajouter un constat ultérieur',
+    purpose:
+      'Pour une dégradation remarquée après le scellement. Elle va dans un nouveau dossier, qui cite le sceau de celui-ci.',
+    keepsSeal: 'Ce dossier reste scellé tel quel.',
+    zone: 'Constats ultérieurs',
+    label: 'Constat ultérieur',
+  },
+  linkedFile: {
+    ownCredit: 'Le nouveau dossier se scelle avec son propre crédit',
+    freeUntilSealed: 'Les photos sont gratuites. Le crédit n’est utilisé qu’au scellement.',
+    create: 'Créer le dossier',
+  },
+  details: {
+    introduction: 'Tout est facultatif. Ce que vous saisissez est scellé et figure dans le rapport.',
+    assetDescription: { home: 'Adresse', vehicle: 'Immatriculation et modèle' },
+    assetPlaceholder: { home: 'Numéro, rue, appartement et ville', vehicle: 'Plaque, marque et modèle' },
+    note: 'Référence',
+    parties: 'Parties',
+    partyName: 'Nom de la partie {{number}}',
+    name: 'Nom',
+    partyRole: 'Qualité de la partie {{number}}',
+    namePlaceholder: 'Personne ou société',
+    addParty: 'Ajouter une partie',
+    removeParty: 'Retirer la partie {{number}}',
+    language: 'Langue du rapport',
+    languageHint: 'Les noms des pièces et des éléments, comme vos propres textes, ne sont pas traduits.',
+    notEntered: 'Non renseigné',
+    locked: { sealed: 'Scellés avec le dossier' },
+    lockedMessage: 'Ces détails ne peuvent plus être modifiés.',
+    discard: { message: 'Les détails saisis n’ont pas été enregistrés.' },
+  },
+};
