@@ -1,5 +1,6 @@
 """Reduced copies of a photo, for the app's grids and for the report."""
 
+import struct
 from io import BytesIO
 
 from PIL import ExifTags, Image, ImageCms
@@ -75,7 +76,7 @@ def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Imag
 def get_transpose(source: JpegImageFile) -> Image.Transpose | None:
     try:
         orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
-    except (OSError, SyntaxError, ValueError):
+    except (OSError, SyntaxError, ValueError, struct.error):
         # Viewers show a photo with corrupt EXIF as it is stored.
         return None
     return TRANSPOSE_BY_ORIENTATION.get(orientation)

@@ -95,9 +95,14 @@ def test_rendition_converts_cmyk_to_rgb():
     assert decode_rendition(original).getpixel((8, 8)) == pytest.approx(RED, abs=12)
 
 
-@pytest.mark.parametrize("metadata", [{"icc_profile": b"corrupt" * 40}, {"exif": b"Exif\0\0corrupt"}])
+@pytest.mark.parametrize(
+    "metadata",
+    [{"icc_profile": b"corrupt" * 40}, {"exif": b"Exif\0\0corrupt"}, {"exif": b"Exif\0\0MM\0*"}],
+    ids=["icc profile", "exif signature", "truncated exif"],
+)
 def test_rendition_ignores_corrupt_metadata(metadata):
-    original = encode_jpeg(Image.new("RGB", (32, 32), RED), **metadata)
+    # Without a resolution, Pillow reads the EXIF data when it opens the image, and discards the error itself.
+    original = encode_jpeg(Image.new("RGB", (32, 32), RED), dpi=(72, 72), **metadata)
 
     assert decode_rendition(original).getpixel((8, 8)) == pytest.approx(RED, abs=12)
 
