@@ -220,6 +220,15 @@ def test_markup_in_user_text_stays_text():
     assert f"Walls {markup}" in checklist
 
 
+def test_unicode_paragraph_separator_prints_as_whitespace():
+    manifest = build_manifest([build_item(note="First \u2029Second")], title="Flat \u2029 3B")
+
+    cover, checklist, *_ = extract_page_texts(render_manifest(manifest))
+
+    assert "Flat 3B" in cover
+    assert "First Second" in checklist
+
+
 def test_every_script_has_a_font(caplog):
     render_manifest(build_manifest(title="東京 서울 شقة דירה हिन्दी ไทย Квартира σπίτι 🏠"))
 

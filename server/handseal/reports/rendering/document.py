@@ -68,6 +68,8 @@ def render_report(
         preview_side=PREVIEW_SIDE,
         thumbnail_side=THUMBNAIL_SIDE,
     )
+    # WeasyPrint fails an assertion on a PARAGRAPH SEPARATOR that follows a space, which pasted text can contain.
+    html = html.replace("\N{PARAGRAPH SEPARATOR}", "\n")
     with pause_garbage_collection():
         HTML(string=html, url_fetcher=resources).write_pdf(output)
 
