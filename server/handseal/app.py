@@ -9,6 +9,7 @@ from handseal import health, well_known
 from handseal.accounts import routes as account_routes
 from handseal.auth import routes as auth_routes
 from handseal.body_limit import BodyLimitMiddleware
+from handseal.cache_control import NoStoreMiddleware
 from handseal.context import Context
 from handseal.error_handlers import ErrorResponse, add_error_handlers
 from handseal.events import routes as event_routes
@@ -75,4 +76,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
     app.state.context = Context(settings, services)
     app.add_middleware(BodyLimitMiddleware, max_bytes=settings.limits.json_body_bytes)
+    app.add_middleware(NoStoreMiddleware)
     return app

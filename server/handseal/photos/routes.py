@@ -9,7 +9,7 @@ from handseal.photos.receiving import receive_photo
 from handseal.photos.renditions import read_rendition
 from handseal.photos.schemas import PhotoUploadResult
 from handseal.photos.upload_headers import UploadHeaders, parse_upload_headers
-from handseal.responses import NO_STORE_HEADERS, describe_binary_content
+from handseal.responses import describe_binary_content
 from handseal.schemas import ID_PATTERN
 
 JPEG_MEDIA_TYPE = "image/jpeg"
@@ -21,7 +21,7 @@ PhotoId = Annotated[str, Path(alias="photoId", pattern=ID_PATTERN)]
 
 
 def create_jpeg_response(content: bytes) -> Response:
-    return Response(content, media_type=JPEG_MEDIA_TYPE, headers=NO_STORE_HEADERS)
+    return Response(content, media_type=JPEG_MEDIA_TYPE)
 
 
 @router.put("", openapi_extra={"requestBody": {"required": True, **describe_binary_content(JPEG_MEDIA_TYPE)}})
@@ -43,7 +43,7 @@ async def upload_photo(
 def get_upload_offset(context: AppContext, file_ref: RequestedFile, photo_id: PhotoId) -> Response:
     """Upload-Offset is the number of bytes held: 0 if there are none, and the full size once verified."""
     offset = service.get_upload_offset(context, file_ref, photo_id)
-    return Response(headers={"Upload-Offset": str(offset), **NO_STORE_HEADERS})
+    return Response(headers={"Upload-Offset": str(offset)})
 
 
 @router.get("", response_class=Response, responses=JPEG_RESPONSES)

@@ -7,7 +7,7 @@ from fastapi.responses import StreamingResponse
 from handseal.dependencies import AppContext, RequestedFile
 from handseal.files.access import get_file
 from handseal.reports import service
-from handseal.responses import NO_STORE_HEADERS, describe_binary_content
+from handseal.responses import describe_binary_content
 from handseal.storage.objects import detect_concurrent_deletion, stream_object
 
 PDF_MEDIA_TYPE = "application/pdf"
@@ -20,8 +20,7 @@ router = APIRouter(tags=["reports"])
 
 
 def create_rendering_response() -> Response:
-    headers = {"Retry-After": str(RETRY_AFTER_SECONDS), **NO_STORE_HEADERS}
-    return Response(status_code=status.HTTP_202_ACCEPTED, headers=headers)
+    return Response(status_code=status.HTTP_202_ACCEPTED, headers={"Retry-After": str(RETRY_AFTER_SECONDS)})
 
 
 @router.get(
@@ -37,5 +36,5 @@ def get_report(context: AppContext, file_ref: RequestedFile) -> Response:
     # Reading one segment now turns an unavailable or swapped object into an error status.
     with detect_concurrent_deletion(context, lambda session: get_file(session, file_ref)):
         content = itertools.chain([next(segments)], segments)
-    headers = {"Content-Length": str(stored_report.report.size_bytes), **NO_STORE_HEADERS}
+    headers = {"Content-Length": str(stored_report.report.size_bytes)}
     return StreamingResponse(content, media_type=PDF_MEDIA_TYPE, headers=headers)

@@ -5,7 +5,7 @@ from handseal.dependencies import AppContext, RequestedFile
 from handseal.reports.archive.service import create_archive
 from handseal.reports.routes import RENDERING_RESPONSES, create_rendering_response
 from handseal.reports.service import request_report
-from handseal.responses import NO_STORE_HEADERS, describe_binary_content
+from handseal.responses import describe_binary_content
 
 ZIP_MEDIA_TYPE = "application/zip"
 
@@ -26,6 +26,5 @@ def get_archive(context: AppContext, file_ref: RequestedFile) -> Response:
     headers = {
         "Content-Length": str(archive.size_bytes),
         "Content-Disposition": f'attachment; filename="{archive.file_name}"',
-        **NO_STORE_HEADERS,
     }
     return StreamingResponse(archive.content, media_type=ZIP_MEDIA_TYPE, headers=headers)
