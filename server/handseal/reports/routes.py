@@ -1,14 +1,11 @@
-import itertools
 from typing import Any
 
 from fastapi import APIRouter, Response, status
 from fastapi.responses import StreamingResponse
 
 from handseal.dependencies import AppContext, RequestedFile
-from handseal.files.access import get_file
 from handseal.reports import service
 from handseal.responses import describe_binary_content
-from handseal.storage.objects import detect_concurrent_deletion, stream_object
 
 PDF_MEDIA_TYPE = "application/pdf"
 RETRY_AFTER_SECONDS = 1
@@ -32,9 +29,6 @@ def get_report(context: AppContext, file_ref: RequestedFile) -> Response:
     stored_report = service.request_report(context, file_ref)
     if stored_report is None:
         return create_rendering_response()
-    segments = stream_object(context, stored_report.data_key, stored_report.report.storage_key)
-    # Reading one segment now turns an unavailable or swapped object into an error status.
-    with detect_concurrent_deletion(context, lambda session: get_file(session, file_ref)):
-        content = itertools.chain([next(segments)], segments)
+    content = service.open_report(context, file_ref, stored_report)
     headers = {"Content-Length": str(stored_report.report.size_bytes)}
     return StreamingResponse(content, media_type=PDF_MEDIA_TYPE, headers=headers)

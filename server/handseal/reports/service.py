@@ -1,5 +1,7 @@
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import chain
 
 from sqlmodel import col, select, update
 
@@ -12,6 +14,7 @@ from handseal.files.models import FileRow
 from handseal.jobs.schemas import ReportJob
 from handseal.reports.models import PendingReportRow, ReportRow
 from handseal.storage.data_keys import load_data_key
+from handseal.storage.objects import detect_concurrent_deletion, stream_object
 
 
 @dataclass(frozen=True)
@@ -32,6 +35,13 @@ def request_report(context: Context, file_ref: FileRef) -> StoredReport | None:
     if pending_report is not None and pending_report.is_due(get_utc_now()):
         context.enqueue_job(ReportJob(user_id=file.user_id, file_id=file.id))
     return None
+
+
+def open_report(context: Context, file_ref: FileRef, stored_report: StoredReport) -> Iterator[bytes]:
+    """Read the first segment at once, so that a deleted, unavailable or swapped object becomes an error status."""
+    segments = stream_object(context, stored_report.data_key, stored_report.report.storage_key)
+    with detect_concurrent_deletion(context, lambda session: get_file(session, file_ref)):
+        return chain([next(segments)], segments)
 
 
 def enqueue_overdue_reports(context: Context, now: datetime) -> None:

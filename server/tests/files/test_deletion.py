@@ -181,7 +181,7 @@ def test_account_deletion_racing_other_writes_leaves_nothing(account, ready_file
     assert account.get_usage() == NO_USAGE
 
 
-@pytest.mark.parametrize("path_template", ["/photos/{photo_id}", "/photos/{photo_id}/preview", "/pdf"])
+@pytest.mark.parametrize("path_template", ["/photos/{photo_id}", "/photos/{photo_id}/preview", "/pdf", "/archive"])
 def test_download_racing_the_deletion_is_not_found(sealed_file, stand_ins, fake_renderer, run_jobs, path_template):
     run_jobs()
     open_object = stand_ins.object_store.open_object

@@ -1,6 +1,5 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import chain
 
 from sqlmodel import select
 from zipstream import ZipStream  # type: ignore[import-untyped]
@@ -10,7 +9,7 @@ from handseal.files.access import FileRef, get_file
 from handseal.photos.models import PhotoRow
 from handseal.reports.archive.readme import create_readme
 from handseal.reports.manifest import Manifest, SealStatement
-from handseal.reports.service import StoredReport
+from handseal.reports.service import StoredReport, open_report
 from handseal.seals.models import SealRow, SigningKeyRow
 from handseal.storage.objects import stream_object
 
@@ -36,9 +35,7 @@ def create_archive(context: Context, file_ref: FileRef, stored_report: StoredRep
     report, data_key = stored_report.report, stored_report.data_key
 
     archive = ZipStream(sized=True)
-    # Reading one segment now turns an unavailable object store into an error status.
-    report_segments = stream_object(context, data_key, report.storage_key)
-    archive.add(chain([next(report_segments)], report_segments), "report.pdf", size=report.size_bytes)
+    archive.add(open_report(context, file_ref, stored_report), "report.pdf", size=report.size_bytes)
     archive.add(report.statement, "report.json")
     archive.add(report.signature, "report.sig")
     archive.add(seal.manifest, "manifest.json")
