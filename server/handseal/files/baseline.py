@@ -1,10 +1,10 @@
-import json
 from collections import defaultdict
 
 from sqlmodel import Session
 
 from handseal.files.access import FileRef, find_file
-from handseal.files.schemas import Baseline, BaselineItem, BaselinePhoto
+from handseal.files.schemas import Baseline
+from handseal.seals.manifest import Manifest
 from handseal.seals.models import SealRow
 
 
@@ -13,19 +13,17 @@ def find_baseline(session: Session, baseline_ref: FileRef) -> Baseline | None:
     seal = session.get(SealRow, baseline_ref.file_id) if find_file(session, baseline_ref) else None
     if seal is None:
         return None
-    manifest = json.loads(seal.manifest)
+    manifest = Manifest.model_validate_json(seal.manifest)
     photos_by_item_id = defaultdict(list)
     # Archive paths are numbered in checklist and capture order.
-    for photo in sorted(manifest["photos"], key=lambda photo: photo["archivePath"]):
-        photos_by_item_id[photo["itemId"]].append(BaselinePhoto.model_validate(photo))
+    for photo in sorted(manifest.photos, key=lambda photo: photo.archive_path):
+        photos_by_item_id[photo.item_id].append(photo)
     return Baseline(
         file_id=seal.file_id,
-        title=manifest["file"]["title"],
-        context=manifest["file"]["context"],
+        title=manifest.file.title,
+        context=manifest.file.context,
         seal_id=seal.id,
         manifest_hash=seal.manifest_hash,
         server_timestamp=seal.server_timestamp,
-        items=[
-            BaselineItem.model_validate({**item, "photos": photos_by_item_id[item["id"]]}) for item in manifest["items"]
-        ],
+        items=[dict(item, photos=photos_by_item_id[item.id]) for item in manifest.items],
     )

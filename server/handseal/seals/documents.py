@@ -1,48 +1,18 @@
-"""Version 1 of the signed documents. Their keys are listed here, so that a new API field cannot change the format."""
+"""Encodes the signed documents."""
 
 import hashlib
 import re
 import unicodedata
-from collections.abc import Iterable
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
 
-from handseal.clock import format_server_time
 from handseal.files.schemas import FileDetail, Item
 from handseal.photos.schemas import Location, Photo
-from handseal.schemas import ApiModel
 from handseal.seals.canonical_json import encode_canonical_json
+from handseal.seals.manifest import Manifest, ManifestFile, ManifestPhoto, SealStatement
 from handseal.seals.signing import SEAL_ALGORITHM, SIGNATURE_ALGORITHM
 
 FORMAT_VERSION = 1
-FILE_FIELDS = (
-    "id",
-    "type",
-    "context",
-    "title",
-    "note",
-    "asset_description",
-    "parties",
-    "language",
-    "location_enabled",
-    "created_at",
-)
-ITEM_FIELDS = (
-    "id",
-    "order",
-    "zone",
-    "label",
-    "state",
-    "skip_reason",
-    "is_extra",
-    "condition",
-    "note",
-    "reading",
-    "baseline_item_id",
-)
-PHOTO_FIELDS = ("id", "item_id", "sha256", "size_bytes", "captured_at", "server_received_at")
-ACKNOWLEDGEMENT_FIELDS = ("name", "role", "outcome", "remarks", "signature_svg_path", "photo_count", "recorded_at")
 
 MIN_PHOTO_NUMBER_WIDTH = 3
 MAX_SLUG_LENGTH = 60
@@ -52,40 +22,34 @@ LETTER_REPLACEMENTS = str.maketrans({"œ": "oe", "æ": "ae", "ø": "o", "ł": "l
 
 def encode_manifest(file: FileDetail, account_email: str) -> bytes:
     archive_paths = assign_archive_paths(file.items, file.photos)
-    return encode_canonical_json(
-        {
-            "version": FORMAT_VERSION,
-            "file": {**dump_fields(file, FILE_FIELDS), "accountEmail": account_email},
-            "items": [dump_fields(item, ITEM_FIELDS) for item in file.items],
-            "photos": [
-                {
-                    **dump_fields(photo, PHOTO_FIELDS),
-                    "archivePath": archive_paths[photo.id],
-                    "location": dump_location(photo.location) if photo.location else None,
-                }
-                for photo in sorted(file.photos, key=lambda photo: photo.id)
-            ],
-            "acknowledgements": [dump_fields(entry, ACKNOWLEDGEMENT_FIELDS) for entry in file.acknowledgements],
-            "baseline": file.baseline.model_dump(mode="json") if file.baseline else None,
-        }
+    manifest = Manifest(
+        version=FORMAT_VERSION,
+        file=ManifestFile(**dict(file), account_email=account_email),
+        items=file.items,
+        photos=[
+            create_manifest_photo(photo, archive_paths[photo.id])
+            for photo in sorted(file.photos, key=lambda photo: photo.id)
+        ],
+        acknowledgements=file.acknowledgements,
+        baseline=file.baseline,
     )
+    return encode_canonical_json(manifest.model_dump(mode="json"))
 
 
 def encode_seal_statement(
     *, seal_id: str, manifest_hash: str, photo_count: int, server_timestamp: datetime, key_id: str
 ) -> bytes:
-    return encode_canonical_json(
-        {
-            "version": FORMAT_VERSION,
-            "sealId": seal_id,
-            "manifestHash": manifest_hash,
-            "photoCount": photo_count,
-            "serverTimestamp": format_server_time(server_timestamp),
-            "keyId": key_id,
-            "algorithm": SEAL_ALGORITHM,
-            "signatureAlgorithm": SIGNATURE_ALGORITHM,
-        }
+    statement = SealStatement(
+        version=FORMAT_VERSION,
+        seal_id=seal_id,
+        manifest_hash=manifest_hash,
+        photo_count=photo_count,
+        server_timestamp=server_timestamp,
+        key_id=key_id,
+        algorithm=SEAL_ALGORITHM,
+        signature_algorithm=SIGNATURE_ALGORITHM,
     )
+    return encode_canonical_json(statement.model_dump(mode="json"))
 
 
 def encode_report_statement(seal_statement: bytes, report_sha256: str) -> bytes:
@@ -93,8 +57,9 @@ def encode_report_statement(seal_statement: bytes, report_sha256: str) -> bytes:
     return encode_canonical_json({"version": FORMAT_VERSION, "sealSha256": seal_sha256, "reportSha256": report_sha256})
 
 
-def dump_fields(model: ApiModel, field_names: Iterable[str]) -> dict[str, Any]:
-    return model.model_dump(mode="json", include=set(field_names))
+def create_manifest_photo(photo: Photo, archive_path: str) -> ManifestPhoto:
+    location = dump_location(photo.location) if photo.location else None
+    return ManifestPhoto.model_validate(dict(photo, archive_path=archive_path, location=location))
 
 
 def dump_location(location: Location) -> dict[str, str | None]:

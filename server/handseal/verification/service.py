@@ -9,8 +9,8 @@ from sqlmodel import col, select
 
 from handseal.context import Context
 from handseal.errors import ApiError, ErrorReason
-from handseal.reports.manifest import SealStatement
 from handseal.reports.models import ReportRow
+from handseal.seals.manifest import SealStatement
 from handseal.seals.models import SealRow, SigningKeyRow
 from handseal.verification.link import decode_base64url
 from handseal.verification.schemas import (

@@ -21,6 +21,7 @@ def build_reading(value, unit="kWh", serial_number=None):
 def build_item(**fields):
     return {
         "id": generate_id(),
+        "order": 0,
         "zone": "Living room",
         "label": "Walls",
         "state": "done",
@@ -60,10 +61,12 @@ def build_manifest(items=None, *, photos=None, acknowledgements=(), baseline=Non
         "assetDescription": None,
         "parties": [],
         "language": "en",
+        "locationEnabled": False,
         "createdAt": "2027-01-08T16:40:00.000+01:00",
         "accountEmail": "tenant@example.com",
     }
     return {
+        "version": 1,
         "file": file | file_fields,
         "items": items,
         "photos": photos or [build_photo(item, number) for number, item in enumerate(done_items, start=1)],

@@ -3,9 +3,9 @@ from decimal import Decimal
 import pytest
 
 from handseal.photos.images import LARGE_SIDE, PREVIEW_SIDE
-from handseal.reports.manifest import Manifest
 from handseal.reports.rendering.comparison import compare_items
 from handseal.reports.rendering.content import MAX_LARGE_IMAGE_COUNT, arrange_items
+from handseal.seals.manifest import Manifest
 from tests.reports.factories import build_item, build_linked_manifest, build_manifest, build_photo, build_reading
 
 

@@ -1,7 +1,7 @@
 from pathlib import Path
 
 from handseal.reports.localization import Localizer
-from handseal.reports.manifest import SealStatement
+from handseal.seals.manifest import SealStatement
 from handseal.verification.link import build_verify_page_url
 
 # The here-document runs the script in sh whatever the reader's shell is, and keeps `exit` from closing their terminal.

@@ -8,8 +8,8 @@ from handseal.context import Context
 from handseal.files.access import FileRef, get_file
 from handseal.photos.models import PhotoRow
 from handseal.reports.archive.readme import create_readme
-from handseal.reports.manifest import Manifest, SealStatement
 from handseal.reports.service import StoredReport, open_report
+from handseal.seals.manifest import Manifest, SealStatement
 from handseal.seals.models import SealRow, SigningKeyRow
 from handseal.storage.objects import stream_object
 

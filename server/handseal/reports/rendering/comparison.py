@@ -5,8 +5,8 @@ from decimal import Decimal
 from itertools import zip_longest
 
 from handseal.files.enums import Condition
-from handseal.reports.manifest import Baseline, BaselineItem, BaselinePhoto
 from handseal.reports.rendering.content import PrintedItem, PrintedPhoto
+from handseal.seals.manifest import Baseline, BaselineItem, BaselinePhoto
 
 
 @dataclass(frozen=True)

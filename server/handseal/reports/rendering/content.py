@@ -6,7 +6,7 @@ from itertools import groupby
 
 from handseal.files.enums import Condition
 from handseal.photos.images import LARGE_SIDE, PREVIEW_SIDE
-from handseal.reports.manifest import Manifest, ManifestItem, ManifestPhoto
+from handseal.seals.manifest import Manifest, ManifestItem, ManifestPhoto
 
 COVER_PHOTO_COUNT = 3
 

@@ -4,7 +4,7 @@ import gc
 from base64 import b64encode
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import timedelta
+from datetime import datetime, timedelta
 from pathlib import Path
 from typing import TYPE_CHECKING
 
@@ -13,11 +13,11 @@ from weasyprint import HTML  # type: ignore[import-untyped]
 
 from handseal.photos.images import PREVIEW_SIDE, THUMBNAIL_SIDE
 from handseal.reports.localization import Localizer
-from handseal.reports.manifest import Manifest, SealStatement
 from handseal.reports.rendering.comparison import compare_items
 from handseal.reports.rendering.content import arrange_items, group_by_zone, select_cover_photos
 from handseal.reports.rendering.graphics import draw_hash_ring, draw_qr_code
 from handseal.reports.rendering.resources import ImageLoader, ReportResources
+from handseal.seals.manifest import Manifest, SealStatement
 from handseal.verification.link import build_verification_link, build_verify_page_url
 
 if TYPE_CHECKING:
@@ -30,6 +30,7 @@ TEMPLATES = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+TEMPLATES.filters["parse_time"] = datetime.fromisoformat
 
 
 def render_report(
@@ -44,7 +45,8 @@ def render_report(
     """Write the PDF. load_image returns a rendition, which is embedded unchanged, or None for a placeholder."""
     manifest = Manifest.model_validate_json(manifest_bytes)
     statement = SealStatement.model_validate_json(statement_bytes)
-    localizer = Localizer(manifest.file.language, manifest.file.created_at.utcoffset() or timedelta())
+    utc_offset = datetime.fromisoformat(manifest.file.created_at).utcoffset()
+    localizer = Localizer(manifest.file.language, utc_offset or timedelta())
     resources = ReportResources(load_image)
     items = arrange_items(manifest)
     verification_link = build_verification_link(public_url, statement_bytes, signature)

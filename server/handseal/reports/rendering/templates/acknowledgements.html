@@ -16,7 +16,7 @@
       <h2>{{ acknowledgement.name }}</h2>
       <p class="strong outcome-{{ acknowledgement.outcome }}">{{ t('outcome.' ~ acknowledgement.outcome) }}</p>
       <p class="label spaced">{{ t('acknowledgement.recorded') }}</p>
-      <p class="strong">{{ localizer.format_timestamp(acknowledgement.recorded_at) }}</p>
+      <p class="strong">{{ localizer.format_timestamp(acknowledgement.recorded_at | parse_time) }}</p>
       <p class="secondary">{{ t('acknowledgement.coverage', count=acknowledgement.photo_count) }}</p>
       {% if acknowledgement.remarks %}
         <p class="label remarks-label">{{ t('acknowledgement.remarks') }}</p>

@@ -56,7 +56,7 @@
     {% if file.asset_description %}<p class="asset">{{ file.asset_description }}</p>{% endif %}
     <p class="subtitle">
       {{ t('file_type.' ~ file.type) }} · {{ t('context.' ~ file.context) }} ·
-      {{ t('cover.created', date=localizer.format_date(file.created_at), email=file.account_email) }}
+      {{ t('cover.created', date=localizer.format_date(file.created_at | parse_time), email=file.account_email) }}
     </p>
   </header>
 

@@ -38,7 +38,7 @@
           </div>
           <div class="photo-facts label">
             {{ t('photo.captured') }}
-            <p class="value">{{ localizer.format_timestamp(photo.record.captured_at) }}</p>
+            <p class="value">{{ localizer.format_timestamp(photo.record.captured_at | parse_time) }}</p>
             {{ t('photo.received') }}
             <p class="value">{{ localizer.format_timestamp(photo.record.server_received_at) }}</p>
             {{ t('photo.reported_location' if location else 'photo.location') }}

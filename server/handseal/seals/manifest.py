@@ -1,16 +1,17 @@
-"""The parts of manifest.json and seal.json that the report, the archive and verification read."""
+"""Version 1 of manifest.json and seal.json, for both writing and reading.
 
-from datetime import datetime
+No model is shared with the API, so that a new API field cannot change the format. A device time stays a string,
+because a datetime would not preserve how its offset was written.
+"""
 
-from pydantic import BaseModel, ConfigDict
-from pydantic.alias_generators import to_camel
+from pydantic import ConfigDict
 
 from handseal.files.enums import AcknowledgementOutcome, Condition, FileContext, FileType, ItemState, PartyRole
-from handseal.schemas import Language
+from handseal.schemas import ApiModel, Language, ServerTime
 
 
-class Document(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, frozen=True)
+class Document(ApiModel):
+    model_config = ConfigDict(frozen=True)
 
 
 class Reading(Document):
@@ -33,7 +34,8 @@ class ManifestFile(Document):
     asset_description: str | None
     parties: list[Party]
     language: Language
-    created_at: datetime
+    location_enabled: bool
+    created_at: str
     account_email: str
 
 
@@ -49,6 +51,7 @@ class ItemEntries(Document):
 
 
 class ManifestItem(ItemEntries):
+    order: int
     is_extra: bool
     baseline_item_id: str | None
 
@@ -68,9 +71,9 @@ class ManifestPhoto(BaselinePhoto):
     item_id: str
     archive_path: str
     size_bytes: int
-    captured_at: datetime
+    captured_at: str
     location: ManifestLocation | None
-    server_received_at: datetime
+    server_received_at: ServerTime
 
 
 class ManifestAcknowledgement(Document):
@@ -80,7 +83,7 @@ class ManifestAcknowledgement(Document):
     remarks: str | None
     signature_svg_path: str | None
     photo_count: int
-    recorded_at: datetime
+    recorded_at: str
 
 
 class BaselineItem(ItemEntries):
@@ -93,11 +96,12 @@ class Baseline(Document):
     context: FileContext
     seal_id: str
     manifest_hash: str
-    server_timestamp: datetime
+    server_timestamp: ServerTime
     items: list[BaselineItem]
 
 
 class Manifest(Document):
+    version: int
     file: ManifestFile
     items: list[ManifestItem]
     photos: list[ManifestPhoto]
@@ -106,9 +110,11 @@ class Manifest(Document):
 
 
 class SealStatement(Document):
+    version: int
     seal_id: str
     manifest_hash: str
-    server_timestamp: datetime
+    server_timestamp: ServerTime
     photo_count: int
     key_id: str
     algorithm: str
+    signature_algorithm: str
