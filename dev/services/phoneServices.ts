@@ -10,6 +10,7 @@ import { SCENE_ASSETS } from './camera/scenes';
 import { createStandInCamera, type SceneSource } from './camera/standInCamera';
 import { createStandInBilling } from './standInBilling';
 import { standInCrashReporter } from './standInCrashReporter';
+import { unsupportedPasskeys } from './unsupportedPasskeys';
 
 const simulatorSceneSource: SceneSource = {
   getUri: (scene) => Asset.fromModule(SCENE_ASSETS[scene]).uri,
@@ -33,5 +34,7 @@ export function createPhoneServices(): Services {
     ...deviceServices,
     billing: createStandInBilling(deviceServices.apiUrl),
     camera: isSimulator() ? createStandInCamera(simulatorSceneSource) : deviceServices.camera,
+    // A phone's passkeys need an HTTPS domain that is associated with a signed build.
+    passkeys: unsupportedPasskeys,
   };
 }

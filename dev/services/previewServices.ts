@@ -11,6 +11,7 @@ import { fetchAsset } from './preview/fetchAsset';
 import { createPreviewFileStorage } from './preview/fileStorage';
 import { createPreviewFileTransfer } from './preview/fileTransfer';
 import { previewLocationProvider } from './preview/locationProvider';
+import { previewPasskeys } from './preview/passkeys';
 import { createPreviewPdfView } from './preview/PdfView';
 import { loadSceneSource } from './preview/sceneSource';
 import { previewSessionStore } from './preview/sessionStore';
@@ -40,6 +41,7 @@ export async function createPreviewServices(): Promise<Services> {
     fileStorage: createPreviewFileStorage(blobStore),
     fileTransfer: createPreviewFileTransfer(blobStore),
     location: previewLocationProvider,
+    passkeys: previewPasskeys,
     presentation: previewPresentation,
     sessionStore: previewSessionStore,
     sharing: createPreviewSharing(blobStore),

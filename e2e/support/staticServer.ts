@@ -25,7 +25,8 @@ export async function startStaticServer(directory: string): Promise<{ url: strin
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    // WebAuthn refuses an IP address as the relying party.
+    url: `http://localhost:${(server.address() as AddressInfo).port}`,
     stop: () => server.close().closeAllConnections(),
   };
 }

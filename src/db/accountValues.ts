@@ -18,6 +18,8 @@ interface AccountValues {
   pendingPurchase: PendingPurchase;
   /** Whether the account's files have been pulled at least once. */
   hasPulledFiles: boolean;
+  /** Set at the first seal on this phone, whose file shows the offer. */
+  passkeyOffer: { fileId: string; isAnswered: boolean };
 }
 
 export async function readAccountValue<Key extends keyof AccountValues>(

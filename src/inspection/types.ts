@@ -26,6 +26,11 @@ export type {
   LocationDefault,
   Party,
   PartyRole,
+  Passkey,
+  PasskeyAssertion,
+  PasskeyAttestation,
+  PasskeyCreationOptions,
+  PasskeyRequestOptions,
   Product,
   Reading,
   Seal,
@@ -42,6 +47,10 @@ export type FailureReason =
   | 'offline'
   | 'original_corrupt'
   | 'original_missing'
+  | 'passkey_exists'
+  | 'passkey_failed'
+  | 'passkey_missing'
+  | 'passkey_unavailable'
   | 'payment_declined'
   | 'storage_full'
   | 'store_unavailable'

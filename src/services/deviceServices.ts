@@ -17,10 +17,13 @@ import { sharing } from './sharing';
 import { storeBillingModule } from './storeBillingModule';
 import type { Services } from './types';
 
-/** Call it once per launch: it also deletes the temporary files of the previous one. */
+/**
+ * Call it once per launch: it also deletes the temporary files of the previous one.
+ * The entry adds `passkeys`, because importing their library fails in Expo Go.
+ */
 export function createDeviceServices(
   crashReporter = createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
-): Services {
+): Omit<Services, 'passkeys'> {
   try {
     deleteTemporaryDirectories();
   } catch (error) {

@@ -1,7 +1,16 @@
 import type { ComponentType, ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Location, Product, Store, User } from '@/inspection/types';
+import type {
+  Location,
+  PasskeyAssertion,
+  PasskeyAttestation,
+  PasskeyCreationOptions,
+  PasskeyRequestOptions,
+  Product,
+  Store,
+  User,
+} from '@/inspection/types';
 import type { AppearancePreference } from '@/theme';
 
 export type Unsubscribe = () => void;
@@ -19,6 +28,7 @@ export interface Services {
   fileStorage: FileStorage;
   fileTransfer: FileTransfer;
   location: LocationProvider;
+  passkeys: Passkeys;
   presentation: Presentation;
   sessionStore: SessionStore;
   sharing: Sharing;
@@ -175,6 +185,13 @@ export interface LocationProvider {
   requestPermission(): Promise<boolean>;
   /** Never prompts: returns null without permission. It may never settle, so the caller sets the timeout. */
   getFix(): Promise<Location | null>;
+}
+
+/** Both requests show the system's sheet. They return null if the user cancels, and reject with an `AppError`. */
+export interface Passkeys {
+  isSupported(): boolean;
+  createCredential(options: PasskeyCreationOptions): Promise<PasskeyAttestation | null>;
+  getAssertion(options: PasskeyRequestOptions): Promise<PasskeyAssertion | null>;
 }
 
 export interface PdfViewProps {

@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
+import type { EmailChange } from '@/api/generated/types.gen';
+import { readAccountValue, writeAccountValue } from '@/db/accountValues';
 import type { Language } from '@/inspection/types';
 import type { Services, StoredSession } from '@/services/types';
 
@@ -79,6 +81,26 @@ export function createSession(services: Services) {
       const { data } = await api.verifyCode({ client: publicClient, body: { email, code } });
       await start(data);
     },
+
+    /** Does nothing if the user cancels. */
+    async signInWithPasskey(): Promise<void> {
+      const { data: options } = await api.startPasskeySignIn({ client: publicClient });
+      const assertion = await services.passkeys.getAssertion(options);
+      if (!assertion) return;
+      const { data } = await api.signInWithPasskey({ client: publicClient, body: assertion });
+      await start(data);
+    },
+
+    changeEmail: (workspace: Workspace, change: EmailChange): Promise<void> =>
+      runExclusively(async () => {
+        const { data: user } = await api.changeEmail({ client: workspace.client, body: change });
+        await sessionStore.write({ token: workspace.token, user });
+        await workspace.database.write(async (sql) => {
+          // The local copy can hold a preference that is not sent yet.
+          const localUser = await readAccountValue(sql, 'user');
+          await writeAccountValue(sql, 'user', { ...(localUser ?? user), email: user.email });
+        });
+      }),
 
     /** Keeps the account's data on this phone if any of it is unsent, and erases it otherwise. */
     signOut: (workspace: Workspace): Promise<void> =>

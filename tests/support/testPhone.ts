@@ -13,6 +13,7 @@ import type {
   StorePurchaseResult,
 } from '@/services/types';
 
+import { unsupportedPasskeys } from '../../dev/services/unsupportedPasskeys';
 import { FaultProxy } from './faultProxy';
 import { MemoryDatabases, MemoryFileStorage } from './memoryStorage';
 import { API_URL, buildJpeg, createStoreReceipt } from './testApi';
@@ -31,6 +32,7 @@ export class TestPhone {
   cameraPermission: PermissionState = 'granted';
   isLocationGranted = true;
   storeResult: StorePurchaseResult['status'] | 'unavailable' = 'purchased';
+  passkeys = unsupportedPasskeys;
   pickedPdf: Uint8Array<ArrayBuffer> | null = null;
   runBackgroundTask: (() => Promise<void>) | null = null;
   readonly sharedFiles: ExportedFile[] = [];
@@ -72,6 +74,7 @@ export class TestPhone {
         requestPermission: async () => this.isLocationGranted,
         getFix: async () => (this.isLocationGranted ? { lat: 48.8583701, lng: 2.2944813, accuracyM: 8 } : null),
       },
+      passkeys: this.passkeys,
       sessionStore: {
         read: async () => {
           if (this.isKeychainLocked) throw new Error('The keychain is locked.');

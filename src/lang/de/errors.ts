@@ -30,6 +30,12 @@ export const errors: Translation['errors'] = {
   offset_mismatch: TRY_AGAIN,
   original_corrupt: 'Dieses Foto wurde vor dem Senden auf Ihrem Handy beschädigt. Nehmen Sie es neu auf.',
   original_missing: 'Dieses Foto ging vor dem Senden auf Ihrem Handy verloren. Nehmen Sie es neu auf.',
+  passkey_exists: 'Dieses Handy hat bereits einen Passkey für Ihr Konto.',
+  passkey_failed:
+    'Ihr Handy konnte keinen Passkey verwenden. Versuchen Sie es erneut oder nutzen Sie weiter E-Mail-Codes.',
+  passkey_missing: 'Dieses Handy hat keinen Passkey für Handseal. Melden Sie sich mit einem E-Mail-Code an.',
+  passkey_unavailable:
+    'Passkeys brauchen die Entsperrung per Gesicht oder Fingerabdruck und einen Passwortmanager. Richten Sie beides ein und versuchen Sie es erneut.',
   payment_declined: 'Die Zahlung wurde abgelehnt. Es wurde kein Credit hinzugefügt.',
   photo_empty: 'Dieses Foto ist leer. Nehmen Sie es neu auf.',
   photo_id_conflict: 'Auf dem Server liegt an dieser Stelle schon ein anderes Foto. Nehmen Sie es neu auf.',

@@ -1,4 +1,5 @@
 import type { Translation } from '../types';
+import { account } from './account';
 import { acknowledgement } from './acknowledgement';
 import { capture } from './capture';
 import { checklist } from './checklist';
@@ -17,6 +18,7 @@ import { templates } from './templates';
 import { verify } from './verify';
 
 export const de: Translation = {
+  account,
   acknowledgement,
   capture,
   checklist,

@@ -111,7 +111,7 @@ export const settings: Translation['settings'] = {
       newPhone: {
         question: 'Was, wenn ich mein Handy verliere oder wechsle?',
         answer:
-          'Melden Sie sich mit derselben E-Mail-Adresse an, um Ihre Akten und Credits zurückzubekommen. Noch nicht hochgeladene Fotos gibt es nur auf dem alten Handy.',
+          'Melden Sie sich mit derselben E-Mail-Adresse oder einem Passkey an, um Ihre Akten und Credits zurückzubekommen. Noch nicht hochgeladene Fotos gibt es nur auf dem alten Handy.',
       },
       court: {
         question: 'Erkennt ein Gericht oder eine Schlichtungsstelle das an?',
@@ -126,7 +126,7 @@ export const settings: Translation['settings'] = {
     sections: {
       storage: {
         title: 'Was wir speichern',
-        text: 'Ihre E-Mail-Adresse, Ihre Akten mit Fotos, Notizen, Namen und Unterschriften sowie Ihre Käufe. Die Zahlung läuft über den Store, daher sehen wir Ihre Karte nie.',
+        text: 'Ihre E-Mail-Adresse, den öffentlichen Schlüssel jedes Passkeys, Ihre Akten mit Fotos, Notizen, Namen und Unterschriften sowie Ihre Käufe. Die Zahlung läuft über den Store, daher sehen wir Ihre Karte nie.',
       },
       encryption: {
         title: 'Verschlüsselung',

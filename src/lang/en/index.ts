@@ -1,3 +1,4 @@
+import { account } from './account';
 import { acknowledgement } from './acknowledgement';
 import { capture } from './capture';
 import { checklist } from './checklist';
@@ -16,6 +17,7 @@ import { templates } from './templates';
 import { verify } from './verify';
 
 export const en = {
+  account,
   acknowledgement,
   capture,
   checklist,

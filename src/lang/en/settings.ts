@@ -109,7 +109,7 @@ export const settings = {
       newPhone: {
         question: 'What if I lose or replace my phone?',
         answer:
-          'Sign in with the same e-mail address to get your files and credits back. Photos that had not uploaded yet exist only on the old phone.',
+          'Sign in with the same e-mail address, or with a passkey, to get your files and credits back. Photos that had not uploaded yet exist only on the old phone.',
       },
       court: {
         question: 'Will a court or deposit scheme accept it?',
@@ -124,7 +124,7 @@ export const settings = {
     sections: {
       storage: {
         title: 'What we store',
-        text: 'Your e-mail address, your files with their photos, notes, names and signatures, and a record of your purchases. The app store takes the payment, so we never see your card.',
+        text: 'Your e-mail address, the public key of each passkey, your files with their photos, notes, names and signatures, and a record of your purchases. The app store takes the payment, so we never see your card.',
       },
       encryption: {
         title: 'Encryption',

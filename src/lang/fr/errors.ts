@@ -29,6 +29,12 @@ export const errors: Translation['errors'] = {
   offset_mismatch: TRY_AGAIN,
   original_corrupt: 'Cette photo a été endommagée sur votre téléphone avant son envoi. Reprenez-la.',
   original_missing: 'Cette photo a disparu de votre téléphone avant son envoi. Reprenez-la.',
+  passkey_exists: 'Ce téléphone a déjà une clé d’accès pour votre compte.',
+  passkey_failed:
+    'Votre téléphone n’a pas pu utiliser de clé d’accès. Réessayez, ou continuez avec les codes par e-mail.',
+  passkey_missing: 'Ce téléphone n’a pas de clé d’accès pour Handseal. Connectez-vous avec un code reçu par e-mail.',
+  passkey_unavailable:
+    'Les clés d’accès nécessitent le déverrouillage par visage ou empreinte et un gestionnaire de mots de passe. Configurez-les, puis réessayez.',
   payment_declined: 'Le paiement a été refusé. Aucun crédit n’a été ajouté.',
   photo_empty: 'Cette photo est vide. Reprenez-la.',
   photo_id_conflict: 'Le serveur a déjà une autre photo à la place de celle-ci. Reprenez-la.',

@@ -111,7 +111,7 @@ export const settings: Translation['settings'] = {
       newPhone: {
         question: 'Et si je perds ou remplace mon téléphone ?',
         answer:
-          'Connectez-vous avec la même adresse e-mail pour retrouver vos dossiers et vos crédits. Les photos qui n’étaient pas encore envoyées n’existent que sur l’ancien téléphone.',
+          'Connectez-vous avec la même adresse e-mail, ou avec une clé d’accès, pour retrouver vos dossiers et vos crédits. Les photos qui n’étaient pas encore envoyées n’existent que sur l’ancien téléphone.',
       },
       court: {
         question: 'Un tribunal ou une commission de conciliation l’acceptera-t-il ?',
@@ -126,7 +126,7 @@ export const settings: Translation['settings'] = {
     sections: {
       storage: {
         title: 'Ce que nous conservons',
-        text: 'Votre adresse e-mail, vos dossiers avec leurs photos, remarques, noms et signatures, et l’historique de vos achats. La boutique d’applications encaisse le paiement : nous ne voyons jamais votre carte.',
+        text: 'Votre adresse e-mail, la partie publique de chaque clé d’accès, vos dossiers avec leurs photos, remarques, noms et signatures, et l’historique de vos achats. La boutique d’applications encaisse le paiement : nous ne voyons jamais votre carte.',
       },
       encryption: {
         title: 'Chiffrement',

@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { LargeTitle } from '@/components/LargeTitle';
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -66,15 +67,7 @@ export function DeleteAccountScreen() {
       }
     >
       <LargeTitle title={t('settings.deleteAccount.title')} subtitle={t('settings.deleteAccount.subtitle')} />
-      {isOffline && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          title={t('common.offlineTitle')}
-          message={t('settings.deleteAccount.offline.message')}
-          actions={[{ label: t('common.retry'), onPress: () => workspace.engine.syncNow() }]}
-        />
-      )}
+      {isOffline && <OfflineNotice message={t('settings.deleteAccount.offline.message')} />}
       {deletion.isError && !isOffline && (
         <Notice tone="error" title={t('settings.deleteAccount.failed')} message={getErrorText(deletion.error)} />
       )}

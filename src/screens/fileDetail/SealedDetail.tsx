@@ -19,6 +19,7 @@ import { RecordSection } from '../fileRecord/RecordSection';
 import { FileHeading } from './FileHeading';
 import { ChangeRefusalNotice } from './FileNotices';
 import { Mosaic } from './Mosaic';
+import { PasskeyOffer } from './PasskeyOffer';
 import { PhotoGrid } from './PhotoGrid';
 
 const MOSAIC_HEIGHT_RATIO = 0.33;
@@ -70,6 +71,7 @@ export function SealedDetail({ file, seal, onOpenMenu }: SealedDetailProps) {
         <FileHeading file={file} />
         <ChangeRefusalNotice file={file} />
         <SealDetails seal={seal} isMismatched={file.isSealMismatched} timestampLabel={t('fileDetail.sealedSince')} />
+        <PasskeyOffer fileId={file.id} />
         <RecordSection file={file} />
       </View>
     </View>

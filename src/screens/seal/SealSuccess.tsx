@@ -12,6 +12,7 @@ import { SealClaims } from '@/components/SealClaims';
 import { SealDetails } from '@/components/SealDetails';
 import { useExportSheet } from '@/components/useExportSheet';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePasskeyOfferScheduling } from '@/hooks/usePasskeyOffer';
 import { selectCoverPhotos } from '@/inspection/checklist';
 import type { InspectionFile, Seal } from '@/inspection/types';
 import { joinDetails } from '@/lang/format';
@@ -28,6 +29,7 @@ export function SealSuccess({ file, seal }: { file: InspectionFile; seal: Seal }
   const ringSize = Math.round(windowHeight * RING_SIZE_RATIO);
   const [centerPhoto, rightPhoto = centerPhoto, leftPhoto = rightPhoto] = selectCoverPhotos(file.photos, file.items);
   useAnnouncement(t('common.status.sealed'));
+  usePasskeyOfferScheduling(file.id);
 
   const footer = (
     <>

@@ -7,9 +7,9 @@ import { LargeTitle } from '@/components/LargeTitle';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { useUser } from '@/hooks/useAccount';
 import { sizes, spacing } from '@/theme';
 
+import { AccountList } from './AccountList';
 import { CreditList } from './CreditList';
 import { AppearanceControl, LanguageControl, LocationDefaultControl } from './PreferenceControls';
 import { SignOutRow } from './SignOutRow';
@@ -22,14 +22,11 @@ const HELP_PAGES = [
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const user = useUser();
 
   return (
     <Screen contentStyle={styles.content}>
       <LargeTitle title={t('settings.title')} />
-      <ListGroup title={t('settings.account')}>
-        <ListRow icon="mail-outline" title={user?.email ?? ''} />
-      </ListGroup>
+      <AccountList />
       <CreditList />
       <LocationDefaultControl />
       <AppearanceControl />

@@ -15,14 +15,16 @@ import { spacing } from '@/theme';
 /** The height that the name, the form and the insets need. The illustration gets the rest. */
 const RESERVED_HEIGHT = 470;
 const NOTICE_HEIGHT = 100;
+const PASSKEY_BUTTON_HEIGHT = 66;
 const STACK_ASPECT_RATIO = 1.35;
 const MIN_STACK_WIDTH = 170;
 const MAX_STACK_WIDTH = 350;
 const STANDALONE_MARK_SIZE = 80;
 
-export function SignInHero({ noticeCount }: { noticeCount: number }) {
+export function SignInHero({ noticeCount, hasPasskeyButton }: { noticeCount: number; hasPasskeyButton: boolean }) {
   const { t } = useTranslation();
-  const reservedHeight = RESERVED_HEIGHT + noticeCount * NOTICE_HEIGHT + useKeyboardHeight();
+  const extraHeight = noticeCount * NOTICE_HEIGHT + (hasPasskeyButton ? PASSKEY_BUTTON_HEIGHT : 0);
+  const reservedHeight = RESERVED_HEIGHT + extraHeight + useKeyboardHeight();
   const availableHeight = useWindowDimensions().height - reservedHeight;
   const stackWidth = Math.min(MAX_STACK_WIDTH, availableHeight * STACK_ASPECT_RATIO);
   const markSize = stackWidth / 4;

@@ -7,14 +7,16 @@ import { z } from 'zod';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
+import { EmailField } from '@/components/EmailField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { useServices } from '@/contexts/ServicesContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { getFailureReason } from '@/inspection/AppError';
 import { emailSchema } from '@/inspection/email';
 
 import { useCodeRequest } from './CodeRequestContext';
+import { PasskeySignInButton } from './PasskeySignInButton';
 import { SignInHero } from './SignInHero';
 import { useExpiredEmail } from './useExpiredEmail';
 import { useIsServerUnreachable } from './useIsServerUnreachable';
@@ -27,6 +29,7 @@ export function SignInScreen() {
   const isOffline = useIsServerUnreachable();
   const expiredEmail = useExpiredEmail();
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hasPasskeyButton = useServices().passkeys.isSupported() && !isKeyboardOpen;
   const { control, formState, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '' },
@@ -50,16 +53,9 @@ export function SignInScreen() {
       hasFooterSeparator={false}
       footer={
         <>
-          <FormTextField
+          <EmailField
             control={control}
-            name="email"
             label={t('signIn.email')}
-            placeholder={t('signIn.emailPlaceholder')}
-            autoCapitalize="none"
-            autoComplete="email"
-            autoCorrect={false}
-            enterKeyHint="send"
-            inputMode="email"
             onSubmitEditing={isOffline || formState.isSubmitting ? undefined : () => void submitForm()}
           />
           <Button
@@ -68,6 +64,7 @@ export function SignInScreen() {
             isLoading={formState.isSubmitting}
             onPress={submitForm}
           />
+          {hasPasskeyButton && <PasskeySignInButton isDisabled={isOffline} />}
           {!isKeyboardOpen && (
             <>
               <Button variant="text" label={t('signIn.verifyReport')} onPress={() => router.navigate('/scan')} />
@@ -79,7 +76,7 @@ export function SignInScreen() {
         </>
       }
     >
-      <SignInHero noticeCount={[expiredEmail, isOffline].filter(Boolean).length} />
+      <SignInHero noticeCount={[expiredEmail, isOffline].filter(Boolean).length} hasPasskeyButton={hasPasskeyButton} />
       {!!expiredEmail && <Notice tone="info" title={t('signIn.expired.title')} message={t('signIn.expired.message')} />}
       {isOffline && (
         <Notice

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { AppText } from './AppText';
+import { Button } from './Button';
 
 interface ResendButtonProps {
   /** In milliseconds since the epoch. */
