@@ -15,11 +15,15 @@ def generate_signing_key() -> str:
     return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
 
 
+def generate_master_key() -> str:
+    return base64.b64encode(secrets.token_bytes(KEY_BYTES)).decode()
+
+
 def generate_keys() -> dict[str, object]:
     """Return the secret fields of `Settings`."""
     return {
         "secret_key": secrets.token_urlsafe(KEY_BYTES),
-        "master_keys": {1: base64.b64encode(secrets.token_bytes(KEY_BYTES)).decode()},
+        "master_keys": {1: generate_master_key()},
         "signing_keys": [generate_signing_key()],
     }
 
