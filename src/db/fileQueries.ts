@@ -1,14 +1,14 @@
-import { and, desc, eq, inArray, isNull, notExists, sql as sqlText } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, notExists, sql as sqlText } from 'drizzle-orm';
 
 import { selectCoverPhotos } from '@/inspection/checklist';
 import { getFileProgress, getFileStatus, getItemState } from '@/inspection/status';
 import type { FileListEntry, InspectionFile, Photo } from '@/inspection/types';
 
 import type { Sql } from './database';
-import { files, items, outbox, photos, type FileRow, type PhotoRow } from './schema';
+import { files, items, obsoletePaths, outbox, photos, type FileRow, type PhotoRow } from './schema';
 
 const IS_PHOTO_OF_ITEM = and(eq(photos.fileId, items.fileId), eq(photos.itemId, items.id));
-const IS_QUEUED = eq(photos.uploadState, 'queued');
+export const IS_QUEUED = eq(photos.uploadState, 'queued');
 const HAS_FAILED = inArray(photos.uploadState, ['mismatch', 'refused']);
 const CHECKLIST_ORDER = [items.order, items.id];
 // Device times carry different offsets, so they do not sort as text.
@@ -98,6 +98,13 @@ export async function readCoverPhotos(sql: Sql, fileId: string): Promise<Photo[]
     rows.map(({ photo }) => toPhoto(photo)),
     rows.map(({ item }) => item),
   );
+}
+
+/** Returns the paths of the recorded originals, and of the stored files that await deletion. */
+export async function readReferencedPaths(sql: Sql): Promise<Set<string | null>> {
+  const originals = await sql.select({ path: photos.originalPath }).from(photos).where(isNotNull(photos.originalPath));
+  const obsoleteRows = await sql.select().from(obsoletePaths);
+  return new Set([...originals, ...obsoleteRows].map((row) => row.path));
 }
 
 export interface UnsentCounts {

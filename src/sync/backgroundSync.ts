@@ -7,6 +7,7 @@ export function registerBackgroundSync(services: Services): void {
     const session = getSession(services);
     await session.restore();
     const { workspace } = session.state.getState();
+    await workspace?.capture.waitUntilIdle();
     await workspace?.engine.syncNow();
     await workspace?.engine.waitUntilIdle();
   });

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import { recordChange } from '@/db/changes';
-import { readFileRow } from '@/db/fileQueries';
+import { readFileRow, readReferencedPaths } from '@/db/fileQueries';
 import {
   getOriginalPath,
   getThumbnailPath,
@@ -12,8 +12,8 @@ import {
   type PhotoReference,
 } from '@/db/paths';
 import { insertPhoto, markThumbnailStored } from '@/db/photoWrites';
-import { obsoletePaths, photos } from '@/db/schema';
-import { AppError, getFailureReason } from '@/inspection/AppError';
+import { photos } from '@/db/schema';
+import { AppError } from '@/inspection/AppError';
 import { MAX_PHOTO_COUNT, MIN_FREE_BYTE_COUNT } from '@/inspection/limits';
 import { getDeviceTimestamp } from '@/inspection/time';
 import type { InspectionFile, Location } from '@/inspection/types';
@@ -40,6 +40,7 @@ export function createCapture(context: AccountContext, engine: SyncEngine) {
   const { fileStorage, crashReporter } = services;
   // One photo at a time is in memory, however fast the user shoots.
   const runSerially = pLimit(1);
+  const runRecoveryExclusively = pLimit(1);
   const completions = new Set<Promise<void>>();
 
   async function isStorageLow(): Promise<boolean> {
@@ -110,8 +111,33 @@ export function createCapture(context: AccountContext, engine: SyncEngine) {
     return recording;
   }
 
+  async function listUnrecordedOriginals(): Promise<CaptureIdentity[]> {
+    const settledOriginals = (await fileStorage.listFileNames(resolvePath(ORIGINALS_DIRECTORY)))
+      .flatMap((fileName) => parseOriginalName(fileName) ?? [])
+      .filter((identity) => !activeCaptures.has(identity.id));
+    const referencedPaths = await database.read(readReferencedPaths);
+    const unrecordedOriginals = [];
+    for (const identity of settledOriginals) {
+      const path = getOriginalPath(identity);
+      // Cleanup deletes the file before its row, so a file that exists after the query is not obsolete.
+      if (!referencedPaths.has(path) && (await fileStorage.exists(resolvePath(path)))) {
+        unrecordedOriginals.push(identity);
+      }
+    }
+    return unrecordedOriginals;
+  }
+
+  async function recoverOriginal(identity: CaptureIdentity): Promise<void> {
+    try {
+      await processPhoto(identity, () => runSerially(() => recordOriginal(identity)), null);
+    } catch (error) {
+      if (!(error instanceof AppError)) crashReporter.reportError(error);
+    }
+  }
+
   return {
     isStorageLow,
+    listUnrecordedOriginals,
 
     /** Takes a photo, and resolves once it is stored, hashed and queued. */
     async capturePhoto({ file, itemId, replacedPhotoId, takePhoto }: CaptureRequest): Promise<void> {
@@ -133,26 +159,10 @@ export function createCapture(context: AccountContext, engine: SyncEngine) {
     },
 
     /** Records every original that was saved without its row, because the app stopped or the disk was full. */
-    async recoverOriginals(): Promise<void> {
-      for (const fileName of await fileStorage.listFileNames(resolvePath(ORIGINALS_DIRECTORY))) {
-        const identity = parseOriginalName(fileName);
-        if (!identity || activeCaptures.has(identity.id)) continue;
-        const path = getOriginalPath(identity);
-        const referenceCount = await database.read(
-          async (sql) =>
-            (await sql.$count(photos, eq(photos.originalPath, path))) +
-            (await sql.$count(obsoletePaths, eq(obsoletePaths.path, path))),
-        );
-        // Cleanup deletes the file before its row, so a file that exists after this query is not obsolete.
-        if (referenceCount > 0 || !(await fileStorage.exists(resolvePath(path)))) continue;
-        if (activeCaptures.has(identity.id)) continue;
-        await processPhoto(identity, () => runSerially(() => recordOriginal(identity)), null).catch(
-          (error: unknown) => {
-            if (getFailureReason(error) === 'unknown') crashReporter.reportError(error);
-          },
-        );
-      }
-    },
+    recoverOriginals: (): Promise<void> =>
+      runRecoveryExclusively(async () => {
+        for (const identity of await listUnrecordedOriginals()) await recoverOriginal(identity);
+      }),
 
     async waitUntilIdle(): Promise<void> {
       while (completions.size > 0) await Promise.all(completions);

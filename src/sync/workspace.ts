@@ -22,6 +22,7 @@ export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 export async function openWorkspace(services: Services, { token, user }: StoredSession, onUnauthorized: () => void) {
   const databaseName = `account-${user.id}.db`;
   const accountDirectory = `accounts/${user.id}`;
+  const resolvePath = (path: string) => `${accountDirectory}/${path}`;
   const controller = new AbortController();
   const credentials = {
     token,
@@ -32,6 +33,8 @@ export async function openWorkspace(services: Services, { token, user }: StoredS
       onUnauthorized();
     },
   };
+  // This comes first, because the database may not open on a disk that an export has filled.
+  await services.fileStorage.delete(resolvePath(EXPORTS_DIRECTORY));
   const database = await openDatabase(await services.databases.open(databaseName));
   const context: AccountContext = {
     userId: user.id,
@@ -42,7 +45,7 @@ export async function openWorkspace(services: Services, { token, user }: StoredS
     syncState: createStore<SyncState>(() => ({ isOffline: false, staleFileCount: 0, uploadProgress: {} })),
     activeCaptures: new Map(),
     signal: controller.signal,
-    resolvePath: (path) => `${accountDirectory}/${path}`,
+    resolvePath,
     createId: () => services.crypto.createUuid(),
   };
   const downloads = createDownloads(context);
@@ -53,7 +56,6 @@ export async function openWorkspace(services: Services, { token, user }: StoredS
   await database.write(async (sql) => {
     if (!(await readAccountValue(sql, 'user'))) await writeAccountValue(sql, 'user', user);
   });
-  await services.fileStorage.delete(context.resolvePath(EXPORTS_DIRECTORY));
   await sealing.resetInterruptedSeals();
   await capture.recoverOriginals();
   engine.requestSync();
@@ -79,6 +81,7 @@ export async function openWorkspace(services: Services, { token, user }: StoredS
     async hasUnsentData(): Promise<boolean> {
       await capture.recoverOriginals();
       await capture.waitUntilIdle();
+      if ((await capture.listUnrecordedOriginals()).length > 0) return true;
       const counts = await database.read(readUnsentCounts);
       return Object.values(counts).some((count) => count > 0);
     },

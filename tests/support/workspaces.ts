@@ -1,4 +1,5 @@
 import { readFile } from '@/db/fileQueries';
+import { getOriginalPath, type CaptureIdentity } from '@/db/paths';
 import type { NewFile } from '@/inspection/checklist';
 import { buildChecklist } from '@/inspection/templates';
 import type { InspectionFile } from '@/inspection/types';
@@ -102,6 +103,16 @@ export function capturePhoto(
 ): Promise<void> {
   const takePhoto = () => phone.takePhoto(bytes);
   return workspace.capture.capturePhoto({ file, itemId: getItemId(file, itemIndex), replacedPhotoId, takePhoto });
+}
+
+/** Stores an original without its row, as an app that is killed during a capture does. */
+export async function saveUnrecordedOriginal(
+  { phone, workspace }: RunningPhone,
+  target: Pick<CaptureIdentity, 'fileId' | 'itemId'>,
+): Promise<CaptureIdentity> {
+  const identity = { ...target, id: workspace.createId(), capturedAt: '2027-01-10T10:12:44.000+01:00' };
+  await phone.fileStorage.moveFromCache(await phone.takePhoto(), workspace.resolvePath(getOriginalPath(identity)));
+  return identity;
 }
 
 /** Creates a synced file whose first two items have a photo each, and whose other items are skipped. */

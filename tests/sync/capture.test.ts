@@ -1,5 +1,4 @@
 import { listFiles } from '@/db/fileQueries';
-import { getOriginalPath } from '@/db/paths';
 
 import { buildJpeg, getServerFile, getServerPhotoBytes } from '../support/testApi';
 import { computeSha256 } from '../support/testPhone';
@@ -9,6 +8,7 @@ import {
   getFile,
   getItemId,
   restartApp,
+  saveUnrecordedOriginal,
   startPhone,
   syncPhone,
   waitUntilIdle,
@@ -92,13 +92,7 @@ it('stores only relative paths, which survive a move of the app container', asyn
 it('recovers at launch a photo that was saved but not recorded', async () => {
   const running = await startPhone();
   const file = await createFile(running);
-  const identity = {
-    id: running.workspace.createId(),
-    fileId: file.id,
-    itemId: getItemId(file, 3),
-    capturedAt: '2027-01-10T10:12:44.000+01:00',
-  };
-  running.phone.fileStorage.files.set(running.workspace.resolvePath(getOriginalPath(identity)), buildJpeg());
+  const identity = await saveUnrecordedOriginal(running, { fileId: file.id, itemId: getItemId(file, 3) });
 
   const restarted = await restartApp(running);
 
@@ -107,19 +101,38 @@ it('recovers at launch a photo that was saved but not recorded', async () => {
 
 it('recovers into a new file a saved photo whose own file is gone', async () => {
   const running = await startPhone();
-  const { createId, resolvePath } = running.workspace;
-  const identity = {
-    id: createId(),
-    fileId: createId(),
-    itemId: createId(),
-    capturedAt: '2027-01-10T10:12:44.000-05:00',
-  };
-  running.phone.fileStorage.files.set(resolvePath(getOriginalPath(identity)), buildJpeg());
+  const { createId } = running.workspace;
+  await saveUnrecordedOriginal(running, { fileId: createId(), itemId: createId() });
 
   const restarted = await restartApp(running);
   await syncPhone(restarted);
 
   expect(await restarted.workspace.database.read(listFiles)).toMatchObject([{ photoCount: 1, status: 'ready' }]);
+});
+
+it('records a saved photo once when two recoveries overlap', async () => {
+  const running = await startPhone();
+  const file = await createFile(running);
+  await saveUnrecordedOriginal(running, { fileId: file.id, itemId: getItemId(file, 0) });
+  const { capture } = running.workspace;
+
+  await Promise.all([capture.recoverOriginals(), capture.recoverOriginals()]);
+
+  expect((await getFile(running, file.id)).photos).toHaveLength(1);
+  expect(running.phone.reportedErrors).toEqual([]);
+});
+
+it('checks all queued originals for a missing row in one read', async () => {
+  const running = await startPhone();
+  running.phone.setOffline(true);
+  const file = await createFile(running);
+  await Promise.all(Array.from({ length: 5 }, () => capturePhoto(running, file)));
+  await waitUntilIdle(running);
+  const read = jest.spyOn(running.workspace.database, 'read');
+
+  await running.workspace.capture.recoverOriginals();
+
+  expect(read).toHaveBeenCalledTimes(1);
 });
 
 describe('on a full disk', () => {
@@ -167,6 +180,17 @@ describe('a retake', () => {
     await syncPhone(running);
 
     expect((await getServerFile(running.account, file.id)).photos).toMatchObject([{ sha256: computeSha256(bytes) }]);
+  });
+
+  it('keeps the first photo if the app is killed before the second is recorded', async () => {
+    const { running, file, replacedPhotoId } = await captureFirstPhoto();
+    await waitUntilIdle(running);
+    jest.spyOn(running.workspace.services.crypto, 'computeSha256').mockRejectedValue(new Error('The app was killed.'));
+    await capturePhoto(running, file, { replacedPhotoId }).catch(() => undefined);
+
+    const restarted = await restartApp(running);
+
+    expect((await getFile(restarted, file.id)).photos).toMatchObject([{ id: replacedPhotoId }, {}]);
   });
 
   it('keeps the first photo if the camera fails', async () => {

@@ -1,4 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { listFiles } from '@/db/fileQueries';
+import { EXPORTS_DIRECTORY } from '@/db/paths';
 import type { Services } from '@/services/types';
 import { registerBackgroundSync } from '@/sync/backgroundSync';
 import { getSession } from '@/sync/session';
@@ -10,8 +13,10 @@ import {
   createFile,
   createReadyFile,
   getFile,
+  getItemId,
   getWorkspace,
   launchSession,
+  saveUnrecordedOriginal,
   startPhone,
   syncPhone,
   waitUntilIdle,
@@ -89,6 +94,29 @@ it('keeps unsent photos through a sign-out', async () => {
   expect((await getServerFile(signedIn.account, file.id)).photos).toHaveLength(1);
 });
 
+it('keeps through a sign-out a photo that a full disk left unrecorded', async () => {
+  const running = await startPhone();
+  const file = await createReadyFile(running);
+  running.phone.databases.isDiskFull = true;
+  await capturePhoto(running, file).catch(() => undefined);
+
+  await running.session.signOut(running.workspace);
+
+  expect(running.phone.fileStorage.listOriginalPaths()).toHaveLength(1);
+});
+
+it('opens the account when its exports have filled the disk', async () => {
+  const { phone, workspace } = await startPhone();
+  const archivePath = workspace.resolvePath(`${EXPORTS_DIRECTORY}/archive.zip`);
+  phone.fileStorage.files.set(archivePath, new Uint8Array(1));
+  await workspace.close();
+  Object.defineProperty(phone.databases, 'isDiskFull', { get: () => phone.fileStorage.files.has(archivePath) });
+
+  const session = await launchSession(phone);
+
+  expect(session.state.getState().status).toBe('signedIn');
+});
+
 it.each(['signOut', 'deleteAccount'] as const)('%s erases a synced account from the phone', async (method) => {
   const running = await startPhone();
   await createReadyFile(running);
@@ -112,14 +140,31 @@ it('stays signed in, with its queue, when the keychain is locked at launch', asy
   expect((await getServerFile(running.account, file.id)).photos).toHaveLength(1);
 });
 
-it('drains the queue in the background task while the app is closed', async () => {
-  const { running, file } = await queuePhoto();
-  await running.workspace.close();
-  const services = running.phone.createServices() as Services;
-  addCleanUp(() => getWorkspace(getSession(services)).close());
-  registerBackgroundSync(services);
+describe('the background task of a closed app', () => {
+  async function runBackgroundTask({ phone, workspace }: RunningPhone) {
+    await workspace.close();
+    const services = phone.createServices() as Services;
+    addCleanUp(() => getWorkspace(getSession(services)).close());
+    registerBackgroundSync(services);
+    await phone.runBackgroundTask?.();
+  }
 
-  await running.phone.runBackgroundTask?.();
+  it('drains the queue', async () => {
+    const { running, file } = await queuePhoto();
 
-  expect((await getServerFile(running.account, file.id)).photos).toHaveLength(1);
+    await runBackgroundTask(running);
+
+    expect((await getServerFile(running.account, file.id)).photos).toHaveLength(1);
+  });
+
+  it('uploads a recovered photo whose thumbnail is slow', async () => {
+    const running = await startPhone();
+    const file = await createFile(running);
+    await saveUnrecordedOriginal(running, { fileId: file.id, itemId: getItemId(file, 0) });
+    jest.spyOn(running.phone.fileStorage, 'createThumbnail').mockImplementation(() => setTimeout(2_000));
+
+    await runBackgroundTask(running);
+
+    expect((await getServerFile(running.account, file.id)).photos).toHaveLength(1);
+  });
 });
