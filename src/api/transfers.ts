@@ -11,7 +11,7 @@ interface PhotoUpload {
   photo: Photo;
   path: string;
   startOffset: number;
-  onProgress(sentByteCount: number): void;
+  onProgress?(sentByteCount: number): void;
 }
 
 export type DownloadOptions = Partial<Pick<DownloadRequest, 'onProgress' | 'signal'>>;
@@ -84,7 +84,7 @@ export function createTransfers(apiUrl: string, fileTransfer: FileTransfer, cred
           signal,
           onProgress(sentByteCount) {
             resetIdleTimer();
-            onProgress(sentByteCount);
+            onProgress?.(sentByteCount);
           },
         }),
       );

@@ -144,14 +144,17 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     if (subjectIds.some((subjectId) => canAttempt(`changes:${subjectId}`))) void exchangeTask.request();
   }
 
+  function canStartUpload(): boolean {
+    return !isProbeDue && !syncState.getState().isOffline && activeUploads.size < MAX_CONCURRENT_UPLOAD_COUNT;
+  }
+
   async function startUploads(): Promise<void> {
-    // A photo that finishes capturing or uploading during the query is stale in its result.
-    const busyPhotoIds = new Set([...activeUploads.keys(), ...activeCaptures.keys()]);
+    if (!canStartUpload()) return;
     for (const photo of await listUploadablePhotos(context)) {
-      if (isProbeDue || activeUploads.size >= MAX_CONCURRENT_UPLOAD_COUNT) return;
+      if (!canStartUpload()) return;
       const key = `upload:${photo.id}`;
-      if (busyPhotoIds.has(photo.id) || activeCaptures.has(photo.id) || !canAttempt(key)) continue;
-      const completion = attempt(key, () => uploadPhoto(context, photo)).then(() => {
+      if (activeUploads.has(photo.id) || activeCaptures.has(photo.id) || !canAttempt(key)) continue;
+      const completion = attempt(key, () => uploadPhoto(context, photo.id)).then(() => {
         activeUploads.delete(photo.id);
         requestSync();
       });

@@ -2,40 +2,32 @@ import { and, eq, notInArray, sql as sqlText } from 'drizzle-orm';
 
 import { ApiError, isRefusal } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
+import type { PhotoUploadResult } from '@/api/generated/types.gen';
+import { IS_QUEUED } from '@/db/fileQueries';
+import type { PhotoReference } from '@/db/paths';
 import { markPhotoFailed, markPhotoVerified } from '@/db/photoWrites';
 import { outbox, photos, type PhotoRow } from '@/db/schema';
+import { getFailureReason } from '@/inspection/AppError';
 import type { FailureReason } from '@/inspection/types';
 
 import type { AccountContext } from './context';
 
-/** Returns the queued photos, oldest first, except those whose file or item the server may not have yet. */
-export function listUploadablePhotos({ database }: AccountContext): Promise<PhotoRow[]> {
+/**
+ * Returns the queued photos, oldest first, except those of a file whose unsent changes they may depend on: the
+ * creation of the file or of an item, or a deletion that makes room under the server's limits.
+ */
+export function listUploadablePhotos({ database }: AccountContext): Promise<PhotoReference[]> {
   return database.read((sql) => {
     const blockedFileIds = sql
       .select({ id: outbox.subjectId })
       .from(outbox)
-      .where(sqlText`${outbox.change} ->> 'type' IN ('createFile', 'addItems')`);
+      .where(sqlText`${outbox.change} ->> 'type' IN ('createFile', 'addItems', 'deletePhoto')`);
     return sql
-      .select()
+      .select({ id: photos.id, fileId: photos.fileId })
       .from(photos)
-      .where(and(eq(photos.uploadState, 'queued'), notInArray(photos.fileId, blockedFileIds)))
+      .where(and(IS_QUEUED, notInArray(photos.fileId, blockedFileIds)))
       .orderBy(sqlText`rowid`);
   });
-}
-
-async function getStartOffset({ client, database }: AccountContext, photo: PhotoRow): Promise<number> {
-  if (!photo.isUploadStarted) {
-    await database.write((sql) => sql.update(photos).set({ isUploadStarted: true }).where(eq(photos.id, photo.id)));
-    return 0;
-  }
-  try {
-    const { headers } = await api.getUploadOffset({ client, path: { fileId: photo.fileId, photoId: photo.id } });
-    return Number(headers['upload-offset']) || 0;
-  } catch (error) {
-    // A HEAD response has no body, so the PUT has to find out why the file refuses.
-    if (error instanceof ApiError && [404, 409].includes(error.status)) return 0;
-    throw error;
-  }
 }
 
 function setProgress({ syncState }: AccountContext, photoId: string, fraction: number | null): void {
@@ -43,16 +35,40 @@ function setProgress({ syncState }: AccountContext, photoId: string, fraction: n
   syncState.setState({ uploadProgress: fraction === null ? otherPhotos : { ...otherPhotos, [photoId]: fraction } });
 }
 
-async function sendPhoto(context: AccountContext, photo: PhotoRow, path: string): Promise<void> {
-  const { services, database, transfers } = context;
-  const receivedByteCount = await getStartOffset(context, photo);
-  // If the server has every byte, only its answer was lost. The last byte is enough to get it again.
-  const startOffset = Math.min(receivedByteCount, photo.sizeBytes - 1);
+function sendFromOffset(context: AccountContext, photo: PhotoRow, path: string, startOffset: number) {
   const onProgress = (sentByteCount: number) =>
     setProgress(context, photo.id, (startOffset + sentByteCount) / photo.sizeBytes);
   onProgress(0);
+  return context.transfers.uploadPhoto({ photo, path, startOffset, onProgress });
+}
 
-  const { uploadState, serverReceivedAt } = await transfers.uploadPhoto({ photo, path, startOffset, onProgress });
+async function startUpload(context: AccountContext, photo: PhotoRow, path: string): Promise<PhotoUploadResult> {
+  await context.database.write((sql) =>
+    sql.update(photos).set({ isUploadStarted: true }).where(eq(photos.id, photo.id)),
+  );
+  return sendFromOffset(context, photo, path, 0);
+}
+
+/**
+ * Sends the last byte alone first. That fetches a verdict that was lost, and also a refusal, which can reach the
+ * phone as a reset connection while a large body is still being sent.
+ */
+async function resumeUpload(context: AccountContext, photo: PhotoRow, path: string): Promise<PhotoUploadResult> {
+  const { client, transfers } = context;
+  const lastOffset = photo.sizeBytes - 1;
+  try {
+    return await transfers.uploadPhoto({ photo, path, startOffset: lastOffset });
+  } catch (error) {
+    if (getFailureReason(error) !== 'offset_mismatch') throw error;
+  }
+  const { headers } = await api.getUploadOffset({ client, path: { fileId: photo.fileId, photoId: photo.id } });
+  return sendFromOffset(context, photo, path, Math.min(Number(headers['upload-offset']) || 0, lastOffset));
+}
+
+async function sendPhoto(context: AccountContext, photo: PhotoRow, path: string): Promise<void> {
+  const { services, database } = context;
+  const send = photo.isUploadStarted ? resumeUpload : startUpload;
+  const { uploadState, serverReceivedAt } = await send(context, photo, path);
   if (uploadState === 'verified' && serverReceivedAt) {
     return database.write((sql) => markPhotoVerified(sql, photo.id, serverReceivedAt));
   }
@@ -64,8 +80,15 @@ function markFailed({ database }: AccountContext, photo: PhotoRow, reason: Failu
   return database.write((sql) => markPhotoFailed(sql, photo, reason));
 }
 
-/** Uploads one photo and records the server's verdict. It rejects only if a later attempt may succeed. */
-export async function uploadPhoto(context: AccountContext, photo: PhotoRow): Promise<void> {
+/** Uploads one photo, if it is still queued, and records the server's verdict. It rejects only if a later attempt may succeed. */
+export async function uploadPhoto(context: AccountContext, photoId: string): Promise<void> {
+  const [photo] = await context.database.read((sql) =>
+    sql
+      .select()
+      .from(photos)
+      .where(and(eq(photos.id, photoId), IS_QUEUED)),
+  );
+  if (!photo) return;
   const path = photo.originalPath && context.resolvePath(photo.originalPath);
   if (!path || !(await context.services.fileStorage.exists(path))) {
     return markFailed(context, photo, 'original_missing');
