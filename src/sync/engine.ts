@@ -42,6 +42,8 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
   const staleFileIds = new Set<string>();
   let isAccountPullDue = true;
   let isProbeDue = false;
+  /** Whether the server's file list has been read, and its stale files may not all have been pulled yet. */
+  let isAccountPullIncomplete = false;
 
   const retries = createRetrySchedule(requestSync);
   const exchangeTask = createCoalescedTask(exchangeChanges, reportUnexpectedError);
@@ -104,8 +106,7 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
       isAccountPullDue = true;
       throw error;
     }
-    await pullStaleFiles();
-    await context.database.write((sql) => writeAccountValue(sql, 'hasPulledFiles', true));
+    isAccountPullIncomplete = true;
   }
 
   async function pullStaleFile(fileId: string): Promise<void> {
@@ -123,6 +124,11 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
 
   async function pullStaleFiles(): Promise<void> {
     await downloadConcurrently([...staleFileIds], pullStaleFile);
+    if (!isAccountPullIncomplete || staleFileIds.size > 0) return;
+    await attempt('completeAccountPull', async () => {
+      await context.database.write((sql) => writeAccountValue(sql, 'hasPulledFiles', true));
+      isAccountPullIncomplete = false;
+    });
   }
 
   async function exchangeChanges(): Promise<void> {

@@ -3,7 +3,7 @@ import { listFiles } from '@/db/fileQueries';
 import { subscribeToLiveEvents } from '@/sync/liveEvents';
 
 import { buildJpeg, getServerFile, grantCredits, listServerFiles } from '../support/testApi';
-import { addCleanUp, computeSha256 } from '../support/testPhone';
+import { addCleanUp, computeSha256, createPhone } from '../support/testPhone';
 import { TestWebSocket } from '../support/webSocket';
 import {
   capturePhoto,
@@ -12,9 +12,12 @@ import {
   createSealedFile,
   getFile,
   getItemId,
+  getWorkspace,
+  launchSession,
   sealFile,
   startPhone,
   syncPhone,
+  waitUntilIdle,
   type RunningPhone,
 } from '../support/workspaces';
 
@@ -38,6 +41,35 @@ it('gets the files, thumbnails and seals on a new phone', async () => {
   const second = await startPhone(first.account);
 
   expect(await getFile(second, file.id)).toEqual(file);
+});
+
+describe('a first pull whose file request fails', () => {
+  async function startWithFailedPull(): Promise<RunningPhone> {
+    const first = await startPhone();
+    const file = await createReadyFile(first);
+    const phone = await createPhone(first.account);
+    phone.network.failOnce(({ path }) => path === `/files/${file.id}`, { type: 'errorStatus', status: 503 });
+    const session = await launchSession(phone);
+    const second = { phone, account: first.account, session, workspace: getWorkspace(session) };
+    await waitUntilIdle(second);
+    return second;
+  }
+
+  function readHasPulledFiles({ workspace }: RunningPhone) {
+    return workspace.database.read((sql) => readAccountValue(sql, 'hasPulledFiles'));
+  }
+
+  it('does not count as complete', async () => {
+    expect(await readHasPulledFiles(await startWithFailedPull())).toBeNull();
+  });
+
+  it('is complete after its retry', async () => {
+    const second = await startWithFailedPull();
+
+    await syncPhone(second);
+
+    expect(await readHasPulledFiles(second)).toBe(true);
+  });
 });
 
 it('keeps both phones’ edits to different items', async () => {
