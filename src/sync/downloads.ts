@@ -75,13 +75,14 @@ export function createDownloads({ database, transfers, services, resolvePath }: 
       ),
     /** Stores the earlier file's previews, so that Capture and Compare can show them offline. */
     async prefetchBaseline(fileId: string, baseline: Baseline): Promise<void> {
-      try {
-        for (const { id } of baseline.items.flatMap((item) => item.photos)) {
+      for (const { id } of baseline.items.flatMap((item) => item.photos)) {
+        try {
           await fetchPreview({ fileId: baseline.fileId, id });
+        } catch (error) {
+          if (!isRefusal(error)) throw error;
+          // `not_found` means that the whole baseline is deleted. Any other refusal concerns one photo.
+          if (error.reason === 'not_found') break;
         }
-      } catch (error) {
-        const isBaselineDeleted = isRefusal(error) && error.reason === 'not_found';
-        if (!isBaselineDeleted) throw error;
       }
       await database.write((sql) => sql.update(files).set({ isBaselinePrefetched: true }).where(eq(files.id, fileId)));
     },

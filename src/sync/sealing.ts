@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 
+import { isRefusal } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
 import { markFileChanged } from '@/db/changes';
 import { readFile, readFileRow } from '@/db/fileQueries';
 import { files } from '@/db/schema';
 import { AppError, getFailureReason } from '@/inspection/AppError';
 import { serializeContent } from '@/inspection/content';
-import { isSealable } from '@/inspection/status';
+import { isSealable, type SealAttempt } from '@/inspection/status';
 import type { Acknowledgement, InspectionFile } from '@/inspection/types';
 import type { Cryptography } from '@/services/types';
 
@@ -71,18 +72,17 @@ export function createSealing(context: AccountContext, engine: SyncEngine, captu
     });
   }
 
-  /** The server may have sealed the file although its answer never arrived. */
+  /** The file may be sealed all the same: by this request, if its answer was lost, or by another phone. */
   async function resolveFailedRequest(fileId: string, error: unknown): Promise<void> {
+    const setSealAttempt = (sealAttempt: SealAttempt | null) =>
+      database.write((sql) => sql.update(files).set({ sealAttempt }).where(eq(files.id, fileId)));
+
+    // The pull takes a seal that it finds during a pending attempt for this phone's own.
+    if (isRefusal(error)) await setSealAttempt(null);
     await engine.syncNow();
-    const isSealed = await database.write(async (sql) => {
-      const isSealed = Boolean((await readFileRow(sql, fileId))?.seal);
-      const hasFailed = !isSealed && ['service_unavailable', 'internal_error'].includes(getFailureReason(error));
-      await sql
-        .update(files)
-        .set({ sealAttempt: hasFailed ? 'failed' : null })
-        .where(eq(files.id, fileId));
-      return isSealed;
-    });
+    const isSealed = Boolean((await database.read((sql) => readFileRow(sql, fileId)))?.seal);
+    const hasFailed = !isSealed && ['service_unavailable', 'internal_error'].includes(getFailureReason(error));
+    await setSealAttempt(hasFailed ? 'failed' : null);
     if (!isSealed) throw error;
   }
 

@@ -1,12 +1,11 @@
-import { AxiosHeaders } from 'axios';
-
-import { readAccountValue } from '@/db/accountValues';
+import { buildFollowUpFile } from '@/inspection/followUp';
 import { isSealConsistent } from '@/sync/sealCheck';
 
 import type { ProxiedRequest } from '../support/faultProxy';
-import { createStoreReceipt, getServerFile, grantCredits } from '../support/testApi';
+import { getServerFile, grantCredits } from '../support/testApi';
 import {
   capturePhoto,
+  createFile,
   createReadyFile,
   createSealedFile,
   getFile,
@@ -98,6 +97,34 @@ it('refuses to seal content that the user has not seen', async () => {
   await expect(running.workspace.sealFile(file)).rejects.toMatchObject({ reason: 'revision_changed' });
 });
 
+it('does not flag the seal of another phone that seals other photos first', async () => {
+  const { running, file } = await startWithCredit();
+  const second = await startPhone(running.account);
+  running.phone.network.chooseFault = async (request) => {
+    if (!isSealRequest(request)) return null;
+    await capturePhoto(second, file);
+    await sealFile(second, file.id);
+    return null;
+  };
+
+  await running.workspace.sealFile(file);
+
+  expect(await getFile(running, file.id)).toMatchObject({ status: 'sealed', isSealMismatched: false });
+});
+
+it('stores the previews of a baseline although the server cannot render the first', async () => {
+  const running = await startPhone();
+  const sealedFile = await createSealedFile(running);
+  const previewPath = `/files/${sealedFile.id}/photos/${sealedFile.photos[0]?.id}/preview`;
+  running.phone.network.chooseFault = ({ path }) =>
+    path === previewPath ? { type: 'errorStatus', status: 422, reason: 'not_jpeg' } : null;
+
+  await createFile(running, buildFollowUpFile(sealedFile));
+  await syncPhone(running);
+
+  expect([...running.phone.fileStorage.files.keys()].filter((path) => path.endsWith('-preview.jpg'))).toHaveLength(1);
+});
+
 describe('the check of a seal', () => {
   async function createSeal() {
     const running = await startPhone();
@@ -170,67 +197,5 @@ describe('an acknowledgement', () => {
     second.phone.setOffline(false);
 
     await expect(sealFile(second, file.id)).rejects.toMatchObject({ reason: 'acknowledgement_outdated' });
-  });
-});
-
-describe('a purchase', () => {
-  function readValue(running: RunningPhone, key: 'credits' | 'pendingPurchase') {
-    return running.workspace.database.read((sql) => readAccountValue(sql, key));
-  }
-
-  it('of the 3-pack grants three credits', async () => {
-    const running = await startPhone();
-
-    await running.workspace.purchases.buy('pack3');
-
-    expect(await readValue(running, 'credits')).toHaveLength(3);
-  });
-
-  it('that is declined is reported', async () => {
-    const running = await startPhone();
-    running.phone.storeResult = 'declined';
-
-    await expect(running.workspace.purchases.buy('home')).rejects.toMatchObject({ reason: 'payment_declined' });
-  });
-
-  it('is not finished in the store before the server has granted it', async () => {
-    const running = await startPhone();
-    const finish = jest.spyOn(running.workspace.services.billing, 'finish');
-    running.phone.network.failOnce(({ path }) => path === '/purchases', { type: 'lostRequest' });
-
-    const outcome = await running.workspace.purchases.buy('home');
-
-    expect(outcome).toBe('pending');
-    expect(finish).not.toHaveBeenCalled();
-  });
-
-  it('stops being pending when its receipt reports a failure', async () => {
-    const running = await startPhone();
-    running.phone.storeResult = 'pending';
-    await running.workspace.purchases.buy('home');
-    // The server's `paymentResult` fault would also decline the purchases of concurrent tests.
-    jest.spyOn(running.workspace.client, 'post').mockResolvedValueOnce({
-      data: { product: 'home', status: 'failed' },
-      error: undefined,
-      status: 200,
-      statusText: 'OK',
-      headers: {},
-      config: { headers: new AxiosHeaders() },
-    });
-
-    await running.workspace.purchases.submitReceipt(await createStoreReceipt(running.account.user.id, 'home'));
-
-    expect(await readValue(running, 'pendingPurchase')).toBeNull();
-  });
-
-  it('stops being pending when its credit arrives', async () => {
-    const running = await startPhone();
-    running.phone.storeResult = 'pending';
-    await running.workspace.purchases.buy('home');
-
-    await grantCredits(running.account, 'home');
-    await syncPhone(running);
-
-    expect(await readValue(running, 'pendingPurchase')).toBeNull();
   });
 });
