@@ -18,6 +18,8 @@ import { Ledger, readAllFiles, SimulatedPhone } from './simulation';
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 15);
 const SEED = Number(process.env.SYNC_SEED ?? 20270110);
 const TIMEOUT_MS = 60_000 + SEQUENCE_COUNT * 10_000;
+// The server keeps nothing of a body that is small enough to arrive in one read with its disconnection.
+const PHOTO_BYTE_COUNT = 400_000;
 
 const ITEMS = ['Walls', 'Floor', 'Ceiling'].map((label) => ({ zone: 'Living room', label }));
 
@@ -30,7 +32,7 @@ type FileAction = (running: RunningPhone, file: InspectionFile, choice: number, 
 const FILE_ACTIONS = {
   async capture(running, file, choice) {
     if (file.items.length === 0) return;
-    await capturePhoto(running, file, { itemIndex: choice % file.items.length, bytes: buildJpeg(20_000) });
+    await capturePhoto(running, file, { itemIndex: choice % file.items.length, bytes: buildJpeg(PHOTO_BYTE_COUNT) });
   },
   async retake(running, file, choice, ledger) {
     const photo = pick(file.photos, choice);
@@ -159,7 +161,7 @@ function summarizeFiles(files: { id: string; title: string; items: object[]; pho
 it(
   'loses no photo through random edits, faults and crashes on two phones',
   async () => {
-    let keptPhotoCount = 0;
+    const coverage = { keptPhotos: 0, seals: 0, recoveryFiles: 0, resumedUploads: 0, crashes: 0, expiredSessions: 0 };
     const property = fc
       .asyncProperty(fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }), async (steps) => {
         const { ledger, phones, serverFiles, serverHashes } = await runSequence(steps);
@@ -168,18 +170,27 @@ it(
         expect(serverHashes).toEqual(expect.arrayContaining(ledger.listKeptHashes()));
         expect(new Set(serverHashes).size).toBe(serverHashes.length);
         for (const simulated of phones) {
-          expect(summarizeFiles(await simulated.readFiles())).toEqual(summarizeFiles(serverFiles));
+          const files = await simulated.readFiles();
+          expect(summarizeFiles(files)).toEqual(summarizeFiles(serverFiles));
           expect(simulated.phone.fileStorage.listOriginalPaths()).toEqual([]);
           expect(simulated.phone.reportedErrors).toEqual([]);
+          coverage.recoveryFiles += files.filter((file) => file.recovery).length;
+          coverage.resumedUploads += simulated.countResumedUploads();
+          coverage.crashes += simulated.crashCount;
+          coverage.expiredSessions += simulated.expiredSessionCount;
         }
-        keptPhotoCount += ledger.listKeptHashes().length;
+        coverage.keptPhotos += ledger.listKeptHashes().length;
+        coverage.seals += serverFiles.filter((file) => file.seal).length;
       })
       .afterEach(runCleanUps);
 
     // Requests interleave differently in each run, so shrinking would follow a failure unreliably.
     await fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT, endOnFailure: true });
 
-    expect(keptPhotoCount).toBeGreaterThan(SEQUENCE_COUNT);
+    process.stdout.write(`${SEQUENCE_COUNT} sequences with seed=${SEED} reached ${JSON.stringify(coverage)}\n`);
+    const unreachedCases = Object.entries(coverage).filter(([, count]) => count === 0);
+    expect(unreachedCases).toEqual([]);
+    expect(coverage.keptPhotos).toBeGreaterThan(SEQUENCE_COUNT);
   },
   TIMEOUT_MS,
 );

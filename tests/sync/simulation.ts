@@ -5,9 +5,14 @@ import type { Services, StoredSession } from '@/services/types';
 import { createSession, type Session } from '@/sync/session';
 
 import { CrashSwitch } from '../support/crashSwitch';
-import { isUpload, type Fault } from '../support/faultProxy';
+import { isUpload, type Fault, type ProxiedRequest } from '../support/faultProxy';
 import { computeSha256, type TestPhone } from '../support/testPhone';
-import { getWorkspace, syncPhone, type RunningPhone } from '../support/workspaces';
+import { getWorkspace, syncPhone, waitUntilIdle, type RunningPhone } from '../support/workspaces';
+
+/** A retry's first request holds one byte, which cannot be cut. */
+function isPhotoBody(request: ProxiedRequest): boolean {
+  return isUpload(request) && request.bodyByteCount > 1;
+}
 
 /** What the user and the server did, by photo hash. It is kept apart from the code under test. */
 export class Ledger {
@@ -32,6 +37,8 @@ export class Ledger {
 export class SimulatedPhone {
   readonly pendingFaults: Fault[] = [];
   crashSwitch = new CrashSwitch();
+  crashCount = 0;
+  expiredSessionCount = 0;
   private session: Session | null = null;
 
   constructor(
@@ -41,7 +48,7 @@ export class SimulatedPhone {
   ) {
     const { fileStorage, network } = phone;
     network.chooseFault = (request) => {
-      const index = this.pendingFaults.findIndex((fault) => fault.type !== 'brokenUpload' || isUpload(request));
+      const index = this.pendingFaults.findIndex((fault) => fault.type !== 'brokenUpload' || isPhotoBody(request));
       return index < 0 ? null : (this.pendingFaults.splice(index, 1)[0] ?? null);
     };
     network.onResponse = (request, body) => {
@@ -65,6 +72,11 @@ export class SimulatedPhone {
     };
   }
 
+  countResumedUploads(): number {
+    return this.phone.network.requests.filter((request) => isPhotoBody(request) && request.headers['content-range'])
+      .length;
+  }
+
   kill(): void {
     this.crashSwitch.crashNow();
     // This aborts the dead run's requests and timers. It never resolves.
@@ -73,7 +85,10 @@ export class SimulatedPhone {
 
   /** Runs a user's action, after relaunching the app and signing in again if needed. A crash cuts it short. */
   async runAction(action: (running: RunningPhone) => Promise<unknown>): Promise<void> {
-    if (this.crashSwitch.hasCrashed || this.session?.state.getState().status !== 'signedIn') this.relaunch();
+    const status = this.session?.state.getState().status;
+    if (this.crashSwitch.hasCrashed) this.crashCount++;
+    if (status === 'expired') this.expiredSessionCount++;
+    if (this.crashSwitch.hasCrashed || status !== 'signedIn') this.relaunch();
     const { session, phone, account } = this;
     const completion = session
       ?.restore()
@@ -84,11 +99,13 @@ export class SimulatedPhone {
     });
   }
 
-  /** Removes every fault, then syncs until nothing is unsent. */
+  /** Removes every fault, then syncs until nothing is unsent. A running app has to get there without a restart. */
   async drain(): Promise<void> {
     this.pendingFaults.length = 0;
     this.phone.network.setOffline(false);
-    this.relaunch();
+    this.crashSwitch.crashAfter(Infinity);
+    // A 401 that is still in flight would end the session during the drain.
+    await this.runAction(waitUntilIdle);
     await this.runAction(async (running) => {
       for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
         await syncPhone(running);
