@@ -1,6 +1,7 @@
 import { readAccountValue } from '@/db/accountValues';
 import { listFiles } from '@/db/fileQueries';
 import { subscribeToLiveEvents } from '@/sync/liveEvents';
+import { pullFile } from '@/sync/pull';
 
 import { buildJpeg, getServerFile, grantCredits, listServerFiles } from '../support/testApi';
 import { addCleanUp, computeSha256, createPhone } from '../support/testPhone';
@@ -94,6 +95,22 @@ it('does not overwrite an unsent edit with a pull', async () => {
   await syncPhone(second);
 
   expect((await getFile(second, file.id)).title).toBe('Unsent title');
+});
+
+it('keeps a photo that is verified while an older snapshot is in flight', async () => {
+  const running = await startPhone();
+  const file = await createReadyFile(running);
+  const { response: interceptors } = running.workspace.client.instance.interceptors;
+  const interceptorId = interceptors.use(async (snapshotResponse) => {
+    interceptors.eject(interceptorId);
+    await capturePhoto(running, file);
+    await waitUntilIdle(running);
+    return snapshotResponse;
+  });
+
+  await pullFile(running.workspace, file.id);
+
+  expect((await getFile(running, file.id)).photos).toHaveLength(3);
 });
 
 it('removes a photo that the other phone deleted', async () => {
