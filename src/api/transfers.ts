@@ -49,8 +49,11 @@ export function createTransfers(apiUrl: string, fileTransfer: FileTransfer, cred
     callerSignal?: AbortSignal,
   ): Promise<TransferResponse> {
     const controller = new AbortController();
-    const abort = () => controller.abort();
     let idleTimer = setTimeout(abort, IDLE_TIMEOUT_MS);
+    function abort() {
+      clearTimeout(idleTimer);
+      controller.abort();
+    }
     function resetIdleTimer() {
       clearTimeout(idleTimer);
       idleTimer = setTimeout(abort, IDLE_TIMEOUT_MS);

@@ -33,7 +33,8 @@ async function upload(request: UploadRequest): Promise<TransferResponse> {
   try {
     const remainder = new File(directory, 'remainder');
     remainder.create();
-    remainder.write(readByteRange(file, request.startOffset, file.size));
+    // A damaged original can be shorter than `startOffset`. The server then refuses the empty body.
+    remainder.write(readByteRange(file, Math.min(request.startOffset, file.size), file.size));
     return await sendFile(remainder, request);
   } finally {
     deleteIfExists(directory);
