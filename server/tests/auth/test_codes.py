@@ -64,6 +64,11 @@ def test_malformed_address_is_refused(client, address):
     assert get_refusal(post_code_request(client, address)) == (422, "invalid_email")
 
 
+@pytest.mark.parametrize("address", ["=?utf-8?q?other?=@example.com", "=?utf-8?q?a=0d=0ab?=@example.com"])
+def test_address_that_a_mail_header_would_decode_is_refused(client, address):
+    assert get_refusal(post_code_request(client, address)) == (422, "invalid_email")
+
+
 @pytest.mark.parametrize(("language", "expected_word"), [("en", "your"), ("fr", "votre"), ("de", "Ihr")])
 def test_mail_is_in_the_requested_language(client, stand_ins, email, language, expected_word):
     post_code_request(client, email, language=language)
