@@ -3,10 +3,12 @@ from http import HTTPStatus
 from pathlib import Path
 from urllib.parse import quote
 
+import structlog
 from google.auth.exceptions import GoogleAuthError, TransportError
 from google.auth.transport.requests import AuthorizedSession, Request
 from google.oauth2 import id_token
 from google.oauth2.service_account import Credentials
+from pydantic import ValidationError
 from requests import RequestException, Response
 
 from handseal.adapters.failures import translate_failures
@@ -21,6 +23,8 @@ PUSH_TOKEN_ISSUER = "https://accounts.google.com"
 TIMEOUT_SECONDS = 10
 CLOCK_SKEW_SECONDS = 60
 UNKNOWN_TOKEN_STATUS_CODES = {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE}
+
+logger = structlog.get_logger()
 
 
 def load_credentials(service_account_path: Path) -> Credentials:
@@ -82,7 +86,12 @@ class GooglePlayClient:
     def verify_notification(self, push_token: str, data: bytes) -> GooglePlayNotification | None:
         if not self._is_push_token_valid(push_token):
             raise ApiError(ErrorReason.UNAUTHORIZED, "The bearer token is not from the configured push subscription")
-        notification = DeveloperNotification.model_validate_json(data)
+        try:
+            notification = DeveloperNotification.model_validate_json(data)
+        except ValidationError:
+            # Pub/Sub would repeat the message for days after an error status.
+            logger.warning("google_play_notification_malformed")
+            return None
         subject = notification.voided_purchase_notification or notification.one_time_product_notification
         if subject is None or notification.package_name != self._package_name:
             return None

@@ -80,6 +80,10 @@ def test_test_notification_is_acknowledged(client, google_play):
     assert google_play.send_notification(client, notification).status_code == 200
 
 
+def test_malformed_notification_is_acknowledged(client, google_play):
+    assert google_play.send_notification(client, {"packageName": None}).status_code == 200
+
+
 def test_job_consumes_a_granted_purchase(google_play, account, order, run_jobs):
     account.submit_receipt(google_play, order.receipt)
 
