@@ -66,10 +66,13 @@ class Deployment:
         """Request the code from the second process, and return an account that uses the first."""
         email, client = generate_email(), create_client(self.first_api.url)
         create_client(self.second_api.url).post("/auth/code", json={"email": email}).raise_for_status()
+        result = get_json(client.post("/auth/verify", json={"email": email, "code": self.read_code()}))
+        return Account(client, result["user"]["id"], email, result["token"])
+
+    def read_code(self):
         code = re.search(r"\d{6}", self.mailpit.get_newest_message()["Text"])[0]
         self.used_codes.append(code)
-        result = get_json(client.post("/auth/verify", json={"email": email, "code": code}))
-        return Account(client, result["user"]["id"], email, result["token"])
+        return code
 
     def list_object_versions(self, account):
         """Return the delete markers too."""

@@ -1,3 +1,4 @@
+import json
 import secrets
 
 from handseal.keys import generate_key_variables
@@ -27,6 +28,8 @@ def build_production_environment(directory, app_store, google_play):
         "SMTP_USERNAME": "handseal",
         "SMTP_PASSWORD": secrets.token_hex(16),
         "MAIL_SENDER_ADDRESS": "no-reply@example.com",
+        "APPLE_TEAM_ID": "TEAM123456",
+        "ANDROID_CERTIFICATE_FINGERPRINTS": json.dumps([secrets.token_bytes(32).hex(":").upper()]),
         "APP_STORE_APPLE_ID": str(APPLE_ID),
         "APP_STORE_ROOT_CERTIFICATE_PATH": str(root_certificate_path),
         "GOOGLE_PLAY_SERVICE_ACCOUNT_PATH": str(google_play.write_service_account(directory / "service-account.json")),
