@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 
+import { useDiscardQuestion } from './useDiscardQuestion';
+
 interface FormSheetOptions {
   hasUnsavedText: boolean;
   /** Must unmount the sheet, so that its form starts afresh each time. */
@@ -13,6 +15,7 @@ interface FormSheetOptions {
 export function useFormSheet({ hasUnsavedText, onClosed }: FormSheetOptions) {
   const { t } = useTranslation();
   const { presentation } = useServices();
+  const discardQuestion = useDiscardQuestion({ message: t('capture.discard.message') });
   const [isOpen, setIsOpen] = useState(true);
   const nextActionRef = useRef<() => unknown>(undefined);
 
@@ -23,16 +26,7 @@ export function useFormSheet({ hasUnsavedText, onClosed }: FormSheetOptions) {
   }
 
   async function requestClose() {
-    const canClose =
-      !hasUnsavedText ||
-      (await presentation.confirm({
-        title: t('common.discard.title'),
-        message: t('capture.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canClose) closeSheet();
+    if (!hasUnsavedText || (await presentation.confirm(discardQuestion))) closeSheet();
   }
 
   function handleClosed() {

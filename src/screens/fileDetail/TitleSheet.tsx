@@ -7,6 +7,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { useServices } from '@/contexts/ServicesContext';
+import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useFileEdit } from '@/hooks/useFileEdit';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import { createRequiredTextSchema } from '@/inspection/text';
@@ -23,6 +24,10 @@ interface TitleSheetProps {
 export function TitleSheet({ file, isOpen, onClose }: TitleSheetProps) {
   const { t } = useTranslation();
   const { presentation } = useServices();
+  const discardQuestion = useDiscardQuestion({
+    title: t('fileDetail.titleEdit.discard.title'),
+    message: t('fileDetail.titleEdit.discard.message'),
+  });
   const runFileEdit = useFileEdit(file);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(titleSchema),
@@ -37,16 +42,7 @@ export function TitleSheet({ file, isOpen, onClose }: TitleSheetProps) {
   });
 
   async function confirmClose() {
-    const isDiscarded =
-      !isDirty ||
-      (await presentation.confirm({
-        title: t('fileDetail.titleEdit.discard.title'),
-        message: t('fileDetail.titleEdit.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (isDiscarded) onClose();
+    if (!isDirty || (await presentation.confirm(discardQuestion))) onClose();
   }
 
   return (

@@ -12,6 +12,7 @@ import { useLocationChoice } from '@/components/LocationQuestion';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useEdit } from '@/hooks/useFileEdit';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
@@ -39,13 +40,11 @@ export function NewFileScreen() {
     resolver: zodResolver(newFileSchema),
     defaultValues: { title: t(`newFile.defaultTitles.${context}`), note: '' },
   });
-  const allowLeaving = useLeaveConfirmation(formState.isDirty, {
+  const discardQuestion = useDiscardQuestion({
     title: t('newFile.discard.title'),
     message: t('newFile.discard.message'),
-    confirmLabel: t('common.discard.confirm'),
-    cancelLabel: t('common.discard.cancel'),
-    isDestructive: true,
   });
+  const allowLeaving = useLeaveConfirmation(formState.isDirty, discardQuestion);
 
   function changeContext(nextContext: FileContext) {
     const hasDefaultTitle = getValues('title') === t(`newFile.defaultTitles.${context}`);

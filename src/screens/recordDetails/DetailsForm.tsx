@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { navigateBack } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useEdit, useFileEdit } from '@/hooks/useFileEdit';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { pickChangedFields } from '@/inspection/changes';
@@ -43,13 +44,8 @@ export function DetailsForm({ file, header }: { file: InspectionFile; header: Re
     resolver: zodResolver(detailsSchema),
     defaultValues: getDefaultValues(openedFile),
   });
-  const allowLeaving = useLeaveConfirmation(formState.isDirty, {
-    title: t('common.discard.title'),
-    message: t('record.details.discard.message'),
-    confirmLabel: t('common.discard.confirm'),
-    cancelLabel: t('common.discard.cancel'),
-    isDestructive: true,
-  });
+  const discardQuestion = useDiscardQuestion({ message: t('record.details.discard.message') });
+  const allowLeaving = useLeaveConfirmation(formState.isDirty, discardQuestion);
 
   async function saveDetails(details: Details) {
     // Untouched fields stay out, so that they do not undo an edit that another phone made meanwhile.
