@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// The preset makes this a mock function, which would record each of the React scheduler's many calls.
+performance.now = () => Date.now();
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('../../node_modules/@expo/ui/src/jetpack-compose/ExpoUIModule', () => ({
