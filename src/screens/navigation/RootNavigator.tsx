@@ -6,12 +6,15 @@ import { useSession, useSessionState } from '@/hooks/useSession';
 
 import { StartFailedScreen } from '../fallbacks/StartFailedScreen';
 
+/** Capture and the screens that it opens: the Checklist, its Rooms and the photo viewer. */
+const CAPTURE_PATH_PATTERN = /^\/files\/[^/]+\/(capture|checklist|rooms|photos\/[^/]+)$/;
+
 void SplashScreen.preventAutoHideAsync();
 
 export function RootNavigator() {
   const session = useSession();
   const { status } = useSessionState();
-  const isCapturing = usePathname().endsWith('/capture');
+  const isCapturing = CAPTURE_PATH_PATTERN.test(usePathname());
 
   useEffect(() => {
     void session.restore();
