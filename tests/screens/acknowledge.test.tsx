@@ -2,26 +2,22 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { InspectionFile } from '@/inspection/types';
+import { findButton, pressButton, typeText } from '../support/queries';
+import { renderFileDetail, renderFileRoute } from '../support/renderApp';
+import { getServerFile } from '../support/testApi';
+import {
+  createFileWithOutdatedAcknowledgement,
+  createReadyFile,
+  LANDLORD,
+  type RunningPhone,
+} from '../support/workspaces';
 
-import { pressButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
-import { createStandInApi } from '../support/standInApi';
-import { API_URL, getServerFile } from '../support/testApi';
-import { createFile, createReadyFile, syncPhone, type RunningPhone } from '../support/workspaces';
-
-const LANDLORD = { name: 'Example Lettings', role: 'landlord' } as const;
-
-async function renderAcknowledge(arrange?: (running: RunningPhone, file: InspectionFile) => Promise<void>) {
-  let fileId = '';
-  const app = await renderApp(async (running) => {
-    const file = await createReadyFile(running, { parties: [LANDLORD] });
-    await arrange?.(running, file);
-    fileId = file.id;
-    return `/files/${fileId}`;
-  });
+async function renderAcknowledge(
+  buildFile = (running: RunningPhone) => createReadyFile(running, { parties: [LANDLORD] }),
+) {
+  const app = await renderFileDetail(buildFile);
   await pressButton(/^Acknowledgement/);
-  return { ...app, fileId };
+  return app;
 }
 
 async function giveOutcome(startButtonName: string, outcome: string) {
@@ -34,7 +30,7 @@ async function giveOutcome(startButtonName: string, outcome: string) {
 it('saves the other party’s remarks and signature', async () => {
   const { account, fileId } = await renderAcknowledge();
   await giveOutcome('Hand over the phone', 'Agrees with remarks');
-  fireEvent.changeText(await screen.findByLabelText('Remarks'), 'The oven is dirty.');
+  await typeText('Remarks', 'The oven is dirty.');
   await pressButton('Continue to sign');
   await screen.findByLabelText('Signature pad');
 
@@ -66,7 +62,7 @@ it('records an absence without a signature', async () => {
 
   await pressButton('Save answer');
 
-  expect(await screen.findByRole('button', { name: /Remove the acknowledgement of Example/ })).toBeOnTheScreen();
+  expect(await findButton(/Remove the acknowledgement of Example/)).toBeOnTheScreen();
 });
 
 it('keeps the other party in the review when the back button is pressed', async () => {
@@ -86,23 +82,17 @@ it('asks for a new review when the file changes during it', async () => {
 
   await act(() => workspace.edits.updateFile(fileId, { note: 'Lease 014' }));
 
-  expect(await screen.findByRole('button', { name: 'Review again' })).toBeOnTheScreen();
+  expect(await findButton('Review again')).toBeOnTheScreen();
 });
 
 it('points out the items that are still to do', async () => {
-  await renderApp(async (running) => `/files/${(await createFile(running)).id}/acknowledge`);
+  await renderFileRoute('acknowledge');
 
   expect(await screen.findByText('16 items are still to do')).toBeOnTheScreen();
 });
 
 it('removes an acknowledgement that another phone’s edit made outdated', async () => {
-  await renderAcknowledge(async (running, file) => {
-    const absence = { ...LANDLORD, outcome: 'absent', remarks: null, signatureSvgPath: null } as const;
-    await running.workspace.edits.addAcknowledgement(file, absence);
-    await syncPhone(running);
-    const { client } = await createStandInApi(API_URL).signIn(running.account.user.email);
-    await client.patch(`/files/${file.id}`, { note: 'Lease 014' });
-  });
+  await renderAcknowledge(createFileWithOutdatedAcknowledgement);
   await screen.findByText('Outdated');
 
   await pressButton(/Remove the acknowledgement of Example/);

@@ -1,19 +1,19 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
 import { buildFollowUpFile } from '@/inspection/followUp';
 import type { InspectionFile } from '@/inspection/types';
 
-import { findHeading, pressOption, renderFileRoute } from '../support/captureScreens';
-import { pressButton } from '../support/queries';
-import { waitForPathname } from '../support/renderApp';
-import { revokeServerSession } from '../support/testApi';
+import { changeAppState } from '../support/appState';
+import { findButton, findHeading, pressButton, pressOption } from '../support/queries';
+import { renderFileRoute, waitForPathname } from '../support/renderApp';
+import { createAccountClient, revokeServerSession } from '../support/testApi';
 import type { TestPhone } from '../support/testPhone';
 import {
   capturePhoto,
   createFile,
   createReadyFile,
   createSealedFile,
+  recordAbsence,
   sealFile,
   syncPhone,
   type RunningPhone,
@@ -27,14 +27,6 @@ function delayExposure(phone: TestPhone): () => void {
   jest.spyOn(phone, 'takePhoto').mockImplementationOnce(() => exposure.then(() => takePhoto()));
   return () => finishExposure();
 }
-
-async function changeAppState(state: 'active' | 'background') {
-  AppState.currentState = state;
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
-  await act(async () => subscriptions.forEach(([, listener]) => listener(state)));
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('the shutter', () => {
   it('marks the first item done and stays on it', async () => {
@@ -72,7 +64,7 @@ describe('the shutter', () => {
     finishStoring();
 
     expect(takePhoto).toHaveBeenCalledTimes(2);
-    await screen.findByRole('button', { name: 'Show 2 photos' });
+    await findButton('Show 2 photos');
   });
 
   it('keeps the camera open until the exposure ends', async () => {
@@ -111,13 +103,7 @@ describe('the shutter', () => {
   it('takes no photo when the user keeps the acknowledgement', async () => {
     const { phone, services } = await renderFileRoute('capture', async (running) => {
       const file = await createReadyFile(running);
-      await running.workspace.edits.addAcknowledgement(file, {
-        name: 'Ana Weber',
-        role: 'landlord',
-        outcome: 'absent',
-        remarks: null,
-        signatureSvgPath: null,
-      });
+      await recordAbsence(running, file);
       return file;
     });
     const takePhoto = jest.spyOn(phone, 'takePhoto');
@@ -128,17 +114,51 @@ describe('the shutter', () => {
     await waitFor(() => expect(services.presentation.confirm).toHaveBeenCalledTimes(1));
     expect(takePhoto).not.toHaveBeenCalled();
   });
+});
 
-  it('works after the session has expired', async () => {
+describe('an expired session', () => {
+  async function renderExpiredCapture() {
     const app = await renderFileRoute('capture');
     await findHeading('Electricity meter');
     await revokeServerSession(app.account);
     await act(() => syncPhone(app));
+    await waitFor(() => expect(app.session.state.getState().status).toBe('expired'));
+    return app;
+  }
+
+  it('leaves the shutter working', async () => {
+    const { session } = await renderExpiredCapture();
 
     await pressButton('Take photo');
 
     expect(await screen.findByText('1 pending')).toBeOnTheScreen();
-    expect(app.session.state.getState().status).toBe('expired');
+    expect(session.state.getState().status).toBe('expired');
+  });
+
+  it('lasts through the Checklist and back to Capture', async () => {
+    await renderExpiredCapture();
+
+    await pressButton('Checklist');
+    await pressButton('Gas meter, To do');
+
+    expect(await findHeading('Gas meter')).toBeOnTheScreen();
+  });
+
+  it('lasts through the photo viewer', async () => {
+    await renderExpiredCapture();
+    await pressButton('Take photo');
+
+    await pressButton('Show 1 photo');
+
+    expect(await screen.findByText('Meters · 1 of 1')).toBeOnTheScreen();
+  });
+
+  it('leads to Sign-in when Capture closes', async () => {
+    await renderExpiredCapture();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText(/Unsent photos are kept/)).toBeOnTheScreen();
   });
 });
 
@@ -189,6 +209,15 @@ describe('the checklist flow', () => {
     await act(() => sealFile(app, app.fileId));
 
     expect(await findHeading('This file is sealed')).toBeOnTheScreen();
+  });
+
+  it('says so when another phone deletes the file', async () => {
+    const { account, fileId } = await renderFileRoute('capture', createReadyFile);
+    await findHeading('Electricity meter');
+
+    await createAccountClient(account).delete(`/files/${fileId}`);
+
+    expect(await findHeading('This file is gone')).toBeOnTheScreen();
   });
 });
 

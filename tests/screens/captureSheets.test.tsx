@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 
 import { buildTemplateItems } from '@/inspection/templates';
 
-import { findHeading, pressOption, renderFileRoute, typeText, waitForSheetToClose } from '../support/captureScreens';
-import { pressButton } from '../support/queries';
+import { findButton, findHeading, pressButton, pressOption, typeText, waitForSheetToClose } from '../support/queries';
+import { renderFileRoute } from '../support/renderApp';
 import { createFile, createReadyFile, getItemId } from '../support/workspaces';
 
 describe('Skip', () => {
@@ -33,7 +33,7 @@ describe('Skip', () => {
 
     await pressButton('Undo skip');
 
-    await screen.findByRole('button', { name: 'Skip' });
+    await findButton('Skip');
     expect(await readStoredItem('Gas meter')).toMatchObject({ state: 'todo' });
   });
 

@@ -1,8 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { renderFileRoute } from '../support/captureScreens';
-import { pressButton } from '../support/queries';
-import { waitForPathname } from '../support/renderApp';
+import { findHeading, pressButton } from '../support/queries';
+import { renderFileRoute, waitForPathname } from '../support/renderApp';
 import { createReadyFile, getItemId } from '../support/workspaces';
 
 it('lists an item with its photo count, reading and condition', async () => {
@@ -21,7 +20,7 @@ it('opens Capture on the pressed item', async () => {
 
   await pressButton('Gas meter, To do');
 
-  expect(await screen.findByRole('heading', { name: 'Gas meter' })).toBeOnTheScreen();
+  expect(await findHeading('Gas meter')).toBeOnTheScreen();
 });
 
 it('records the remaining items as not inspected', async () => {

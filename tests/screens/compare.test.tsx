@@ -1,9 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { buildFollowUpFile } from '@/inspection/followUp';
 import type { InspectionFile } from '@/inspection/types';
 
-import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/queries';
+import { renderFileRoute } from '../support/renderApp';
 import { capturePhoto, createFile, createSealedFile, getItemId, type RunningPhone } from '../support/workspaces';
 
 const READING = { value: '4821.6', unit: 'kWh', serialNumber: null };
@@ -12,7 +13,7 @@ type ArrangeMoveOut = (running: RunningPhone, moveOut: InspectionFile, moveIn: I
 
 /** The move-in has a photo of the meter and of the walls, and the cellar is skipped. */
 function renderCompare(arrangeMoveOut?: ArrangeMoveOut) {
-  return renderApp(async (running) => {
+  return renderFileRoute('compare', async (running) => {
     const moveIn = await createSealedFile(running, {
       items: [
         { zone: 'Meters', label: 'Electricity meter', reading: READING },
@@ -22,7 +23,7 @@ function renderCompare(arrangeMoveOut?: ArrangeMoveOut) {
     });
     const moveOut = await createFile(running, buildFollowUpFile(moveIn));
     await arrangeMoveOut?.(running, moveOut, moveIn);
-    return `/files/${moveOut.id}/compare`;
+    return moveOut;
   });
 }
 
@@ -52,7 +53,7 @@ it('opens an item’s second photo in the viewer', async () => {
     await capturePhoto(running, moveOut, { itemIndex: 1 });
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Enlarge Move-out photo 2: Walls, Living room' }));
+  await pressButton('Enlarge Move-out photo 2: Walls, Living room');
 
   expect(await screen.findByText('Living room · 2 of 2')).toBeOnTheScreen();
 });

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { files } from '@/db/schema';
+import { buildFollowUpFile } from '@/inspection/followUp';
+import * as uploadOverlay from '@/screens/fileDetail/UploadOverlay';
 
+import { changeAppState } from '../support/appState';
 import { isUpload, type Fault } from '../support/faultProxy';
-import { findButton, pressButton } from '../support/queries';
-import { renderApp, waitForPathname } from '../support/renderApp';
+import { findButton, findHeading, pressButton, typeText } from '../support/queries';
+import { renderFileDetail, waitForPathname } from '../support/renderApp';
 import { listServerFiles } from '../support/testApi';
 import {
   capturePhoto,
@@ -15,15 +18,12 @@ import {
   sealFile,
   startPhone,
   syncPhone,
+  waitUntilIdle,
   type RunningPhone,
 } from '../support/workspaces';
 
-function openFile(buildFile: (running: RunningPhone) => Promise<{ id: string }>) {
-  return renderApp(async (running) => `/files/${(await buildFile(running)).id}`);
-}
-
 function openFileWithFailedUpload(fault: Fault) {
-  return openFile(async (running) => {
+  return renderFileDetail(async (running) => {
     const file = await createFile(running);
     running.phone.network.failOnce(isUpload, fault);
     await capturePhoto(running, file);
@@ -45,7 +45,7 @@ async function chooseDeleteFile() {
 
 describe('a draft', () => {
   it('without photos leads to Capture', async () => {
-    await openFile(createFile);
+    await renderFileDetail(createFile);
 
     await pressButton('Take the first photo');
 
@@ -53,14 +53,14 @@ describe('a draft', () => {
   });
 
   it('says that it is not sealed yet when it is ready', async () => {
-    await openFile(createReadyFile);
+    await renderFileDetail(createReadyFile);
 
     expect(await screen.findByText('Ready, but not sealed yet')).toBeOnTheScreen();
   });
 
   it('shows the percentage that an upload has sent', async () => {
     let photoId = '';
-    const { workspace } = await openFile(async (running) => {
+    const { workspace } = await renderFileDetail(async (running) => {
       const file = await getFile(running, (await createFileWithQueuedPhoto(running)).id);
       photoId = file.photos[0]?.id ?? '';
       return file;
@@ -72,18 +72,34 @@ describe('a draft', () => {
     expect(await findButton('Electricity meter, Uploading 64%')).toBeOnTheScreen();
   });
 
+  it('re-renders only the tile whose upload progresses', async () => {
+    const renderOverlay = jest.spyOn(uploadOverlay, 'UploadOverlay');
+    const { workspace, readStoredFile } = await renderFileDetail(async (running) => {
+      const file = await createFileWithQueuedPhoto(running);
+      await capturePhoto(running, file, { itemIndex: 1 });
+      return file;
+    });
+    const [firstPhoto] = (await readStoredFile()).photos;
+    await findButton('Water meter, Queued');
+    renderOverlay.mockClear();
+
+    act(() => workspace.syncState.setState({ uploadProgress: { [firstPhoto?.id ?? '']: 0.64 } }));
+
+    expect(renderOverlay.mock.calls.map(([{ status }]) => status.label)).toEqual(['Uploading 64%']);
+  });
+
   it('saves a new title', async () => {
-    await openFile(createFile);
+    await renderFileDetail(createFile);
     await pressButton('Edit title');
 
     fireEvent.changeText(screen.getByLabelText('Title'), 'Flat 4A');
     await pressButton('Save');
 
-    expect(await screen.findByRole('heading', { name: 'Flat 4A' })).toBeOnTheScreen();
+    expect(await findHeading('Flat 4A')).toBeOnTheScreen();
   });
 
   it('keeps a typed title when its discarding is cancelled', async () => {
-    const { services } = await openFile(createFile);
+    const { services } = await renderFileDetail(createFile);
     services.presentation.confirm.mockResolvedValue(false);
     await pressButton('Edit title');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Flat 4A');
@@ -109,7 +125,7 @@ describe('a draft', () => {
   });
 
   it('says where its photos came from when another phone sealed their file', async () => {
-    await openFile(async (running) => {
+    await renderFileDetail(async (running) => {
       const file = await createReadyFile(running);
       running.phone.setOffline(true);
       await capturePhoto(running, file);
@@ -124,15 +140,73 @@ describe('a draft', () => {
   });
 });
 
+describe('a change that the server refuses', () => {
+  async function saveRefusedTitle() {
+    const { phone } = await renderFileDetail(createReadyFile);
+    phone.network.failOnce(({ method }) => method === 'PATCH', {
+      type: 'errorStatus',
+      status: 422,
+      reason: 'invalid_request',
+    });
+    await pressButton('Edit title');
+    await typeText('Title', 'Flat 4A');
+    await pressButton('Save');
+    await screen.findByText('One of your changes was not saved');
+  }
+
+  it('is undone', async () => {
+    await saveRefusedTitle();
+
+    expect(await findHeading('Flat 3B move-in')).toBeOnTheScreen();
+  });
+
+  it('has a notice that can be dismissed', async () => {
+    await saveRefusedTitle();
+
+    await pressButton('OK');
+
+    await waitFor(() => expect(screen.queryByText('One of your changes was not saved')).not.toBeOnTheScreen());
+  });
+});
+
+describe('the upload queue', () => {
+  async function renderQueuedPhoto() {
+    const app = await renderFileDetail(createFileWithQueuedPhoto);
+    await findButton('Offline · 1 pending');
+    await app.workspace.engine.waitUntilIdle();
+    return app;
+  }
+
+  it('drains on a connectivity event', async () => {
+    const app = await renderQueuedPhoto();
+
+    act(() => app.phone.setOffline(false));
+    await waitUntilIdle(app);
+
+    expect((await app.readStoredFile()).photos).toMatchObject([{ uploadState: 'verified' }]);
+  });
+
+  it('drains when the app returns to the foreground', async () => {
+    const app = await renderQueuedPhoto();
+    await changeAppState('background');
+    app.phone.network.setOffline(false);
+
+    await changeAppState('active');
+    await waitUntilIdle(app);
+
+    expect((await app.readStoredFile()).photos).toMatchObject([{ uploadState: 'verified' }]);
+  });
+});
+
 describe('a sealed file', () => {
   it('disables the title edit', async () => {
-    await openFile(createSealedFile);
+    await renderFileDetail(createSealedFile);
 
     expect(await findButton('Edit title')).toBeDisabled();
   });
 
   it('says when the seal differs from the recorded hashes', async () => {
-    const { workspace } = await openFile(createSealedFile);
+    const { workspace } = await renderFileDetail(createSealedFile);
     await act(() => workspace.engine.waitUntilIdle());
 
     await act(() => workspace.database.write((sql) => sql.update(files).set({ isSealMismatched: true })));
@@ -143,7 +217,7 @@ describe('a sealed file', () => {
 
 describe('deleting a file', () => {
   it('removes it from the server and returns to Files', async () => {
-    const { account } = await openFile(createReadyFile);
+    const { account } = await renderFileDetail(createReadyFile);
 
     await chooseDeleteFile();
 
@@ -152,7 +226,7 @@ describe('deleting a file', () => {
   });
 
   it('warns of unsent photos', async () => {
-    const { services } = await openFile(createFileWithQueuedPhoto);
+    const { services } = await renderFileDetail(createFileWithQueuedPhoto);
     services.presentation.confirm.mockResolvedValue(false);
 
     await chooseDeleteFile();
@@ -161,8 +235,22 @@ describe('deleting a file', () => {
     await waitFor(() => expect(services.presentation.confirm.mock.lastCall).toMatchObject([expectedOptions]));
   });
 
+  it('says that a later report keeps the images of its baseline', async () => {
+    const { services } = await renderFileDetail(async (running) => {
+      const moveIn = await createSealedFile(running);
+      await createFile(running, buildFollowUpFile(moveIn));
+      return moveIn;
+    });
+    services.presentation.confirm.mockResolvedValue(false);
+
+    await chooseDeleteFile();
+
+    const expectedOptions = { message: expect.stringContaining('A later report that compares with this file') };
+    await waitFor(() => expect(services.presentation.confirm.mock.lastCall).toMatchObject([expectedOptions]));
+  });
+
   it('offers the export of a sealed file first', async () => {
-    const { services } = await openFile(createSealedFile);
+    const { services } = await renderFileDetail(createSealedFile);
     services.presentation.confirm.mockImplementation(async ({ alternative }) => {
       alternative?.onPress();
       return false;

@@ -1,11 +1,10 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { findButton, pressButton } from '../support/queries';
 import { renderApp, renderAppOnPhone } from '../support/renderApp';
 import { createServerSession } from '../support/testApi';
 import { createPhone } from '../support/testPhone';
 import { createFile, createReadyFile, createSealedFile } from '../support/workspaces';
-
-const findCard = (name: RegExp) => screen.findByRole('button', { name });
 
 async function renderTwoFiles() {
   const app = await renderApp(async (running) => {
@@ -13,12 +12,12 @@ async function renderTwoFiles() {
     await createFile(running, { title: 'Hire van', type: 'vehicle' });
     return '/';
   });
-  await findCard(/^Flat 3B/);
+  await findButton(/^Flat 3B/);
   return app;
 }
 
 async function requestDeletion(name: RegExp): Promise<void> {
-  fireEvent(await findCard(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  fireEvent(await findButton(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 }
 
 it('shows the empty state and a balance of 0 for a new account', async () => {
@@ -40,7 +39,7 @@ it('ends the loading state if the first pull fails', async () => {
 it('says that a ready file is not sealed yet', async () => {
   await renderApp(async (running) => void (await createReadyFile(running)));
 
-  expect(await findCard(/2 photos.*Ready, Not sealed yet/)).toBeOnTheScreen();
+  expect(await findButton(/2 photos.*Ready, Not sealed yet/)).toBeOnTheScreen();
 });
 
 it('searches addresses without regard to case and accents', async () => {
@@ -66,9 +65,9 @@ it('clears a search that has no results', async () => {
   await renderTwoFiles();
   fireEvent.changeText(screen.getByLabelText('Search files'), 'caravan');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all files' }));
+  await pressButton('Show all files');
 
-  expect(await findCard(/^Hire van/)).toBeOnTheScreen();
+  expect(await findButton(/^Hire van/)).toBeOnTheScreen();
 });
 
 it('deletes a file after the confirmation', async () => {

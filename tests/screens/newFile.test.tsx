@@ -3,13 +3,10 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { listFiles, readFile } from '@/db/fileQueries';
 import type { InspectionFile } from '@/inspection/types';
 
+import { pressButton } from '../support/queries';
 import { renderApp } from '../support/renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderNewFile(): Promise<App> {
   const app = await renderApp(async () => '/new-file');

@@ -4,8 +4,12 @@ import type { InspectionFile } from '@/inspection/types';
 
 import { findButton, pressButton } from '../support/queries';
 import { renderApp } from '../support/renderApp';
+import { buildJpeg } from '../support/testApi';
 import { computeSha256 } from '../support/testPhone';
 import { createReadyFile, createSealedFile, type RunningPhone } from '../support/workspaces';
+
+// A hash is shown in groups.
+const HASH_MATCH_OPTIONS = { normalizer: (text: string) => text.replaceAll(' ', '') };
 
 async function openFirstPhoto(buildFile: (running: RunningPhone) => Promise<InspectionFile> = createReadyFile) {
   let sha256 = '';
@@ -21,7 +25,7 @@ async function openFirstPhoto(buildFile: (running: RunningPhone) => Promise<Insp
 it('shows the whole SHA-256', async () => {
   const { sha256 } = await openFirstPhoto();
 
-  expect(screen.getByText(sha256, { normalizer: (text) => text.replaceAll(' ', '') })).toBeOnTheScreen();
+  expect(screen.getByText(sha256, HASH_MATCH_OPTIONS)).toBeOnTheScreen();
 });
 
 it('shows the coordinates of a photo that has a location', async () => {
@@ -53,6 +57,18 @@ it('shares the original bytes of a verified photo', async () => {
 
   await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
   expect(computeSha256(await phone.fileStorage.readBytes(phone.sharedFiles[0]?.path ?? ''))).toBe(sha256);
+});
+
+it('shows the new photo after a retake', async () => {
+  const { phone } = await openFirstPhoto();
+  const bytes = buildJpeg();
+  const cacheUri = await phone.takePhoto(bytes);
+  jest.spyOn(phone, 'takePhoto').mockResolvedValueOnce(cacheUri);
+
+  await pressButton('Retake');
+  await pressButton('Take photo');
+
+  expect(await screen.findByText(computeSha256(bytes), HASH_MATCH_OPTIONS)).toBeOnTheScreen();
 });
 
 it('disables retake and delete once the file is sealed', async () => {

@@ -2,26 +2,22 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildBaseline, buildFollowUpFile } from '@/inspection/followUp';
 
-import { pressButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
+import { findButton, pressButton, typeText } from '../support/queries';
+import { renderFileDetail, renderFileRoute } from '../support/renderApp';
 import { getServerFile, listServerFiles } from '../support/testApi';
 import { capturePhoto, createFile, createReadyFile, createSealedFile, sealFile } from '../support/workspaces';
 
 describe('details', () => {
   async function renderDraftDetails() {
-    let fileId = '';
-    const app = await renderApp(async (running) => {
-      fileId = (await createFile(running)).id;
-      return `/files/${fileId}`;
-    });
+    const app = await renderFileDetail();
     await pressButton(/Address and parties/);
-    return { ...app, fileId };
+    return app;
   }
 
   it('saves the address, the named parties and the language', async () => {
     const { account, fileId } = await renderDraftDetails();
 
-    fireEvent.changeText(await screen.findByLabelText('Address'), ' 12 Example Street ');
+    await typeText('Address', ' 12 Example Street ');
     fireEvent.changeText(screen.getByLabelText('Name of party 2'), 'Example Lettings');
     fireEvent.press(screen.getByRole('radio', { name: 'Français' }));
     await pressButton('Save');
@@ -38,7 +34,7 @@ describe('details', () => {
   it('keeps typed text when the user declines to discard it', async () => {
     const { services } = await renderDraftDetails();
     services.presentation.confirm.mockResolvedValue(false);
-    fireEvent.changeText(await screen.findByLabelText('Address'), '12 Example Street');
+    await typeText('Address', '12 Example Street');
 
     await pressButton('Back');
 
@@ -47,10 +43,7 @@ describe('details', () => {
   });
 
   it('is read-only once the file is sealed', async () => {
-    await renderApp(async (running) => {
-      const file = await createSealedFile(running, { assetDescription: '12 Example Street' });
-      return `/files/${file.id}/details`;
-    });
+    await renderFileRoute('details', (running) => createSealedFile(running, { assetDescription: '12 Example Street' }));
 
     expect(await screen.findByText('12 Example Street')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
@@ -60,19 +53,19 @@ describe('details', () => {
 describe('linked files', () => {
   async function createLinkedFile(buttonName: string) {
     let expectedBaseline;
-    const { account } = await renderApp(async (running) => {
+    const { account } = await renderFileDetail(async (running) => {
       const file = await createReadyFile(running);
       // The order of an item's photos is part of the baseline.
       for (let count = 0; count < 3; count++) await capturePhoto(running, file);
       const sealedFile = await sealFile(running, file.id);
       expectedBaseline = buildBaseline(sealedFile);
-      return `/files/${sealedFile.id}`;
+      return sealedFile;
     });
     await pressButton(buttonName);
     await screen.findByText('The new file is sealed with its own credit');
     await pressButton('Create file');
     await pressButton('No thanks');
-    await screen.findByRole('button', { name: 'Take photo' });
+    await findButton('Take photo');
     await waitFor(async () => expect(await listServerFiles(account)).toHaveLength(2));
     const [newestFile] = await listServerFiles(account);
     return { serverFile: await getServerFile(account, newestFile?.id ?? ''), expectedBaseline };
@@ -92,13 +85,13 @@ describe('linked files', () => {
   });
 
   it('links to an existing move-out file instead of offering a second one', async () => {
-    await renderApp(async (running) => {
+    await renderFileDetail(async (running) => {
       const sealedFile = await createSealedFile(running);
       await createFile(running, buildFollowUpFile(sealedFile));
-      return `/files/${sealedFile.id}`;
+      return sealedFile;
     });
 
-    expect(await screen.findByRole('button', { name: 'Open the move-out file' })).toBeOnTheScreen();
+    expect(await findButton('Open the move-out file')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Start the move-out file' })).toBeNull();
   });
 });

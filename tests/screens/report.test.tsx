@@ -1,21 +1,21 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getReportPath } from '@/db/paths';
 
 import { pressButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
+import { renderFileRoute } from '../support/renderApp';
 import { createSealedFile } from '../support/workspaces';
 
 const LOADED_SUBTITLE = 'PDF report · 4 pages';
 
 function openReport({ isOffline = false, isStored = true } = {}) {
-  return renderApp(async (running) => {
+  return renderFileRoute('report', async (running) => {
     const { phone, workspace } = running;
     const file = await createSealedFile(running, { title: 'Flat 3/B' });
     await workspace.downloads.fetchReport(file.id);
     if (!isStored) await phone.fileStorage.delete(workspace.resolvePath(getReportPath(file.id)));
     phone.setOffline(isOffline);
-    return `/files/${file.id}/report`;
+    return file;
   });
 }
 
@@ -33,6 +33,23 @@ it('downloads a missing report when the connection returns', async () => {
   act(() => phone.setOffline(false));
 
   expect(await screen.findByText(LOADED_SUBTITLE)).toBeOnTheScreen();
+});
+
+it('says that the file is still sealed when the PDF is unreadable', async () => {
+  await openReport();
+
+  fireEvent(await screen.findByTestId('pdf-view'), 'error');
+
+  expect(await screen.findByText(/Your file is still sealed/)).toBeOnTheScreen();
+});
+
+it('opens an unreadable PDF again on request', async () => {
+  await openReport();
+  fireEvent(await screen.findByTestId('pdf-view'), 'error');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
 });
 
 it('saves the report under a safe name', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
-import { pressOption, renderFileRoute, typeText } from '../support/captureScreens';
-import { pressButton } from '../support/queries';
+import { findButton, pressButton, pressOption, typeText } from '../support/queries';
+import { renderFileRoute } from '../support/renderApp';
 import { createFile, createReadyFile } from '../support/workspaces';
 
 async function renameRoom(name: string, newName: string) {
@@ -18,7 +18,7 @@ it('adds a room under its suggested name', async () => {
   await pressOption('radio', 'Cellar');
   await pressButton('Add to checklist');
 
-  expect(await screen.findByRole('button', { name: 'Options for Cellar' })).toBeOnTheScreen();
+  expect(await findButton('Options for Cellar')).toBeOnTheScreen();
 });
 
 it('adds a suggested item and one with a free label', async () => {
@@ -37,7 +37,7 @@ it('renames a room', async () => {
 
   await renameRoom('Bedroom', 'Study');
 
-  expect(await screen.findByRole('button', { name: 'Options for Study' })).toBeOnTheScreen();
+  expect(await findButton('Options for Study')).toBeOnTheScreen();
 });
 
 it('refuses the name of another room', async () => {
@@ -68,7 +68,7 @@ it('says why a room with photos cannot be removed', async () => {
 it('offers no rooms for a vehicle', async () => {
   await renderFileRoute('rooms', (running) => createFile(running, { type: 'vehicle' }));
 
-  await screen.findByRole('button', { name: 'Add items to Exterior' });
+  await findButton('Add items to Exterior');
 
   expect(screen.queryByRole('button', { name: /Add room|Options for/ })).not.toBeOnTheScreen();
 });

@@ -3,10 +3,10 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import type { Product } from '@/inspection/types';
 
 import { findButton, pressButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
-import { grantCredits, listServerFiles } from '../support/testApi';
+import { renderApp, renderFileRoute } from '../support/renderApp';
+import { createStoreReceipt, grantCredits, listServerFiles } from '../support/testApi';
 import type { TestPhone } from '../support/testPhone';
-import { createFile, createReadyFile, syncPhone } from '../support/workspaces';
+import { createFile, createFileWithOutdatedAcknowledgement, createReadyFile, syncPhone } from '../support/workspaces';
 
 const PAY_LABEL = 'Pay 4.99 € and seal';
 
@@ -17,12 +17,12 @@ interface SealOptions {
 }
 
 function openSeal({ ownedProduct, storeResult = 'purchased', buildFile = createReadyFile }: SealOptions = {}) {
-  return renderApp(async (running) => {
+  return renderFileRoute('seal', async (running) => {
     const file = await buildFile(running);
     if (ownedProduct) await grantCredits(running.account, ownedProduct);
     await syncPhone(running);
     running.phone.storeResult = storeResult;
-    return `/files/${file.id}/seal`;
+    return file;
   });
 }
 
@@ -66,6 +66,22 @@ describe('Seal', () => {
     await pressButton(/items to do or skip/);
 
     expect(getPathname()).toMatch(/\/checklist$/);
+  });
+
+  it('disables paying while an acknowledgement is outdated', async () => {
+    await openSeal({ buildFile: createFileWithOutdatedAcknowledgement });
+
+    await findButton('1 acknowledgement to repeat or remove');
+
+    expect(await findButton(PAY_LABEL)).toBeDisabled();
+  });
+
+  it('opens the acknowledgements from the row of outdated ones', async () => {
+    await openSeal({ buildFile: createFileWithOutdatedAcknowledgement });
+
+    await pressButton('1 acknowledgement to repeat or remove');
+
+    expect(await screen.findByText('Outdated')).toBeOnTheScreen();
   });
 
   it('says that the file is still ready after a declined payment', async () => {
@@ -120,6 +136,17 @@ describe('Credits', () => {
     await pressButton('Buy for 4.99 €');
 
     expect(await screen.findByText('1 for a home')).toBeOnTheScreen();
+  });
+
+  it('adds the credit of a restored purchase', async () => {
+    const { account, services } = await openCredits('purchased');
+    const receipt = await createStoreReceipt(account.user.id, 'home');
+    jest.spyOn(services.billing, 'restore').mockResolvedValue([receipt]);
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByText('1 for a home')).toBeOnTheScreen();
+    expect(await screen.findByText('Your credits are up to date')).toBeOnTheScreen();
   });
 
   it('lists the products when an unavailable store answers a retry', async () => {

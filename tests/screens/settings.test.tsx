@@ -1,14 +1,11 @@
 import keyValueStore from 'expo-sqlite/kv-store';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { pressButton, pressOption, typeText } from '../support/queries';
 import { renderApp, waitForPathname } from '../support/renderApp';
 import { grantCredits } from '../support/testApi';
 import { runCleanUps } from '../support/testPhone';
 import { createFile, createSealedFile, syncPhone } from '../support/workspaces';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 afterEach(() => keyValueStore.clearAsync());
 
@@ -26,14 +23,14 @@ describe('Settings', () => {
   it('saves the location default', async () => {
     await renderApp(async () => '/settings');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Off' }));
+    await pressOption('radio', 'Off');
 
     expect(await screen.findByRole('radio', { name: 'Off', checked: true })).toBeOnTheScreen();
   });
 
   it('keeps the appearance for the next launch', async () => {
     await renderApp(async () => '/settings');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+    await pressOption('radio', 'Dark');
     await runCleanUps();
 
     await renderApp(async () => '/settings');
@@ -77,7 +74,7 @@ describe('Delete account', () => {
 
   async function renderConfirmedDeletion() {
     const app = await renderApp(async () => '/delete-account');
-    fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), ' delete ');
+    await typeText('Type DELETE to confirm', ' delete ');
     await waitFor(() => expect(getDeleteButton()).toBeEnabled());
     return app;
   }

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { pressButton, typeText } from '../support/queries';
 import { renderApp, renderAppOnPhone, renderSignedOutApp } from '../support/renderApp';
 import { createEmail, getSignInCode, revokeServerSession } from '../support/testApi';
 import { createPhone } from '../support/testPhone';
 
 async function submitEmail(email: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
+  await typeText('E-mail', email);
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
 }
 
@@ -51,7 +52,7 @@ it('sends another code after the countdown', async () => {
   const getRealTime = Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 30_000);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Send again' }));
+  await pressButton('Send again');
 
   expect(await screen.findByText(/Send again in 0:/)).toBeOnTheScreen();
   expect(phone.network.requests.filter(({ path }) => path === '/auth/code')).toHaveLength(2);

@@ -1,24 +1,18 @@
 import type * as Linking from 'expo-linking';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { findHeading, pressButton } from '../support/queries';
 import { renderApp, renderAppOnPhone, renderSignedOutApp, waitForPathname } from '../support/renderApp';
 import { createSealedReport, editPdf, type SealedReport } from '../support/sealedReport';
-import { createStandInApi } from '../support/standInApi';
-import { API_URL } from '../support/testApi';
+import { standInApi } from '../support/testApi';
 import { computeSha256, createPhone, type TestPhone } from '../support/testPhone';
 
 let report: SealedReport;
 let otherReport: SealedReport;
 
 beforeAll(async () => {
-  const api = createStandInApi(API_URL);
-  [report, otherReport] = await Promise.all([createSealedReport(api), createSealedReport(api)]);
+  [report, otherReport] = await Promise.all([createSealedReport(standInApi), createSealedReport(standInApi)]);
 });
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function scanCode(text: string): Promise<void> {
   fireEvent(await screen.findByTestId('code-scanner'), 'scan', text);
@@ -27,10 +21,6 @@ async function scanCode(text: string): Promise<void> {
 async function pickPdf(phone: TestPhone, buttonName: string, pdf: Buffer): Promise<void> {
   phone.pickedPdf = new Uint8Array(pdf);
   await pressButton(buttonName);
-}
-
-function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
 }
 
 /** Call it before rendering. The returned function delivers a link to the running app, as the system does. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
@@ -8,4 +8,21 @@ export function findButton(name: string | RegExp) {
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(button));
+}
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
+export async function pressOption(role: 'checkbox' | 'radio' | 'switch', name: string): Promise<void> {
+  const option = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(option));
+}
+
+export async function typeText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function waitForSheetToClose(): Promise<void> {
+  await waitFor(() => expect(screen.queryByTestId(/^sheet:/)).not.toBeOnTheScreen());
 }

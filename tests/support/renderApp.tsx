@@ -1,9 +1,10 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, configure, renderRouter, waitFor } from 'expo-router/testing-library';
 import { useEffect, useImperativeHandle, useRef, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { ServicesContext } from '@/contexts/ServicesContext';
+import type { InspectionFile } from '@/inspection/types';
 import { devicePresentation } from '@/services/presentation';
 import type {
   CameraPreviewProps,
@@ -18,7 +19,7 @@ import { getSession } from '@/sync/session';
 import { createServerSession } from './testApi';
 import { addCleanUp, createPhone, type TestPhone } from './testPhone';
 import { TestWebSocket } from './webSocket';
-import { getWorkspace, launchSession, waitUntilIdle, type RunningPhone } from './workspaces';
+import { createFile, getFile, getWorkspace, launchSession, waitUntilIdle, type RunningPhone } from './workspaces';
 
 globalThis.WebSocket = TestWebSocket;
 
@@ -35,6 +36,9 @@ let getRenderedPathname = () => '';
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 20_000 });
 
+// The server and the sync engine update screens at any time, so React must not expect every update inside `act`.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 /** The native sheet renders no content in Jest. */
 function TestSheet({ isOpen, onClosed, label, children }: SheetProps) {
   const wasOpenRef = useRef(false);
@@ -45,6 +49,7 @@ function TestSheet({ isOpen, onClosed, label, children }: SheetProps) {
   return isOpen ? <View testID={`sheet:${label}`}>{children}</View> : null;
 }
 
+/** Make it fail with `fireEvent(screen.getByTestId('pdf-view'), 'error')`. */
 function TestPdfView({ path, onLoad }: PdfViewProps) {
   useEffect(() => onLoad(4), [onLoad]);
   return <View testID="pdf-view" accessibilityHint={path} />;
@@ -119,6 +124,27 @@ export async function renderApp(arrange?: (running: RunningPhone) => Promise<str
 
   const app = await renderAppOnPhone(phone, initialUrl);
   return { ...app, account, workspace: getWorkspace(app.session) };
+}
+
+type ArrangeFile = (running: RunningPhone) => Promise<{ id: string }>;
+
+/** Opens one of a file's routes. `route` is the part after `/files/<id>/`, or a function that builds it. */
+export async function renderFileRoute(
+  route: string | ((file: InspectionFile) => string),
+  arrangeFile: ArrangeFile = createFile,
+) {
+  let fileId = '';
+  const app = await renderApp(async (running) => {
+    fileId = (await arrangeFile(running)).id;
+    return `/files/${fileId}/${typeof route === 'string' ? route : route(await getFile(running, fileId))}`;
+  });
+  const readStoredFile = () => getFile(app, fileId);
+  const readStoredItem = async (label: string) => (await readStoredFile()).items.find((item) => item.label === label);
+  return { ...app, fileId, readStoredFile, readStoredItem };
+}
+
+export function renderFileDetail(arrangeFile?: ArrangeFile) {
+  return renderFileRoute('', arrangeFile);
 }
 
 export async function waitForPathname(pathname: string): Promise<void> {

@@ -23,6 +23,10 @@ export interface TestAccount extends StoredSession {
   client: AxiosInstance;
 }
 
+export function createEmail(): string {
+  return `${randomUUID().slice(0, 8)}@example.com`;
+}
+
 export type StandInApi = ReturnType<typeof createStandInApi>;
 
 /** Calls the stand-in server at `url` from outside the app. */
@@ -30,6 +34,10 @@ export function createStandInApi(url: string) {
   // A reused connection would race the server's idle timeout.
   const options = { baseURL: url, proxy: false, httpAgent: new Agent({ keepAlive: false }) } as const;
   const client = axios.create(options);
+
+  function createAccountClient({ token }: StoredSession): AxiosInstance {
+    return axios.create({ ...options, headers: { Authorization: `Bearer ${token}` } });
+  }
 
   async function listMail(email: string): Promise<Mail[]> {
     return (await client.get<Mail[]>('/dev/mail', { params: { to: email } })).data;
@@ -46,14 +54,14 @@ export function createStandInApi(url: string) {
   return {
     url,
     client,
+    createAccountClient,
     listMail,
     getSignInCode,
     /** Creates a new account unless `email` names an existing one. */
-    async signIn(email = `${randomUUID().slice(0, 8)}@example.com`): Promise<TestAccount> {
+    async signIn(email = createEmail()): Promise<TestAccount> {
       await client.post('/auth/code', { email });
       const { data } = await client.post<StoredSession>('/auth/verify', { email, code: await getSignInCode(email) });
-      const headers = { Authorization: `Bearer ${data.token}` };
-      return { ...data, client: axios.create({ ...options, headers }) };
+      return { ...data, client: createAccountClient(data) };
     },
     /** Replaces all faults; `{}` clears them. */
     async setFaults(faults: Faults): Promise<void> {

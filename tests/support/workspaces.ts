@@ -7,7 +7,7 @@ import type { Services, StoredSession } from '@/services/types';
 import { createSession, type Session } from '@/sync/session';
 import type { Workspace } from '@/sync/workspace';
 
-import { createServerSession, grantCredits } from './testApi';
+import { createAccountClient, createServerSession, grantCredits } from './testApi';
 import { addCleanUp, createPhone, type TestPhone } from './testPhone';
 
 export interface RunningPhone {
@@ -134,6 +134,22 @@ export async function sealFile(running: RunningPhone, fileId: string): Promise<I
   await running.workspace.sealFile(file);
   await waitUntilIdle(running);
   return getFile(running, fileId);
+}
+
+export const LANDLORD = { name: 'Example Lettings', role: 'landlord' } as const;
+
+export async function recordAbsence({ workspace }: RunningPhone, file: InspectionFile): Promise<void> {
+  const absence = { ...LANDLORD, outcome: 'absent', remarks: null, signatureSvgPath: null } as const;
+  await workspace.edits.addAcknowledgement(file, absence);
+}
+
+/** Creates a ready file with an acknowledgement, and then edits the file on the server, as another phone would. */
+export async function createFileWithOutdatedAcknowledgement(running: RunningPhone): Promise<InspectionFile> {
+  const file = await createReadyFile(running, { parties: [LANDLORD] });
+  await recordAbsence(running, file);
+  await syncPhone(running);
+  await createAccountClient(running.account).patch(`/files/${file.id}`, { note: 'Lease 014' });
+  return file;
 }
 
 export async function createSealedFile(running: RunningPhone, fields: Partial<NewFile> = {}): Promise<InspectionFile> {
