@@ -1,16 +1,17 @@
 import axios from 'axios';
 
-import type { Billing, StoreProduct, StoreReceipt } from '@/services/types';
+import { formatDecimal } from '@/lang/format';
+import type { Billing, StoreReceipt } from '@/services/types';
 
 import { readJson, writeJson } from './jsonStorage';
 import { getSwitch } from './switches';
 
 const RECEIPTS_KEY = 'handseal.unfinishedReceipts';
-const PRODUCTS: StoreProduct[] = [
-  { product: 'home', displayPrice: '4.99 €' },
-  { product: 'vehicle', displayPrice: '2.99 €' },
-  { product: 'pack3', displayPrice: '9.99 €' },
-];
+const EURO_PRICES = [
+  { product: 'home', price: '4.99' },
+  { product: 'vehicle', price: '2.99' },
+  { product: 'pack3', price: '9.99' },
+] as const;
 
 function assertStoreAvailable(): void {
   if (getSwitch('isStoreUnavailable')) throw new Error('The isStoreUnavailable switch is on.');
@@ -25,7 +26,7 @@ export function createStandInBilling(apiUrl: string): Billing {
   return {
     async listProducts() {
       assertStoreAvailable();
-      return PRODUCTS;
+      return EURO_PRICES.map(({ product, price }) => ({ product, displayPrice: `${formatDecimal(price)} €` }));
     },
     async buy(product, accountId) {
       assertStoreAvailable();

@@ -55,12 +55,12 @@ test('a sealed pair', async ({ page, demoFiles: { moveIn, moveOut }, t, saveScre
   await saveScreen('capture-baseline', t('capture.baseline.overlay'));
 });
 
-test('buying a credit', async ({ page, api, account, device, t, saveScreen }) => {
+test('buying a credit', async ({ page, api, account, device, locale, t, saveScreen }) => {
   const file = await createDemoApi(account).recordHandover(CAR_FILE, CAR_PICK_UP);
   await page.goto('/');
   await getText(page, file.title).click();
   await tapButton(page, t('seal.title'));
-  const payLabel = t('seal.payAndSeal', { price: '2.99 €' });
+  const payLabel = t('seal.payAndSeal', { price: locale?.startsWith('en') ? '2.99 €' : '2,99 €' });
   await saveScreen('seal-buy', payLabel);
 
   await api.setFaults({ paymentResult: 'declined' });

@@ -1,3 +1,5 @@
+import type { i18n as I18n } from 'i18next';
+
 import { selectLanguage } from '.';
 import { de } from './de';
 import { en } from './en';
@@ -51,7 +53,7 @@ describe('without a native Intl.PluralRules', () => {
     Reflect.deleteProperty(Intl, 'PluralRules');
     jest.resetModules();
 
-    const { i18n } = jest.requireActual<typeof import('.')>('.');
+    const { i18n } = jest.requireActual<{ i18n: I18n }>('.');
 
     expect(i18n.t('common.photos', { lng: language, count: 0 })).toBe(expected);
   });

@@ -19,7 +19,7 @@ export const acknowledgement: Translation['acknowledgement'] = {
     noneSealedTitle: 'Keine Bestätigung',
     noneSealedMessage: 'Niemand hat diese Akte vor dem Versiegeln bestätigt.',
     handOver: 'Handy weitergeben',
-    fillIn: 'Unterschreiben oder Abwesenheit vermerken',
+    fillIn: 'Selbst eintragen',
     covers_one: '{{time}} · {{count}} Foto',
     covers_other: '{{time}} · {{count}} Fotos',
     signatureOf: 'Unterschrift von {{name}}',

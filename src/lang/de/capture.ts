@@ -41,13 +41,12 @@ export const capture: Translation['capture'] = {
     message: 'Weniger als 50 MB frei. Geben Sie Platz für weitere Fotos frei.',
   },
   permissionDenied: {
-    title: 'Kein Zugriff auf die Kamera',
-    message:
-      'Handseal braucht die Kamera für die Fotos dieser Akte. Erlauben Sie den Zugriff in den Einstellungen Ihres Handys.',
+    title: 'Kein Kamerazugriff',
+    message: 'Handseal braucht ihn für die Fotos dieser Akte. Erlauben Sie ihn in den Einstellungen.',
     action: 'Einstellungen öffnen',
   },
   cameraError: {
-    title: 'Die Kamera startet nicht',
+    title: 'Kamera startet nicht',
     message: 'Schließen Sie andere Apps, die sie nutzen, und versuchen Sie es erneut. Ihre Fotos sind sicher.',
   },
   noItems: { title: 'Was ist Ihnen aufgefallen?', message: 'Fügen Sie jeden Schaden hinzu und fotografieren Sie ihn.' },
@@ -86,7 +85,7 @@ export const capture: Translation['capture'] = {
     defaultLabel: 'Schaden {{number}}',
     zone: 'Bereich',
     defaultZone: 'Allgemein',
-    submit: 'Hinzufügen und Foto machen',
+    submit: 'Fotografieren',
   },
   detailsSheet: {
     subtitle_one: '{{zone}} · {{count}} Foto',

@@ -36,9 +36,8 @@ export const checklist: Translation['checklist'] = {
     entry: { home: 'Räume und Prüfpunkte ergänzen', vehicle: 'Prüfpunkte ergänzen' },
     title: { home: 'Räume', vehicle: 'Prüfpunkte' },
     subtitle: {
-      home: 'Passen Sie die Checkliste an diese Wohnung an. Ergänzen Sie alles, was in Rechnung gestellt werden könnte.',
-      vehicle:
-        'Passen Sie die Checkliste an dieses Fahrzeug an. Ergänzen Sie alles, was in Rechnung gestellt werden könnte.',
+      home: 'Passen Sie die Checkliste an. Ergänzen Sie alles, was Kosten verursachen könnte.',
+      vehicle: 'Passen Sie die Checkliste an. Ergänzen Sie alles, was Kosten verursachen könnte.',
     },
     empty: 'Die Checkliste ist noch leer',
     itemCount_one: '{{count}} Prüfpunkt',

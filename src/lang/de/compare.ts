@@ -2,7 +2,7 @@ import type { Translation } from '../types';
 
 export const compare: Translation['compare'] = {
   title: 'Vergleich',
-  dates: '{{before}} und {{after}}',
+  dates: '{{before}} – {{after}}',
   filter: 'Angezeigte Prüfpunkte',
   different: 'Unterschiede\u00A0·\u00A0{{itemCount}}',
   all: 'Alle · {{itemCount}}',

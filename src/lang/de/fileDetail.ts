@@ -41,7 +41,7 @@ export const fileDetail: Translation['fileDetail'] = {
     mismatchTitle: 'Foto „{{label}}“ weicht ab',
     mismatchMessage: 'Der Server hat etwas anderes erhalten, als Ihr Handy gespeichert hat.',
     refusedTitle: 'Foto „{{label}}“ nicht hochgeladen',
-    retake: 'Neu aufnehmen',
+    retake: 'Wiederholen',
     reupload: 'Original erneut senden',
     deletePhoto: 'Foto löschen',
     others_one: '{{count}} weiteres Foto ist nicht geprüft',

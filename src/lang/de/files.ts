@@ -13,13 +13,12 @@ export const files: Translation['files'] = {
     message: 'Fotografieren Sie Wohnung oder Fahrzeug bei der Schlüsselübergabe. Sie zahlen nur fürs Versiegeln.',
   },
   notLoaded: {
-    title: 'Ihre Akten sind nicht geladen',
-    message:
-      'Ihre bisherigen Akten erscheinen, sobald Handseal eine Verbindung hat. Eine neue können Sie schon jetzt anlegen.',
+    title: 'Akten nicht geladen',
+    message: 'Sie erscheinen, sobald eine Verbindung besteht. Eine neue können Sie jetzt schon anlegen.',
   },
   noResults: {
-    title: 'Keine passenden Akten',
-    message: 'Gesucht wird in Titeln, Referenzen, Adressen, Kennzeichen und Namen.',
+    title: 'Keine Treffer',
+    message: 'Durchsucht werden Titel, Referenz, Adresse, Kennzeichen und Namen.',
     action: 'Alle Akten anzeigen',
   },
   filter: {
@@ -27,7 +26,7 @@ export const files: Translation['files'] = {
     status: 'Status',
     all: 'Alle',
     sealed: 'Versiegelt',
-    unsealed: 'Ohne Siegel',
+    unsealed: 'Offen',
     clear: 'Filter löschen',
     resultCount_one: '{{count}} Akte gefunden',
     resultCount_other: '{{count}} Akten gefunden',

@@ -13,7 +13,7 @@ export const newFile: Translation['newFile'] = {
   },
   titlePlaceholders: { home: 'Einzug Wohnung 3B', vehicle: 'Abholung Mietwagen' },
   noteLabel: 'Referenz (optional)',
-  notePlaceholders: { home: 'Nummer des Mietvertrags', vehicle: 'Buchungs- oder Vertragsnummer' },
+  notePlaceholders: { home: 'Nummer des Mietvertrags', vehicle: 'Buchungsnummer' },
   itemCount_one: '{{count}} Prüfpunkt zu fotografieren',
   itemCount_other: '{{count}} Prüfpunkte zu fotografieren',
   create: 'Anlegen',

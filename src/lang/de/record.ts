@@ -4,7 +4,7 @@ export const record: Translation['record'] = {
   roles: {
     tenant: 'Mieter/in',
     landlord: 'Vermieter/in',
-    agent: 'Verwaltung',
+    agent: 'Vertretung',
     renter: 'Mieter/in',
     lender: 'Vermieter/in',
     witness: 'Zeuge/Zeugin',
@@ -16,7 +16,7 @@ export const record: Translation['record'] = {
     serialNumber: 'Zählernummer {{serialNumber}}',
   },
   section: {
-    detailsPrompt: { home: 'Adresse und Beteiligte', vehicle: 'Kennzeichen, Modell und Beteiligte' },
+    detailsPrompt: { home: 'Adresse und Beteiligte', vehicle: 'Fahrzeug und Beteiligte' },
     add: 'Ergänzen',
     added: 'Ergänzt',
     recorded_one: '{{count}} erfasst',
@@ -69,7 +69,7 @@ export const record: Translation['record'] = {
   details: {
     introduction: 'Alles optional. Ihre Angaben werden versiegelt und stehen im Protokoll.',
     assetDescription: { home: 'Adresse', vehicle: 'Kennzeichen und Modell' },
-    assetPlaceholder: { home: 'Straße, Nr., Wohnung und Ort', vehicle: 'Kennzeichen, Marke und Modell' },
+    assetPlaceholder: { home: 'Straße, Nr., Wohnung, Ort', vehicle: 'Kennzeichen, Marke, Modell' },
     note: 'Referenz',
     parties: 'Beteiligte',
     partyName: 'Name der Partei {{number}}',

@@ -55,7 +55,7 @@ export const seal: Translation['seal'] = {
   },
   sealsThisFile: 'Versiegelt diese Akte',
   productLabel: '{{title}}, {{description}}, {{price}}',
-  payAndSeal: '{{price}} zahlen und versiegeln',
+  payAndSeal: 'Für {{price}} versiegeln',
   buyFor: 'Für {{price}} kaufen',
   processing: 'In Bearbeitung',
   restore: 'Käufe wiederherstellen',

@@ -2,7 +2,7 @@ import type { Translation } from '../types';
 
 export const signIn: Translation['signIn'] = {
   appName: 'Handseal',
-  tagline: 'Das versiegelte Übergabeprotokoll mit Fotos, für Wohnung und Fahrzeug.',
+  tagline: 'Versiegelte Übergabeprotokolle für Wohnung und Fahrzeug.',
   email: 'E-Mail',
   emailPlaceholder: 'name@example.com',
   sendCode: 'Code senden',
@@ -11,8 +11,7 @@ export const signIn: Translation['signIn'] = {
   offline: { message: 'Zum Anmelden brauchen Sie einmal Internet.' },
   expired: {
     title: 'Ihre Sitzung ist abgelaufen',
-    message:
-      'Nicht gesendete Fotos bleiben auf diesem Handy. Melden Sie sich mit derselben Adresse an, um sie zu senden.',
+    message: 'Ihre Fotos bleiben hier. Melden Sie sich zum Senden mit derselben Adresse an.',
   },
   code: {
     title: 'Code eingeben',

@@ -1,6 +1,6 @@
 import type { Translation } from '../types';
 
-const METER_HINT = 'Zählerstand und Zählernummer ins Bild nehmen';
+const METER_HINT = 'Mit Zählerstand und Zählernummer';
 const VEHICLE_END_HINT = 'Stoßstange, Leuchten und Kennzeichen';
 const VEHICLE_SIDE_HINT = 'In voller Länge, mit Spiegel und Schweller';
 const WHEEL_HINT = 'Felge und Reifen, gerade von der Seite';

@@ -12,7 +12,7 @@ export const verify: Translation['verify'] = {
   scanAnother: 'Anderen Code scannen',
   checking: 'Wird geprüft …',
   scanner: {
-    hint: 'Auf den Code eines Handseal-Protokolls richten',
+    hint: 'Auf den Code im Protokoll richten',
     repeatedHint: 'Diesen Code haben Sie schon gescannt',
     showResult: 'Ergebnis anzeigen',
     permissionNeeded: 'Scannen Sie den Code auf Seite 1 mit der Kamera oder wählen Sie das PDF aus.',

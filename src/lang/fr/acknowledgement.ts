@@ -9,8 +9,8 @@ export const acknowledgement: Translation['acknowledgement'] = {
     absent: 'Absent',
   },
   list: {
-    emptyTitle: 'Validez-le ensemble',
-    emptyMessage: 'Facultatif. Chaque partie indique ce qu’elle a constaté.',
+    emptyTitle: 'Constatez ensemble',
+    emptyMessage: 'Facultatif. Chaque partie indique ce qu’elle a vu.',
     steps: {
       review: 'L’autre partie voit les photos et les saisies, sans pouvoir les modifier.',
       sign: 'Elle approuve, émet des réserves ou refuse, et signe du doigt.',

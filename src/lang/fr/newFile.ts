@@ -13,7 +13,7 @@ export const newFile: Translation['newFile'] = {
   },
   titlePlaceholders: { home: 'Entrée appartement 3B', vehicle: 'Voiture de location' },
   noteLabel: 'Référence (facultatif)',
-  notePlaceholders: { home: 'Numéro de bail ou de contrat', vehicle: 'Numéro de réservation ou de contrat' },
+  notePlaceholders: { home: 'Numéro de bail ou de contrat', vehicle: 'Numéro de réservation' },
   itemCount_one: '{{count}} élément à photographier',
   itemCount_other: '{{count}} éléments à photographier',
   create: 'Créer',

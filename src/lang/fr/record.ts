@@ -16,7 +16,7 @@ export const record: Translation['record'] = {
     serialNumber: 'Compteur n° {{serialNumber}}',
   },
   section: {
-    detailsPrompt: { home: 'Adresse et parties', vehicle: 'Immatriculation, modèle et parties' },
+    detailsPrompt: { home: 'Adresse et parties', vehicle: 'Véhicule et parties' },
     add: 'Ajouter',
     added: 'Ajoutés',
     recorded_one: '{{count}} recueilli',
@@ -54,7 +54,7 @@ export const record: Translation['record'] = {
     guides: 'La photo précédente guide chaque prise de vue. Vous pourrez ensuite les comparer côte à côte.',
   },
   laterFinding: {
-    start: 'Ajouter un constat ultérieur',
+    start: 'Ajouter un constat',
     purpose:
       'Pour une dégradation remarquée après le scellement. Elle va dans un nouveau dossier, qui cite le sceau de celui-ci.',
     keepsSeal: 'Ce dossier reste scellé tel quel.',

@@ -28,7 +28,7 @@ export const seal: Translation['seal'] = {
   yourCredits: 'Vos crédits',
   packCredits_one: '{{count}} crédit d’un pack de 3',
   packCredits_other: '{{count}} crédits d’un pack de 3',
-  creditUse: 'Ce dossier en utilise 1. Il en restera {{remainingCount}}.',
+  creditUse: 'Il en restera {{remainingCount}} après ce dossier.',
   claimsTitle: 'Ce que prouve le sceau',
   creditKept: 'En cas d’échec, vous gardez votre crédit.',
   notReady: 'Terminez les points ci-dessus pour sceller ce dossier.',

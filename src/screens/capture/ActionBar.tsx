@@ -4,9 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
 import type { PressHandler } from '@/components/Touchable';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { spacing } from '@/theme';
-
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface ActionBarProps {
   isSkipped: boolean;

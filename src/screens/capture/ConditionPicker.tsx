@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
 import { createStyles } from '@/hooks/createStyles';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { Condition } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
 import { maxFontScale, radii, sizes, spacing } from '@/theme';
@@ -25,6 +26,7 @@ export function ConditionPicker({ variant, value, onChange }: ConditionPickerPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const isCard = variant === 'cards';
 
   function renderOption(condition: Condition) {
@@ -54,7 +56,7 @@ export function ConditionPicker({ variant, value, onChange }: ConditionPickerPro
         >
           <Icon name={isSelected ? icon : outlineIcon} size={isCard ? 24 : 18} color={color} />
           <AppText
-            variant="calloutStrong"
+            variant={isNarrow ? 'footnoteStrong' : 'calloutStrong'}
             color={color}
             numberOfLines={1}
             adjustsFontSizeToFit

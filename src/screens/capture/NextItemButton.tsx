@@ -5,10 +5,9 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable, type PressHandler } from '@/components/Touchable';
 import { createStyles } from '@/hooks/createStyles';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { Item } from '@/inspection/types';
 import { maxFontScale, radii, sizes, spacing } from '@/theme';
-
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export function NextItemButton({ nextItem, onPress }: { nextItem: Item | undefined; onPress: PressHandler }) {
   const { t } = useTranslation();

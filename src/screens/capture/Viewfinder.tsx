@@ -6,13 +6,13 @@ import { AccountSyncIndicator } from '@/components/AccountSyncIndicator';
 import { TorchButton, useZoom, ZoomButton } from '@/components/CameraControls';
 import { useServices } from '@/contexts/ServicesContext';
 import { createStyles } from '@/hooks/createStyles';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { Baseline, BaselineItem } from '@/inspection/types';
 import type { CameraHandle, CameraPreviewProps } from '@/services/types';
 import { spacing } from '@/theme';
 
 import { BaselineControls, BaselineOverlay, useBaselinePhoto } from './BaselineReference';
 import { ShutterFlash } from './ShutterFlash';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const ASPECT_RATIO = 3 / 4;
 

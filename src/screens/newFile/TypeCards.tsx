@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { StateIcon } from '@/components/StateIcon';
 import { Touchable } from '@/components/Touchable';
 import { createStyles } from '@/hooks/createStyles';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { FileType } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
 import { radii, sizes, spacing } from '@/theme';
@@ -22,6 +23,7 @@ const TYPE_OPTIONS = [
 export function TypeCards({ value, onChange }: { value: FileType; onChange(type: FileType): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
 
   function selectType(type: FileType) {
     if (type === value) return;
@@ -44,7 +46,7 @@ export function TypeCards({ value, onChange }: { value: FileType; onChange(type:
             <Image source={illustration} alt="" style={StyleSheet.absoluteFill} />
           </View>
           <View style={styles.caption}>
-            <Icon name={icon} size={18} />
+            {!isNarrow && <Icon name={icon} size={18} />}
             <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
               {t(`templates.types.${type}`)}
             </AppText>
