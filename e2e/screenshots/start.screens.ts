@@ -49,6 +49,8 @@ test('files and settings', async ({ page, demoFiles, t, saveScreen }) => {
 
   await openTab(page, t('settings.title'));
   await saveScreen('settings', t('settings.account'));
+  await page.getByRole('radiogroup', { name: t('settings.language.title') }).scrollIntoViewIfNeeded();
+  await saveScreen('settings-language', t('common.languages.de'));
   await page.getByRole('button', { name: t('settings.deleteAccount.title') }).scrollIntoViewIfNeeded();
   await saveScreen('settings-end', t('settings.signOut.action'));
   for (const [route, expectedText] of [

@@ -98,7 +98,7 @@ export function CodeEntry({ email, resendTime, submitLabel, footnote, onSubmit, 
           isLoading={resend.isPending}
           onPress={() => resend.mutate()}
         />
-        <Button variant="text" label={t('signIn.code.changeEmail')} onPress={onBack} />
+        <Button variant="text" label={t('account.email.title')} onPress={onBack} />
       </View>
       {!!footnote && (
         <AppText variant="footnote" color="textSecondary">

@@ -16,8 +16,6 @@ export const account: Translation['account'] = {
     discard: {
       title: 'Ohne Änderung verlassen?',
       message: 'Ihre Adresse bleibt {{email}}.',
-      confirm: 'Verlassen',
-      cancel: 'Bleiben',
     },
   },
   passkeys: {
@@ -36,7 +34,6 @@ export const account: Translation['account'] = {
       title: 'Diesen Passkey entfernen?',
       message:
         'Sie können sich damit nicht mehr anmelden. Ihr Passwortmanager zeigt ihn eventuell an, bis Sie ihn auch dort löschen.',
-      confirm: 'Entfernen',
     },
     footnote:
       'Sie können sich immer auch mit einem E-Mail-Code anmelden. Handseal sieht weder Ihr Gesicht noch Ihren Fingerabdruck.',
@@ -50,7 +47,6 @@ export const account: Translation['account'] = {
       title: 'Zugang zu dieser Akte sichern',
       message:
         'Vielleicht brauchen Sie sie in Jahren. Ein Passkey meldet Sie auch an, wenn Sie Ihre E-Mail-Adresse verlieren.',
-      decline: 'Nein danke',
     },
   },
 };

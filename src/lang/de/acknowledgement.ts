@@ -91,7 +91,5 @@ export const acknowledgement: Translation['acknowledgement'] = {
         'Das führt zurück zu den Akten dieses Kontos. Wenn das nicht Ihr Handy ist, geben Sie es zuerst zurück.',
       owner: 'Ihre Eingaben wurden nicht gespeichert.',
     },
-    confirm: 'Verlassen',
-    cancel: 'Bleiben',
   },
 };

@@ -9,6 +9,8 @@ export const common: Translation['common'] = {
   delete: 'Löschen',
   remove: 'Entfernen',
   share: 'Teilen',
+  leave: 'Verlassen',
+  stay: 'Bleiben',
   details: 'Details',
   optional: 'Optional',
   showFile: 'Zur Akte',

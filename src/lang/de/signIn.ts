@@ -20,7 +20,6 @@ export const signIn: Translation['signIn'] = {
     resendCountdown: 'Erneut senden in {{time}}',
     resend: 'Erneut senden',
     resent: 'Wir haben Ihnen einen neuen Code gesendet.',
-    changeEmail: 'E-Mail ändern',
     submit: 'Anmelden',
   },
 };

@@ -14,8 +14,6 @@ export const account = {
     discard: {
       title: 'Leave without changing it?',
       message: 'Your address stays {{email}}.',
-      confirm: 'Leave',
-      cancel: 'Stay',
     },
   },
   passkeys: {
@@ -33,7 +31,6 @@ export const account = {
     removal: {
       title: 'Remove this passkey?',
       message: 'It will no longer sign you in. Your password manager may list it until you delete it there too.',
-      confirm: 'Remove',
     },
     footnote: 'You can always sign in with an e-mail code too. Handseal never sees your face or fingerprint.',
     empty: {
@@ -45,7 +42,6 @@ export const account = {
     offer: {
       title: 'Keep access to this file',
       message: 'You may need it in years. A passkey signs you in even if you lose your e-mail address.',
-      decline: 'No thanks',
     },
   },
 } as const;

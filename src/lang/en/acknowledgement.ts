@@ -87,7 +87,5 @@ export const acknowledgement = {
       otherParty: 'This leads back to the owner’s files. If this is not your phone, hand it back first.',
       owner: 'What you entered has not been saved.',
     },
-    confirm: 'Leave',
-    cancel: 'Stay',
   },
 } as const;

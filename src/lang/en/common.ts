@@ -7,6 +7,8 @@ export const common = {
   delete: 'Delete',
   remove: 'Remove',
   share: 'Share',
+  leave: 'Leave',
+  stay: 'Stay',
   details: 'Details',
   optional: 'Optional',
   showFile: 'Show the file',

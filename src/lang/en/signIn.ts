@@ -18,7 +18,6 @@ export const signIn = {
     resendCountdown: 'Send again in {{time}}',
     resend: 'Send again',
     resent: 'We sent you a new code.',
-    changeEmail: 'Change e-mail',
     submit: 'Sign in',
   },
 } as const;

@@ -89,7 +89,5 @@ export const acknowledgement: Translation['acknowledgement'] = {
         'Vous reviendrez aux dossiers du titulaire du compte. Si ce téléphone n’est pas le vôtre, rendez-le d’abord.',
       owner: 'Votre saisie n’a pas été enregistrée.',
     },
-    confirm: 'Quitter',
-    cancel: 'Rester',
   },
 };

@@ -9,6 +9,8 @@ export const common: Translation['common'] = {
   delete: 'Supprimer',
   remove: 'Retirer',
   share: 'Partager',
+  leave: 'Quitter',
+  stay: 'Rester',
   details: 'Détails',
   optional: 'Facultatif',
   showFile: 'Voir le dossier',

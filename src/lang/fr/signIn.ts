@@ -20,7 +20,6 @@ export const signIn: Translation['signIn'] = {
     resendCountdown: 'Renvoyer dans {{time}}',
     resend: 'Renvoyer',
     resent: 'Nous vous avons envoyé un nouveau code.',
-    changeEmail: 'Changer d’e-mail',
     submit: 'Se connecter',
   },
 };

@@ -74,8 +74,8 @@ export function AcknowledgementFlow({ file, signer, onExit }: AcknowledgementFlo
       (await presentation.confirm({
         title: t('acknowledgement.leave.title'),
         message: t(`acknowledgement.leave.messages.${signer}`),
-        confirmLabel: t('acknowledgement.leave.confirm'),
-        cancelLabel: t('acknowledgement.leave.cancel'),
+        confirmLabel: t('common.leave'),
+        cancelLabel: t('common.stay'),
         isDestructive: true,
       }));
     if (isConfirmed) onExit();

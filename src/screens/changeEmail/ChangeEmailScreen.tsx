@@ -46,8 +46,8 @@ export function ChangeEmailScreen() {
   const allowLeaving = useLeaveConfirmation(formState.isDirty, {
     title: t('account.email.discard.title'),
     message: t('account.email.discard.message', { email: currentEmail }),
-    confirmLabel: t('account.email.discard.confirm'),
-    cancelLabel: t('account.email.discard.cancel'),
+    confirmLabel: t('common.leave'),
+    cancelLabel: t('common.stay'),
   });
 
   const submitAddress = handleSubmit(async ({ email }) => {

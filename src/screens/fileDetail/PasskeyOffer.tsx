@@ -30,7 +30,7 @@ function OfferNotice({ onAnswer }: { onAnswer(): Promise<void> }) {
       message={t('account.passkeys.offer.message')}
       actions={[
         { label: t('account.passkeys.add'), onPress: addPasskey },
-        { label: t('account.passkeys.offer.decline'), onPress: onAnswer },
+        { label: t('newFile.location.decline'), onPress: onAnswer },
       ]}
     />
   );

@@ -26,7 +26,7 @@ export function PasskeyRow({ passkey, isDisabled }: { passkey: Passkey; isDisabl
     const isConfirmed = await presentation.confirm({
       title: t('account.passkeys.removal.title'),
       message: t('account.passkeys.removal.message'),
-      confirmLabel: t('account.passkeys.removal.confirm'),
+      confirmLabel: t('common.remove'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
