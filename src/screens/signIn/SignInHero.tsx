@@ -44,9 +44,11 @@ export function SignInHero({ noticeCount, hasPasskeyButton }: { noticeCount: num
       <AppText role="heading" variant="largeTitle" align="center">
         {t('signIn.appName')}
       </AppText>
-      <AppText color="textSecondary" align="center" style={styles.tagline}>
-        {t('signIn.tagline')}
-      </AppText>
+      {availableHeight >= 0 && (
+        <AppText color="textSecondary" align="center" style={styles.tagline}>
+          {t('signIn.tagline')}
+        </AppText>
+      )}
     </View>
   );
 }
