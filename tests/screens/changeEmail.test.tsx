@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { findButton, pressButton } from '../support/queries';
+import { findButton, pressButton, typeText } from '../support/queries';
 import { renderApp, waitForPathname } from '../support/renderApp';
 import { createEmail, getSignInCode } from '../support/testApi';
 
@@ -11,7 +11,7 @@ async function renderChangeEmail() {
 }
 
 async function submitAddress(email: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('New e-mail'), email);
+  await typeText('New e-mail', email);
   await pressButton('Send code');
 }
 

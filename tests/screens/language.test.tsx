@@ -1,10 +1,10 @@
 import { getLocales, type Locale } from 'expo-localization';
 import keyValueStore from 'expo-sqlite/kv-store';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { i18n } from '@/lang';
 
-import { pressButton } from '../support/queries';
+import { findButton, pressButton, pressOption } from '../support/queries';
 import { renderApp, renderSignedOutApp } from '../support/renderApp';
 import { getServerFile, listServerFiles } from '../support/testApi';
 import { runCleanUps } from '../support/testPhone';
@@ -15,10 +15,6 @@ const [defaultLocale] = getLocales();
 function setSystemLanguage(languageTag: string): void {
   const locale: Locale = { ...defaultLocale, languageTag, languageCode: languageTag.slice(0, 2) };
   jest.mocked(getLocales).mockReturnValue([locale]);
-}
-
-async function chooseLanguage(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 beforeEach(async () => {
@@ -35,20 +31,20 @@ it.each([
 
   await renderSignedOutApp();
 
-  expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  expect(await findButton(expectedLabel)).toBeOnTheScreen();
 });
 
 it('applies the chosen language at once', async () => {
   await renderApp(async () => '/settings');
 
-  await chooseLanguage('Deutsch');
+  await pressOption('radio', 'Deutsch');
 
-  expect(await screen.findByRole('button', { name: 'Abmelden' })).toBeOnTheScreen();
+  expect(await findButton('Abmelden')).toBeOnTheScreen();
 });
 
 it('starts the next launch in the chosen language', async () => {
   await renderApp(async () => '/settings');
-  await chooseLanguage('Français');
+  await pressOption('radio', 'Français');
   await runCleanUps();
   await i18n.changeLanguage('en');
 

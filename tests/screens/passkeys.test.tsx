@@ -4,7 +4,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { AppError } from '@/inspection/AppError';
 import type { Passkeys } from '@/services/types';
 
-import { findButton, pressButton } from '../support/queries';
+import { findButton, findHeading, pressButton } from '../support/queries';
 import { renderApp, renderAppOnPhone, renderSignedOutApp } from '../support/renderApp';
 import { createPhone } from '../support/testPhone';
 import { createSealedFile } from '../support/workspaces';
@@ -117,7 +117,7 @@ describe('offer', () => {
 
     act(() => router.push(`/files/${secondFileId}/seal`));
     await pressButton('Done');
-    await screen.findByRole('heading', { name: 'Second file' });
+    await findHeading('Second file');
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
