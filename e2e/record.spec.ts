@@ -132,7 +132,7 @@ test('an offline return shows the new scratch and the distance', async ({ page, 
     await takePhotos(page, 1);
     await saveItemDetails(page, { 'Odometer reading': '38 412' });
     await skipRemainingItems(page);
-    await tapButton(page, /^Plate, model and parties/);
+    await tapButton(page, /^Vehicle and parties/);
     await fillField(page, 'Plate and model', 'AB-123-CD, blue hatchback');
     await fillField(page, 'Name of party 2', 'Example Car Hire');
     await tapButton(page, 'Save');

@@ -14,7 +14,7 @@ export const record = {
     serialNumber: 'Serial number {{serialNumber}}',
   },
   section: {
-    detailsPrompt: { home: 'Address and parties', vehicle: 'Plate, model and parties' },
+    detailsPrompt: { home: 'Address and parties', vehicle: 'Vehicle and parties' },
     add: 'Add',
     added: 'Added',
     recorded_one: '{{count}} recorded',
