@@ -1,7 +1,10 @@
 import bathroom from '../../scenes/bathroom.jpg';
 import carDashboard from '../../scenes/car-dashboard.jpg';
+import carRear from '../../scenes/car-rear.jpg';
+import carRightSide from '../../scenes/car-right-side.jpg';
 import carSide from '../../scenes/car-side.jpg';
 import carWheel from '../../scenes/car-wheel.jpg';
+import carWindscreen from '../../scenes/car-windscreen.jpg';
 import electricityMeterMoveOut from '../../scenes/electricity-meter-move-out.jpg';
 import electricityMeter from '../../scenes/electricity-meter.jpg';
 import entranceDoor from '../../scenes/entrance-door.jpg';
@@ -17,8 +20,11 @@ import type { SceneName } from './selectScene';
 export const SCENE_ASSETS: Record<SceneName, number> = {
   bathroom,
   'car-dashboard': carDashboard,
+  'car-rear': carRear,
+  'car-right-side': carRightSide,
   'car-side': carSide,
   'car-wheel': carWheel,
+  'car-windscreen': carWindscreen,
   'electricity-meter': electricityMeter,
   'electricity-meter-move-out': electricityMeterMoveOut,
   'entrance-door': entranceDoor,
