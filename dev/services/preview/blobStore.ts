@@ -36,7 +36,7 @@ export async function openBlobStore(): Promise<BlobStore> {
     },
     async delete(path) {
       await cache.delete(toCacheKey(path));
-      URL.revokeObjectURL(entries.get(path)?.uri ?? '');
+      // The URI is not revoked: a lazy <img> on a hidden screen requests it only when that screen is shown.
       entries.delete(path);
     },
   };
