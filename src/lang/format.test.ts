@@ -1,5 +1,5 @@
 import { i18n } from '.';
-import { formatByteCount, formatDate, formatDecimal, formatDeviceTime, formatServerTime } from './format';
+import { formatByteCount, formatDate, formatDecimal, formatDeviceTime, formatServerTime, joinDetails } from './format';
 
 afterEach(() => i18n.changeLanguage('en'));
 
@@ -54,5 +54,15 @@ describe('formatByteCount', () => {
     [10_000_000_000, '10 GB'],
   ])('formats %d bytes as %s', (byteCount, expected) => {
     expect(formatByteCount(byteCount)).toBe(expected);
+  });
+});
+
+describe('joinDetails', () => {
+  it('leaves out absent details', () => {
+    expect(joinDetails(['Flat 3B', null, '', '4 photos'])).toBe('Flat 3B · 4 photos');
+  });
+
+  it('isolates right-to-left text from the next detail', () => {
+    expect(joinDetails(['شقة', '4 photos'])).toBe('\u2068شقة\u2069 · 4 photos');
   });
 });

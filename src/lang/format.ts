@@ -8,6 +8,8 @@ import { i18n } from '.';
 dayjs.extend(utc);
 
 const UTC_OFFSET_PATTERN = /([+-])(\d{2}):(\d{2})$/;
+// Hebrew, Arabic and their neighbouring blocks, and their presentation forms.
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 function formatCalendarDate(time: Dayjs): string {
   return time.locale(i18n.language).format(i18n.language === 'de' ? 'D. MMM YYYY' : 'D MMM YYYY');
@@ -65,7 +67,12 @@ export function formatByteCount(byteCount: number): string {
   return i18n.t('common.byteCount.kilobytes', { value: formatMagnitude(byteCount / 1e3) });
 }
 
+/** Wraps right-to-left text in a Unicode bidi isolate, so that it does not reorder a number that follows it. */
+function isolateDirection(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text;
+}
+
 /** Joins independent facts into one line, leaving out the absent ones: "18 photos · 12 Jan 2026". */
 export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.flatMap((detail) => (detail ? isolateDirection(detail) : [])).join(' · ');
 }
