@@ -20,6 +20,8 @@ export function usePhotoActions(file: InspectionFile, photo: Photo) {
 
     reupload: () => runEdit((edits) => edits.retryUpload(photo.id)),
 
+    chooseOtherItem: () => router.navigate(`/files/${file.id}/checklist`),
+
     /** Asks first, and resolves to whether the photo was deleted. */
     async deletePhoto(): Promise<boolean> {
       const isLastOfItem = file.photos.every((other) => other.itemId !== photo.itemId || other.id === photo.id);

@@ -2,7 +2,6 @@ import type { FailureReason, Photo } from './types';
 
 // The same bytes would be refused again, or no longer exist.
 const UNRECOVERABLE_REASONS = new Set<FailureReason | null>([
-  'item_not_found',
   'not_jpeg',
   'original_corrupt',
   'original_missing',
@@ -14,16 +13,13 @@ const UNRECOVERABLE_REASONS = new Set<FailureReason | null>([
 ]);
 
 // A new photo of the same item would be refused too.
-const RETAKE_BLOCKING_REASONS = new Set<FailureReason | null>([
-  'item_not_found',
-  'storage_quota_exceeded',
-  'too_many_photos',
-]);
+const RETAKE_BLOCKING_REASONS = new Set<FailureReason | null>(['storage_quota_exceeded', 'too_many_photos']);
 
-export type UploadRemedy = 'retake' | 'reupload' | 'deletePhoto';
+export type UploadRemedy = 'retake' | 'reupload' | 'chooseOtherItem' | 'deletePhoto';
 
 /** Returns what can help a photo whose upload failed, best first. `refusalReason` is null for a mismatch. */
 export function getUploadRemedies({ refusalReason }: Pick<Photo, 'refusalReason'>): UploadRemedy[] {
+  if (refusalReason === 'item_not_found') return ['chooseOtherItem', 'deletePhoto'];
   const remedies: UploadRemedy[] = [];
   if (!RETAKE_BLOCKING_REASONS.has(refusalReason)) remedies.push('retake');
   if (!UNRECOVERABLE_REASONS.has(refusalReason)) remedies.push('reupload');

@@ -43,6 +43,7 @@ export const fileDetail: Translation['fileDetail'] = {
     refusedTitle: 'Foto „{{label}}“ nicht hochgeladen',
     retake: 'Wiederholen',
     reupload: 'Original erneut senden',
+    chooseOtherItem: 'Anderen Prüfpunkt wählen',
     deletePhoto: 'Foto löschen',
     others_one: '{{count}} weiteres Foto ist nicht geprüft',
     others_other: '{{count}} weitere Fotos sind nicht geprüft',

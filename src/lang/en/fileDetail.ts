@@ -47,6 +47,7 @@ export const fileDetail = {
     refusedTitle: '{{label}} photo was not uploaded',
     retake: 'Retake',
     reupload: 'Re-upload original',
+    chooseOtherItem: 'Choose another item',
     deletePhoto: 'Delete photo',
     others_one: '{{count}} more photo was not verified',
     others_other: '{{count}} more photos were not verified',

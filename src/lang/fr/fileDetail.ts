@@ -43,6 +43,7 @@ export const fileDetail: Translation['fileDetail'] = {
     refusedTitle: 'Photo « {{label}} » non envoyée',
     retake: 'Reprendre',
     reupload: 'Renvoyer l’original',
+    chooseOtherItem: 'Choisir un autre élément',
     deletePhoto: 'Supprimer la photo',
     others_one: '{{count}} autre photo n’a pas été vérifiée',
     others_other: '{{count}} autres photos n’ont pas été vérifiées',
