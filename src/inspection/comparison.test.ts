@@ -1,4 +1,4 @@
-import { compareItems, selectDifferences } from './comparison';
+import { compareItems, selectDifferences, hasReadingDecreased } from './comparison';
 import type { BaselineItem, Item, Reading } from './types';
 
 const ENTRIES = { zone: 'Hall', label: 'Walls', state: 'done', skipReason: null, condition: null, note: null } as const;
@@ -82,4 +82,18 @@ it('lists a change of condition before a reading', () => {
   ]);
 
   expect(selectDifferences(comparisons).map(({ subject }) => subject.id)).toEqual(['scuff', 'meter']);
+});
+
+describe('hasReadingDecreased', () => {
+  it.each([
+    ['dashboard.odometer', '49', true],
+    ['dashboard.odometer', '50', false],
+    ['meter.water', '49.9', true],
+    ['meter.water', '51', false],
+    ['dashboard.fuel', '49', false],
+  ])('for %s from 50 to %s is %s', (templateKey, value, expected) => {
+    const reading = { value: '50', unit: '', serialNumber: null };
+
+    expect(hasReadingDecreased({ reading }, { templateKey, reading: { ...reading, value } })).toBe(expected);
+  });
 });

@@ -1,4 +1,4 @@
-import { subtractReadings } from './readings';
+import { getReadingSpecification, subtractReadings } from './readings';
 import type { Baseline, BaselineItem, Item, Reading } from './types';
 
 /** An item beside its baseline. Differences come only from what the user entered, by the rules of the PDF report. */
@@ -37,6 +37,16 @@ function compareItem(before: BaselineItem | null, after: Item | null, subject: B
   const isMeterReplaced = hasOtherSerialNumber(before?.reading, after?.reading);
   const isDifferent = hasOtherCondition(before, after) || readingDifference !== null || isMeterReplaced;
   return { before, after, subject, readingDifference, isMeterReplaced, isDifferent };
+}
+
+/** A meter or an odometer only counts up, so a lower reading is probably mistyped. */
+export function hasReadingDecreased(
+  before: Pick<BaselineItem, 'reading'> | undefined,
+  after: Pick<Item, 'reading' | 'templateKey'>,
+): boolean {
+  const kind = getReadingSpecification(after.templateKey)?.kind;
+  if (kind !== 'meter' && kind !== 'odometer') return false;
+  return Number(computeReadingDifference(before?.reading, after.reading)) < 0;
 }
 
 /** Returns the later file's items in checklist order, then those that only the baseline has. */

@@ -92,6 +92,15 @@ describe('Details', () => {
     await pressButton('Save');
   }
 
+  it('is offered for the reading once a meter has a photo', async () => {
+    await renderFileRoute('capture');
+    await pressButton('Take photo');
+
+    await pressButton('Enter the reading');
+
+    expect(await screen.findByLabelText('Meter reading')).toBeOnTheScreen();
+  });
+
   it('stores the chosen meaning of an ambiguous reading', async () => {
     const { readStoredItem } = await renderFileRoute('capture');
     await submitReading('Meter reading', '4.821');

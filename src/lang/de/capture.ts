@@ -113,6 +113,13 @@ export const capture: Translation['capture'] = {
       odometer: 'Geben Sie den Kilometerstand ein, z. B. 48210.',
       level: 'Geben Sie einen Prozentwert von 0 bis 100 ein.',
     },
+    prompts: {
+      meter: 'Zählerstand eingeben',
+      count: 'Anzahl der Schlüssel eingeben',
+      odometer: 'Kilometerstand eingeben',
+      level: 'Füllstand eingeben',
+    },
+    decreased: 'Stand prüfen: niedriger als zuvor',
     ambiguous: 'Kommazahl oder ganze Zahl? Wählen Sie, was Sie meinen.',
     unit: 'Einheit',
     serialNumber: 'Zählernummer (optional)',

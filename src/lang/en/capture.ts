@@ -109,6 +109,13 @@ export const capture = {
       odometer: 'Enter the number on the odometer, like 48210.',
       level: 'Enter a percentage from 0 to 100.',
     },
+    prompts: {
+      meter: 'Enter the reading',
+      count: 'Enter the number of keys',
+      odometer: 'Enter the mileage',
+      level: 'Enter the level',
+    },
+    decreased: 'Check the reading: lower than before',
     ambiguous: 'With decimals, or a whole number? Choose what you mean.',
     unit: 'Unit',
     serialNumber: 'Serial number (optional)',

@@ -113,6 +113,13 @@ export const capture: Translation['capture'] = {
       odometer: 'Saisissez le kilométrage, par exemple 48210.',
       level: 'Saisissez un pourcentage de 0 à 100.',
     },
+    prompts: {
+      meter: 'Saisir le relevé',
+      count: 'Saisir le nombre de clés',
+      odometer: 'Saisir le kilométrage',
+      level: 'Saisir le niveau',
+    },
+    decreased: 'Vérifier le relevé : il a baissé',
     ambiguous: 'Nombre décimal ou entier ? Choisissez la bonne valeur.',
     unit: 'Unité',
     serialNumber: 'Numéro de compteur (facultatif)',

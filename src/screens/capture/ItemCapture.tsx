@@ -18,6 +18,7 @@ import { HintBand } from './HintBand';
 import { ItemDetailsSheet } from './ItemDetailsSheet';
 import { ItemPhotoStack } from './ItemPhotoStack';
 import { NextItemButton } from './NextItemButton';
+import { ReadingPrompt } from './ReadingPrompt';
 import { SkipSheet } from './SkipSheet';
 import { useHardwareBack } from './useHardwareBack';
 import { useItemExit } from './useItemExit';
@@ -71,6 +72,7 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
 
   useHardwareBack(closeCapture);
 
+  const openDetails = () => setOpenSheet('details');
   const closeSheet = () => setOpenSheet(null);
   return (
     <>
@@ -89,7 +91,14 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
         }
         band={
           item.state === 'done' ? (
-            <ConditionBand key={item.id} condition={item.condition} onSave={(condition) => updateItem({ condition })} />
+            <>
+              <ReadingPrompt file={file} item={item} onPress={openDetails} />
+              <ConditionBand
+                key={item.id}
+                condition={item.condition}
+                onSave={(condition) => updateItem({ condition })}
+              />
+            </>
           ) : (
             <HintBand file={file} item={item} />
           )
@@ -101,7 +110,7 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
             isSkipped={item.state === 'skipped'}
             onToggleSkip={toggleSkip}
             onAddExtra={onAddExtra}
-            onOpenDetails={() => setOpenSheet('details')}
+            onOpenDetails={openDetails}
           />
         }
         onShutter={() => shutter.fireShutter(item)}
