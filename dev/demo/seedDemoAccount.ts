@@ -36,7 +36,7 @@ async function isStoredTokenValid(api: StandInApi, tokenPath: string): Promise<b
 }
 
 /**
- * Fills the demo account unless it has files. It keeps its session token in `dataDirectory` to recognize the account
+ * Fills the demo account once. It keeps its session token in `dataDirectory` to recognize the account
  * at the next start, because signing in each time would use up the address's 5 codes an hour.
  */
 export async function seedDemoAccount(apiUrl: string, dataDirectory: string): Promise<void> {
@@ -44,9 +44,10 @@ export async function seedDemoAccount(apiUrl: string, dataDirectory: string): Pr
   const tokenPath = path.join(dataDirectory, 'demo-token');
   if (await isStoredTokenValid(api, tokenPath)) return;
 
+  // An account that is there without the token was seeded only in part, or has its photos in another data directory.
+  await (await api.signIn(DEMO_EMAIL)).client.delete('/account');
   const account = await api.signIn(DEMO_EMAIL);
-  const { data: page } = await account.client.get<{ files: unknown[] }>('/files');
-  if (page.files.length === 0) await addDemoFiles(account);
+  await addDemoFiles(account);
   await mkdir(dataDirectory, { recursive: true });
   await writeFile(tokenPath, account.token);
 }
