@@ -57,6 +57,8 @@ test('files and settings', async ({ page, demoFiles, t, saveScreen }) => {
     ['delete-account', t('settings.deleteAccount.losses')],
     ['sealed-files', t('settings.sealedFiles.subtitle')],
     ['credits', t('seal.restore')],
+    ['passkeys', t('account.passkeys.title')],
+    ['change-email', t('signIn.sendCode')],
     ['about', t('settings.about.stepsTitle')],
     ['faq', t('settings.faq.title')],
     ['privacy', t('settings.privacy.title')],
