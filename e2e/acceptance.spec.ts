@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import type { FileDetail } from '@/api/generated/types.gen';
 import type { Credit } from '@/inspection/types';
 
-import type { TestAccount } from '../tests/support/standInApi';
+import type { TestAccount } from '../dev/server/standInApi';
 import {
   createFile,
   createReadyFile,

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import type { StandInApi } from '../tests/support/standInApi';
+import type { StandInApi } from '../dev/server/standInApi';
 import { tapButton } from './support/appSteps';
 import { expect, test } from './support/fixtures';
 

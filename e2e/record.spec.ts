@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { FileDetail } from '@/api/generated/types.gen';
 
-import type { TestAccount } from '../tests/support/standInApi';
+import type { TestAccount } from '../dev/server/standInApi';
 import { createFile, getText, payAndSeal, skipRemainingItems, takePhotos, tapButton } from './support/appSteps';
 import { expect, test } from './support/fixtures';
 import {

@@ -12,8 +12,8 @@ import { formatDeviceTimestamp } from '@/inspection/time';
 import type { ItemFields, Product } from '@/inspection/types';
 import type { NewAcknowledgement } from '@/sync/edits';
 
-import type { TestAccount } from '../../tests/support/standInApi';
 import { ROOT_DIRECTORY } from '../scripts/environment';
+import type { TestAccount } from '../server/standInApi';
 import type { SceneName } from '../services/camera/selectScene';
 
 const SECONDS_PER_ITEM = 45;

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { buildFollowUpFile } from '@/inspection/followUp';
 
-import { createStandInApi, type StandInApi, type TestAccount } from '../../tests/support/standInApi';
+import { createStandInApi, type StandInApi, type TestAccount } from '../server/standInApi';
 import { createDemoApi } from './demoApi';
 import {
   CAR_FILE,

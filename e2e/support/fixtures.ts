@@ -1,6 +1,6 @@
 import { test as base, type BrowserContext, expect } from '@playwright/test';
 
-import { createStandInApi, type StandInApi, type TestAccount } from '../../tests/support/standInApi';
+import { createStandInApi, type StandInApi, type TestAccount } from '../../dev/server/standInApi';
 import { type StandInServer, startStandInServer } from '../../tests/support/standInServer';
 import { createDevice, type Device } from './device';
 

@@ -9,7 +9,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { Seal } from '@/api/generated/types.gen';
 
 import { PYTHON_PATH, ROOT_DIRECTORY } from '../../dev/scripts/environment';
-import { createStandInApi, type StandInApi, type TestAccount } from '../../tests/support/standInApi';
+import { createStandInApi, type StandInApi, type TestAccount } from '../../dev/server/standInApi';
 import { expect, test as base } from '../support/fixtures';
 
 export const TITLE = 'Flat 3B <img src=x> move-in';

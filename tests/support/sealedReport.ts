@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createDemoApi, type Handover } from '../../dev/demo/demoApi';
 import { CAR_FILE } from '../../dev/demo/handovers';
-import type { StandInApi, TestAccount } from './standInApi';
+import type { StandInApi, TestAccount } from '../../dev/server/standInApi';
 
 const POLL_INTERVAL_MS = 200;
 

@@ -6,9 +6,9 @@ import type { FileDetail, FileSummary } from '@/api/generated/types.gen';
 import type { Product } from '@/inspection/types';
 import type { StoredSession, StoreReceipt } from '@/services/types';
 
-import { createStandInApi } from './standInApi';
+import { createStandInApi } from '../../dev/server/standInApi';
 
-export { createEmail } from './standInApi';
+export { createEmail } from '../../dev/server/standInApi';
 
 export const API_URL = process.env.API_URL ?? '';
 
