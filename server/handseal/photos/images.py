@@ -1,7 +1,9 @@
 """Reduced copies of a photo, for the app's grids and for the report."""
 
 import struct
+from contextlib import nullcontext
 from io import BytesIO
+from threading import Lock
 
 from PIL import ExifTags, Image, ImageCms
 from PIL.JpegImagePlugin import JpegImageFile
@@ -14,6 +16,11 @@ JPEG_QUALITY = 70
 
 # libjpeg holds every coefficient of a progressive JPEG in memory, 2 bytes a sample, at any output scale.
 MAX_PROGRESSIVE_SAMPLE_COUNT = 200_000_000
+PROGRESSIVE_DECODING_LOCK = Lock()
+
+# libjpeg decodes at 1/2, 1/4 or 1/8 scale. Half of a 12-megapixel photo is just under LARGE_SIDE, and accepting that
+# size is three times as fast as decoding all of it.
+MIN_SIZE_RATIO = 0.97
 
 SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB"))
 
@@ -52,14 +59,21 @@ def create_rendition(original: bytes, max_side: int) -> bytes:
 
 
 def decode_reduced(source: JpegImageFile, max_side: int) -> Image.Image:
+    is_progressive = source.info.get("progressive")
     sample_count = source.width * source.height * len(source.getbands())
-    if source.info.get("progressive") and sample_count > MAX_PROGRESSIVE_SAMPLE_COUNT:
+    if is_progressive and sample_count > MAX_PROGRESSIVE_SAMPLE_COUNT:
         raise ValueError(f"progressive sample_count={sample_count} exceeds {MAX_PROGRESSIVE_SAMPLE_COUNT}")
 
-    scale = min(1, max_side / max(source.size))
-    size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))
-    source.draft(None, size)
-    return source.resize(size, Image.Resampling.BICUBIC)
+    source.draft(None, fit_size(source.size, max_side * MIN_SIZE_RATIO))
+    with PROGRESSIVE_DECODING_LOCK if is_progressive else nullcontext():
+        source.load()
+    return source.resize(fit_size(source.size, max_side), Image.Resampling.BICUBIC)
+
+
+def fit_size(size: tuple[int, int], max_side: float) -> tuple[int, int]:
+    width, height = size
+    scale = min(1, max_side / max(size))
+    return max(1, round(width * scale)), max(1, round(height * scale))
 
 
 def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:

@@ -1,5 +1,7 @@
+import gc
 import hashlib
-from contextlib import closing
+from collections.abc import Iterator
+from contextlib import closing, contextmanager
 from datetime import timedelta
 
 from sqlmodel import delete, update
@@ -24,6 +26,17 @@ ATTEMPT_TIMEOUT = timedelta(minutes=5)
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (2, 10, 60, 300, 3_600)]
 
 
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """Layout keeps nearly every object that it allocates, so collecting before the report is stored only delays it."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@pause_garbage_collection()
 def create_pending_report(context: Context, file_ref: FileRef) -> None:
     attempt_count = claim_attempt(context, file_ref)
     if attempt_count is None:

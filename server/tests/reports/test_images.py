@@ -5,7 +5,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
-from handseal.photos.images import PREVIEW_SIDE, UndecodableImageError, create_rendition
+from handseal.photos.images import LARGE_SIDE, PREVIEW_SIDE, UndecodableImageError, create_rendition
 from tests.support.jpegs import declare_size, encode_image
 
 RED, GREEN, BLUE, WHITE = (255, 0, 0), (0, 255, 0), (0, 0, 255), (255, 255, 255)
@@ -71,6 +71,11 @@ def test_rendition_is_upright(orientation):
 )
 def test_rendition_fits_max_side_at_the_original_aspect_ratio(size, expected_size):
     assert decode_rendition(encode_image(size)).size == expected_size
+
+
+@pytest.mark.parametrize(("size", "expected_size"), [((4032, 3024), (2016, 1512)), ((3600, 2700), (2048, 1536))])
+def test_large_rendition_is_the_half_size_only_within_3_percent_of_max_side(size, expected_size):
+    assert decode_rendition(encode_image(size), LARGE_SIDE).size == expected_size
 
 
 def test_rendition_has_no_metadata():

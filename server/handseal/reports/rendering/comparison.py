@@ -5,6 +5,7 @@ from decimal import Decimal
 from itertools import zip_longest
 
 from handseal.files.enums import Condition
+from handseal.photos.images import PREVIEW_SIDE, THUMBNAIL_SIDE
 from handseal.reports.rendering.content import PrintedItem, PrintedPhoto
 from handseal.seals.manifest import Baseline, BaselineItem, BaselinePhoto
 
@@ -40,6 +41,10 @@ class ItemComparison:
         # An item without a condition is not known to differ from a good one.
         is_condition_different = after_condition is not None and after_condition != (before_condition or Condition.GOOD)
         return is_condition_different or bool(self.reading_difference) or self.is_meter_replaced
+
+    @property
+    def baseline_max_side(self) -> int:
+        return PREVIEW_SIDE if self.is_different else THUMBNAIL_SIDE
 
     @property
     def photo_pairs(self) -> list[tuple[BaselinePhoto | None, PrintedPhoto | None]]:

@@ -1,30 +1,28 @@
 """Renders a sealed manifest as the PDF report."""
 
-import gc
 from base64 import b64encode
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime, timedelta
 from pathlib import Path
 from typing import TYPE_CHECKING
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
-from weasyprint import HTML  # type: ignore[import-untyped]
+from weasyprint import CSS, HTML  # type: ignore[import-untyped]
 
-from handseal.photos.images import PREVIEW_SIDE, THUMBNAIL_SIDE
 from handseal.reports.localization import Localizer
-from handseal.reports.rendering.comparison import compare_items
-from handseal.reports.rendering.content import arrange_items, group_by_zone, select_cover_photos
+from handseal.reports.rendering.comparison import ItemComparison, compare_items
+from handseal.reports.rendering.content import PrintedItem, arrange_items, group_by_zone, select_cover_photos
 from handseal.reports.rendering.graphics import draw_hash_ring, draw_qr_code
-from handseal.reports.rendering.resources import ImageLoader, ReportResources
+from handseal.reports.rendering.resources import ImageLoader, ImageRequest, ReportResources
 from handseal.seals.manifest import Manifest, SealStatement
 from handseal.verification.link import build_verification_link, build_verify_page_url
 
 if TYPE_CHECKING:
     from _typeshed import SupportsWrite
 
+TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
+STYLESHEETS = [CSS(TEMPLATE_DIRECTORY / f"{name}.css") for name in ("base", "cover", "photos", "sections")]
 TEMPLATES = Environment(
-    loader=FileSystemLoader(Path(__file__).parent / "templates"),
+    loader=FileSystemLoader(TEMPLATE_DIRECTORY),
     autoescape=True,
     undefined=StrictUndefined,
     trim_blocks=True,
@@ -47,8 +45,10 @@ def render_report(
     statement = SealStatement.model_validate_json(statement_bytes)
     utc_offset = datetime.fromisoformat(manifest.file.created_at).utcoffset()
     localizer = Localizer(manifest.file.language, utc_offset or timedelta())
-    resources = ReportResources(load_image)
     items = arrange_items(manifest)
+    comparisons = compare_items(manifest.baseline, items) if manifest.baseline else []
+    resources = ReportResources()
+    resources.load_images(load_image, list_image_requests(manifest, items, comparisons))
     verification_link = build_verification_link(public_url, statement_bytes, signature)
 
     html = TEMPLATES.get_template("report.html").render(
@@ -62,25 +62,28 @@ def render_report(
         items=items,
         zones=group_by_zone(items),
         cover_photos=select_cover_photos(items),
-        comparisons=compare_items(manifest.baseline, items) if manifest.baseline else [],
+        comparisons=comparisons,
         verification_link=verification_link,
         verify_page_url=build_verify_page_url(public_url),
-        qr_code=draw_qr_code(verification_link),
+        qr_code_url=resources.register_resource(draw_qr_code(verification_link), "image/png"),
         hash_ring_path=draw_hash_ring(statement.manifest_hash),
-        preview_side=PREVIEW_SIDE,
-        thumbnail_side=THUMBNAIL_SIDE,
     )
     # WeasyPrint fails an assertion on a PARAGRAPH SEPARATOR that follows a space, which pasted text can contain.
     html = html.replace("\N{PARAGRAPH SEPARATOR}", "\n")
-    with pause_garbage_collection():
-        HTML(string=html, url_fetcher=resources).write_pdf(output)
+    HTML(string=html, url_fetcher=resources).write_pdf(output, stylesheets=STYLESHEETS)
 
 
-@contextmanager
-def pause_garbage_collection() -> Iterator[None]:
-    """Layout keeps nearly every object that it allocates, so collecting meanwhile costs time and frees little."""
-    gc.disable()
-    try:
-        yield
-    finally:
-        gc.enable()
+def list_image_requests(
+    manifest: Manifest, items: list[PrintedItem], comparisons: list[ItemComparison]
+) -> list[ImageRequest]:
+    requests = [
+        ImageRequest(manifest.file.id, photo.record.id, photo.max_side) for item in items for photo in item.photos
+    ]
+    if manifest.baseline:
+        requests += [
+            ImageRequest(manifest.baseline.file_id, photo.id, comparison.baseline_max_side)
+            for comparison in comparisons
+            for photo, _ in comparison.photo_pairs
+            if photo
+        ]
+    return requests

@@ -1,8 +1,7 @@
-"""SVG path data for the QR code and for the ring around the seal mark."""
+"""The QR code, and the ring around the seal mark."""
 
 import math
-from dataclasses import dataclass
-from itertools import groupby
+from io import BytesIO
 
 from qrcode import ERROR_CORRECT_L, QRCode  # type: ignore[import-untyped]
 
@@ -12,26 +11,15 @@ TICK_MIN_LENGTH = 0.5
 TICK_LENGTH_PER_UNIT = 0.35
 
 
-@dataclass(frozen=True)
-class QrCodeDrawing:
-    module_count: int
-    path: str
-
-
-def draw_qr_code(text: str) -> QrCodeDrawing:
+def draw_qr_code(text: str) -> bytes:
+    """Return a PNG without a quiet zone."""
     # The link has about 570 characters. The lowest error correction keeps a module 3 pixels wide at 150 dpi.
-    code = QRCode(error_correction=ERROR_CORRECT_L, border=0)
+    # Base64 has no long runs for a mask to break up, so comparing the eight masks would only cost time.
+    code = QRCode(error_correction=ERROR_CORRECT_L, border=0, mask_pattern=0)
     code.add_data(text, optimize=0)
-    matrix = code.get_matrix()
-    rectangles = []
-    for y, row in enumerate(matrix):
-        x = 0
-        for is_dark, modules in groupby(row):
-            width = len(list(modules))
-            if is_dark:
-                rectangles.append(f"M{x} {y}h{width}v1h-{width}z")
-            x += width
-    return QrCodeDrawing(len(matrix), "".join(rectangles))
+    png = BytesIO()
+    code.make_image().save(png)
+    return png.getvalue()
 
 
 def draw_hash_ring(sha256: str) -> str:

@@ -1,6 +1,7 @@
 """The only resources that a report can load: its photos and its own artwork."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Collection
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from pathlib import Path
@@ -8,7 +9,13 @@ from pathlib import Path
 from PIL.JpegImagePlugin import JpegImageFile
 from weasyprint.urls import URLFetcher, URLFetcherResponse  # type: ignore[import-untyped]
 
-ASSET_PATHS_BY_URL = {f"asset:{path.name}": path for path in (Path(__file__).parent / "assets").glob("*.svg")}
+ARTWORK_BY_URL = {
+    f"asset:{path.name}": (path.read_bytes(), "image/svg+xml")
+    for path in (Path(__file__).parent / "assets").glob("*.svg")
+}
+
+# Each thread may hold an original while it decodes it.
+LOADING_THREAD_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -30,27 +37,29 @@ class ReportImage:
 
 
 class ReportResources(URLFetcher):  # type: ignore[misc]
-    def __init__(self, load_image: ImageLoader) -> None:
+    def __init__(self) -> None:
         super().__init__(fail_on_errors=True)
-        self.load_image = load_image
         self.images_by_request: dict[ImageRequest, ReportImage | None] = {}
-        self.jpegs_by_url: dict[str, bytes] = {}
+        self.resources_by_url = dict(ARTWORK_BY_URL)
+
+    def load_images(self, load_image: ImageLoader, requests: Collection[ImageRequest]) -> None:
+        with ThreadPoolExecutor(LOADING_THREAD_COUNT) as executor:
+            for request, jpeg in zip(requests, executor.map(load_image, requests), strict=True):
+                self.images_by_request[request] = None if jpeg is None else self.register_jpeg(jpeg)
 
     def get_image(self, file_id: str, photo_id: str, max_side: int) -> ReportImage | None:
-        """Load a rendition once, however often it is printed. None means that it is unavailable."""
-        request = ImageRequest(file_id, photo_id, max_side)
-        if request not in self.images_by_request:
-            jpeg = self.load_image(request)
-            self.images_by_request[request] = None if jpeg is None else self.register_jpeg(jpeg)
-        return self.images_by_request[request]
+        """None means that the rendition is unavailable."""
+        return self.images_by_request[ImageRequest(file_id, photo_id, max_side)]
 
     def register_jpeg(self, jpeg: bytes) -> ReportImage:
-        url = f"photo:{len(self.jpegs_by_url)}"
-        self.jpegs_by_url[url] = jpeg
         width, height = JpegImageFile(BytesIO(jpeg)).size
-        return ReportImage(url, is_landscape=width > height)
+        return ReportImage(self.register_resource(jpeg, "image/jpeg"), is_landscape=width > height)
+
+    def register_resource(self, content: bytes, media_type: str) -> str:
+        url = f"resource:{len(self.resources_by_url)}"
+        self.resources_by_url[url] = content, media_type
+        return url
 
     def fetch(self, url: str, headers: dict[str, str] | None = None) -> URLFetcherResponse:
-        if url in self.jpegs_by_url:
-            return URLFetcherResponse(url, self.jpegs_by_url[url], {"Content-Type": "image/jpeg"})
-        return URLFetcherResponse(url, ASSET_PATHS_BY_URL[url].read_bytes(), {"Content-Type": "image/svg+xml"})
+        content, media_type = self.resources_by_url[url]
+        return URLFetcherResponse(url, content, {"Content-Type": media_type})

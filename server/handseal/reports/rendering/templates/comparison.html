@@ -38,7 +38,7 @@
   </td>
 {% endmacro %}
 
-{% macro comparison_group(title, group, layout, baseline_side) %}
+{% macro comparison_group(title, group, layout) %}
   {% if group %}<h2 class="group-title">{{ title }} · {{ group | length }}</h2>{% endif %}
   {% for comparison in group %}
     {% for before_photo, after_photo in comparison.photo_pairs %}
@@ -46,7 +46,7 @@
       <article class="pair {{ layout }}">
         <h3>{{ comparison.after.record.zone }} · {{ comparison.after.record.label }}</h3>
         <table class="columns"><tr>
-          {% call side(before_photo, baseline.file_id, baseline_side, baseline.context, t('comparison.unavailable')) %}
+          {% call side(before_photo, baseline.file_id, comparison.baseline_max_side, baseline.context, t('comparison.unavailable')) %}
             {% if not comparison.before %}
               <p class="remark">{{ t('comparison.not_in_baseline') }}</p>
             {% elif is_first_pair %}
@@ -78,8 +78,8 @@
     {{ seal_card(file.title, seal) }}
   </tr></table>
   <p class="footnote">{{ t('comparison.baseline_hash') }} <span class="hash">{{ baseline.manifest_hash }}</span></p>
-  {{ comparison_group(t('comparison.different'), comparisons | selectattr("is_different") | list, "regular", preview_side) }}
-  {{ comparison_group(t('comparison.not_different'), comparisons | rejectattr("is_different") | list, "compact", thumbnail_side) }}
+  {{ comparison_group(t('comparison.different'), comparisons | selectattr("is_different") | list, "regular") }}
+  {{ comparison_group(t('comparison.not_different'), comparisons | rejectattr("is_different") | list, "compact") }}
   {% set omitted_count = baseline.items | length - comparisons | selectattr("before") | list | length %}
   <p class="footnote">
     {% if omitted_count > 0 %}{{ t('comparison.omitted', count=omitted_count) }}{% endif %}

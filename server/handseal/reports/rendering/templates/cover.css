@@ -16,7 +16,10 @@
   min-height: 176mm;
 }
 .cover > * {
+  flex: none;
   width: 180mm;
+  min-width: 0;
+  min-height: 0;
 }
 .cover h1 {
   margin-bottom: 1.5mm;
@@ -123,7 +126,8 @@
   text-align: center;
   color: var(--text-secondary);
 }
-.qr-code svg {
+.qr-code img {
+  image-rendering: pixelated;
   display: block;
   width: 44mm;
   height: 44mm;

@@ -37,14 +37,16 @@
   <div class="seal-facts">
     <p class="seal-date">{{ t('cover.sealed', date=localizer.format_date(seal.server_timestamp)) }}</p>
     <p class="strong">{{ t('cover.server_clock', time=localizer.format_time(seal.server_timestamp)) }}</p>
-    <p class="label">{{ localizer.format_utc_timestamp(seal.server_timestamp) }}</p>
+    {% if localizer.time_zone.utcoffset(None) %}
+      <p class="label">{{ localizer.format_utc_timestamp(seal.server_timestamp) }}</p>
+    {% endif %}
     <p class="label spaced">{{ t('cover.file_hash') }}</p>
     <p class="hash">{{ seal.manifest_hash }}</p>
     <p class="label spaced">{{ t('cover.seal', seal_id=seal.seal_id) }}</p>
     <p class="strong">{{ t('cover.algorithm') }}</p>
   </div>
   <a class="qr-code" href="{{ verification_link }}">
-    <svg viewBox="0 0 {{ qr_code.module_count }} {{ qr_code.module_count }}"><path d="{{ qr_code.path }}"/></svg>
+    <img src="{{ qr_code_url }}" alt="">
     {{ t('cover.scan') }}
   </a>
   <p class="seal-claim">{{ t('cover.claim') }} <a class="page-reference" href="#disclosure">{{ t('cover.see_page') }}</a>.</p>

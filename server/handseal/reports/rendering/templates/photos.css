@@ -26,7 +26,6 @@
 }
 
 .photo {
-  display: flow-root;
   margin-bottom: 8mm;
   break-inside: avoid;
 }
@@ -37,9 +36,17 @@
   margin-top: -4mm;
   break-after: avoid;
 }
+.photo-entries {
+  position: relative;
+}
 .photo .badge {
-  float: right;
-  margin: 3mm 0 0 3mm;
+  display: block;
+  position: absolute;
+  right: 0;
+  margin-top: 0.3mm;
+}
+.badge + h2 {
+  padding-right: 32mm;
 }
 .photo .bookmarked {
   bookmark-level: 2;
@@ -72,32 +79,34 @@
   margin: 0.6mm 0;
 }
 
+/* A caption moves up beside its frame with a negative margin. Beside a float, each line would be measured twice. */
+.portrait .frame {
+  height: 102.7mm;
+}
 .portrait .picture {
-  float: left;
   max-width: 77mm;
   max-height: 102.7mm;
 }
 .portrait .placeholder {
   width: 77mm;
-  height: 102mm;
+  height: 102.7mm;
   padding-top: 42mm;
 }
-.portrait > div {
-  margin-left: 82.5mm;
+.portrait .caption {
+  min-height: 102.7mm;
+  margin: -102.7mm 0 0 82.5mm;
 }
 
+.landscape .frame {
+  height: 81mm;
+}
 .landscape .picture {
-  float: left;
   max-width: 108mm;
   max-height: 81mm;
-  margin-bottom: 3mm;
 }
-.landscape .photo-entries,
-.landscape .photo-facts {
-  margin-left: 114mm;
-}
-.landscape .fingerprint {
-  clear: left;
+.landscape .caption {
+  min-height: 81mm;
+  margin: -81mm 0 0 114mm;
 }
 
 .large .picture {
@@ -105,18 +114,17 @@
   max-height: 160mm;
   margin: 0 auto 5mm;
 }
-.large .photo-facts {
-  float: right;
-  width: 66mm;
-  padding: 0;
-  border: 0;
-}
 .large .photo-entries {
   float: left;
   width: 106mm;
 }
+.large .photo-facts {
+  margin-left: 114mm;
+  padding: 0;
+  border: 0;
+}
 .large .fingerprint {
-  clear: both;
+  clear: left;
 }
 .large .hash,
 .landscape .hash {

@@ -1,5 +1,17 @@
 {% from "macros.html" import condition_badge, photo_range, picture, reading_value with context %}
 
+{# Labels are bare text with no trailing space, because each element and each space costs time for every photo. #}
+{% macro fact(label, value, class="value") %}{{ label }}<p class="{{ class }}">{{ value }}</p>{% endmacro %}
+
+{% macro position(location) -%}
+  {{ location.lat }}, {{ location.lng }}
+  {%- if location.accuracy_m %} (±{{ location.accuracy_m | float | round(0, "ceil") | int }} m){% endif %}
+{%- endmacro %}
+
+{% macro fingerprint(record) %}
+  <div class="fingerprint label">{{ fact(t('photo.fingerprint'), record.sha256, "hash") }}{{ record.archive_path }}</div>
+{% endmacro %}
+
 <section class="photos">
   {% for zone in zones if zone.photos %}
     {% set zone_photos = zone.photos %}
@@ -17,45 +29,28 @@
               <h1>{{ zone.name }}</h1>
             </header>
           {% endif %}
-          {{ picture(image, t('photo.unavailable')) }}
-          {# Labels are bare text, because each element costs the renderer time and memory for every photo. #}
-          <div class="photo-entries label">
-            {% if record.condition %}{{ condition_badge(record.condition) }}{% endif %}
-            {{ t('photo.position', number=photo.number, total=manifest.photos | length) }} · {{ record.zone }}
-            <h2 class="{{ 'bookmarked' if loop.first }}">{{ record.label }}</h2>
-            {% if record.reading and record.reading.value %}
-              {{ t('item.reading') }}
-              <p class="value">{{ reading_value(record.reading) }}</p>
-            {% endif %}
-            {% if record.reading and record.reading.serial_number %}
-              {{ t('photo.serial_number') }}
-              <p class="value">{{ record.reading.serial_number }}</p>
-            {% endif %}
-            {% if record.note and not is_note_long %}
-              {{ t('item.note') }}
-              <p class="value note">{{ record.note }}</p>
-            {% endif %}
+          <div class="frame">{{ picture(image, t('photo.unavailable')) }}</div>
+          <div class="caption label">
+            <div class="photo-entries">
+              <p>{{ t('photo.position', number=photo.number, total=manifest.photos | length) }} · {{ record.zone }}</p>
+              {% if record.condition %}{{ condition_badge(record.condition) }}{% endif %}
+              <h2 class="{{ 'bookmarked' if loop.first }}">{{ record.label }}</h2>
+              {% if record.reading and record.reading.value %}{{ fact(t('item.reading'), reading_value(record.reading)) }}{% endif %}
+              {% if record.reading and record.reading.serial_number %}{{ fact(t('photo.serial_number'), record.reading.serial_number) }}{% endif %}
+              {% if record.note and not is_note_long %}{{ fact(t('item.note'), record.note, "value note") }}{% endif %}
+            </div>
+            <div class="photo-facts">
+              {{ fact(t('photo.captured'), localizer.format_timestamp(photo.record.captured_at | parse_time)) }}
+              {{ fact(t('photo.received'), localizer.format_timestamp(photo.record.server_received_at)) }}
+              {% if location %}
+                {{ fact(t('photo.reported_location'), position(location)) }}
+              {% else %}
+                {{ fact(t('photo.location'), t('photo.no_location')) }}
+              {% endif %}
+            </div>
+            {% if layout == "portrait" %}{{ fingerprint(photo.record) }}{% endif %}
           </div>
-          <div class="photo-facts label">
-            {{ t('photo.captured') }}
-            <p class="value">{{ localizer.format_timestamp(photo.record.captured_at | parse_time) }}</p>
-            {{ t('photo.received') }}
-            <p class="value">{{ localizer.format_timestamp(photo.record.server_received_at) }}</p>
-            {{ t('photo.reported_location' if location else 'photo.location') }}
-            <p class="value">
-              {%- if location -%}
-                {{ location.lat }}, {{ location.lng }}
-                {%- if location.accuracy_m %} (±{{ location.accuracy_m | float | round(0, "ceil") | int }} m){% endif %}
-              {%- else -%}
-                {{ t('photo.no_location') }}
-              {%- endif -%}
-            </p>
-          </div>
-          <div class="fingerprint label">
-            {{ t('photo.fingerprint') }}
-            <p class="hash">{{ photo.record.sha256 }}</p>
-            {{ photo.record.archive_path }}
-          </div>
+          {% if layout != "portrait" %}{{ fingerprint(photo.record) }}{% endif %}
         </article>
         {% if is_note_long %}
           <p class="label long-note-label">{{ t('photo.note', number=photo.number) }}</p>

@@ -7,10 +7,6 @@
   <meta name="description" content="{{ t('report.name') }}">
   <meta name="dcterms.created" content="{{ seal.server_timestamp.isoformat(timespec='seconds') }}">
   <style>
-    {% include "base.css" %}
-    {% include "cover.css" %}
-    {% include "photos.css" %}
-    {% include "sections.css" %}
     @page {
       @bottom-left { content: "{{ t('report.file_hash') }} {{ seal.manifest_hash }}"; }
       @bottom-right { content: "{{ t('report.page') }} " counter(page) " {{ t('report.of') }} " counter(pages); }
