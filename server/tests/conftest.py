@@ -1,12 +1,9 @@
-import os
 from contextlib import contextmanager
 from unittest.mock import Mock, patch
-from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import make_url
 from sqlmodel import delete
 
 from handseal.accounts.models import UserRow
@@ -15,13 +12,12 @@ from handseal.errors import ServiceUnavailableError
 from handseal.passkeys.models import PasskeyChallengeRow
 from handseal.storage.models import ObjectDeletionRow
 from stand_in_server.app import create_stand_in_app, create_stand_in_settings
-from stand_in_server.database import drop_database, prepare_database
 from stand_in_server.faults import Faults
 from stand_in_server.stand_ins import StandIns
 from tests.support.api import sign_in
+from tests.support.database import create_temporary_database
 from tests.support.servers import ServerProcess, serve_in_thread
 
-DEFAULT_SERVER_URL = "mysql+pymysql://root@127.0.0.1:3306/"
 CONCURRENT_REQUEST_COUNT = 8
 PUBLIC_URL = "https://handseal.example.com"
 
@@ -32,11 +28,8 @@ hypothesis_settings.load_profile("seeded")
 @pytest.fixture(scope="session")
 def database_url():
     """A migrated database of this process's own. Tests share it, and `client` empties it after each."""
-    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_SERVER_URL)
-    url = server_url.set(database=f"handseal_test_{uuid4().hex}").render_as_string(hide_password=False)
-    prepare_database(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

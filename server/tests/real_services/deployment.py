@@ -1,27 +1,19 @@
 """Uses and inspects the running processes."""
 
 import json
-import re
 from contextlib import contextmanager
 from dataclasses import dataclass, field, replace
-from pathlib import Path
 
-import httpx
 from sqlalchemy import NullPool, create_engine
 from sqlmodel import Session
 from websockets.sync.client import connect
 
 from handseal.accounts.access import format_user_key_prefix
 from stand_in_server.usage import count_user_rows
-from tests.real_services.processes import Process
+from tests.real_services.backends import Mailpit
+from tests.real_services.processes import REQUEST_TIMEOUT_SECONDS, Process, create_client
 from tests.support.api import Account, generate_email, get_json
 from tests.support.servers import HOST
-
-TIMEOUT_SECONDS = 120
-
-
-def create_client(base_url):
-    return httpx.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False)
 
 
 def move_account(account, api):
@@ -30,7 +22,7 @@ def move_account(account, api):
 
 
 def receive_event(websocket):
-    return json.loads(websocket.recv(TIMEOUT_SECONDS))
+    return json.loads(websocket.recv(REQUEST_TIMEOUT_SECONDS))
 
 
 @contextmanager
@@ -41,14 +33,10 @@ def subscribe_to_events(account, api):
         yield websocket
 
 
-@dataclass
-class Mailpit:
-    url: str
-    smtp_port: int
-    authority_path: Path
-
-    def get_newest_message(self):
-        return get_json(create_client(self.url).get("/api/v1/message/latest"))
+def verify_code(api, email, code):
+    client = create_client(api.url)
+    result = get_json(client.post("/auth/verify", json={"email": email, "code": code}))
+    return Account(client, result["user"]["id"], email, result["token"])
 
 
 @dataclass
@@ -64,13 +52,12 @@ class Deployment:
 
     def sign_in(self):
         """Request the code from the second process, and return an account that uses the first."""
-        email, client = generate_email(), create_client(self.first_api.url)
+        email = generate_email()
         create_client(self.second_api.url).post("/auth/code", json={"email": email}).raise_for_status()
-        result = get_json(client.post("/auth/verify", json={"email": email, "code": self.read_code()}))
-        return Account(client, result["user"]["id"], email, result["token"])
+        return verify_code(self.first_api, email, self.read_code())
 
     def read_code(self):
-        code = re.search(r"\d{6}", self.mailpit.get_newest_message()["Text"])[0]
+        code = self.mailpit.read_code()
         self.used_codes.append(code)
         return code
 

@@ -1,4 +1,4 @@
-"""Programs that the tests start on loopback."""
+"""Programs that the tests and the benchmarks start on loopback."""
 
 import os
 import shutil
@@ -10,13 +10,13 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
-import pytest
 
 from tests.support.concurrency import wait_until
 from tests.support.servers import HOST, SERVER_DIRECTORY
 
 START_TIMEOUT_SECONDS = 180
 STOP_TIMEOUT_SECONDS = 30
+REQUEST_TIMEOUT_SECONDS = 120
 
 
 def find_free_port():
@@ -27,6 +27,10 @@ def find_free_port():
 def is_port_open(port):
     with socket.socket() as connection:
         return connection.connect_ex((HOST, port)) == 0
+
+
+def create_client(base_url):
+    return httpx.Client(base_url=base_url, timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False)
 
 
 def is_url_healthy(url):
@@ -58,7 +62,8 @@ class Process:
 def run_process(command, log_path, *, port=None, environment=None):
     """The process gets only `environment`, so that no variable of the caller can point it at another service."""
     if shutil.which(command[0]) is None:
-        pytest.exit(f"{command[0]} is not on PATH. Install minio-server, redis-server and mailpit from conda-forge.", 1)
+        message = f"{command[0]} is not on PATH. Install minio-server, redis-server and mailpit from conda-forge."
+        raise FileNotFoundError(message)
     with log_path.open("w") as log_file:
         popen = subprocess.Popen(
             [str(argument) for argument in command],
@@ -75,14 +80,6 @@ def run_process(command, log_path, *, port=None, environment=None):
             popen.wait(STOP_TIMEOUT_SECONDS)
         finally:
             popen.kill()
-
-
-@contextmanager
-def run_redis(port, directory):
-    command = ["redis-server", "--bind", HOST, "--port", port, "--dir", directory, "--save", ""]
-    with run_process(command, directory / "redis.log") as process:
-        process.wait_until_ready(lambda: is_port_open(port))
-        yield
 
 
 def run_api(environment, log_path):

@@ -8,7 +8,8 @@ from handseal.adapters.redis_event_bus import RedisEventBus
 from handseal.errors import ServiceUnavailableError
 from handseal.events.schemas import CreditsChanged
 from handseal.jobs.schemas import MaintenanceJob
-from tests.real_services.processes import find_free_port, run_redis
+from tests.real_services.backends import run_redis
+from tests.real_services.processes import find_free_port
 from tests.support.servers import HOST
 
 
