@@ -5,9 +5,11 @@ import { AppThemeProvider, DarkThemeProvider } from '@/contexts/ThemeContext';
 import type { TabDefinition } from '@/services/types';
 
 import { TAB_BAR_INSET, TabBar } from './TabBar';
+import { useNewFileHistoryFix } from './useNewFileHistoryFix';
 
 export function PreviewTabs({ tabs }: { tabs: TabDefinition[] }) {
   const insets = useSafeAreaInsets();
+  useNewFileHistoryFix();
   return (
     // As on iOS, a tab's bottom inset includes the floating bar.
     <SafeAreaInsetsContext value={{ ...insets, bottom: TAB_BAR_INSET }}>

@@ -8,6 +8,7 @@ import type { CodeRequest } from '@/hooks/useCodeSender';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
 import type { FailureReason } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
+import { navigateBack } from '@/services/navigation';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -16,7 +17,6 @@ import { CodeInput } from './CodeInput';
 import { LargeTitle } from './LargeTitle';
 import { ResendButton } from './ResendButton';
 import { Screen } from './Screen';
-import { ScreenHeader } from './ScreenHeader';
 
 const CODE_DIGIT_COUNT = 6;
 /** After any other failure the digits stay, so that the same code can be submitted again. */
@@ -27,8 +27,8 @@ interface CodeEntryProps extends CodeRequest {
   footnote?: string;
   onSubmit(code: string): Promise<void>;
   onResend(): Promise<void>;
-  /** Returns to the address. */
-  onBack(): void;
+  /** Returns to the address, if that is not on the previous screen. */
+  onBack?(): void;
 }
 
 /** The whole screen on which the user enters a code from an e-mail. */
@@ -66,7 +66,7 @@ export function CodeEntry({ email, resendTime, submitLabel, footnote, onSubmit, 
 
   return (
     <Screen
-      header={<ScreenHeader navigation="back" onNavigate={onBack} />}
+      header={{ navigation: 'back', onNavigate: onBack }}
       footer={
         <Button
           label={submitLabel}
@@ -98,7 +98,7 @@ export function CodeEntry({ email, resendTime, submitLabel, footnote, onSubmit, 
           isLoading={resend.isPending}
           onPress={() => resend.mutate()}
         />
-        <Button variant="text" label={t('account.email.title')} onPress={onBack} />
+        <Button variant="text" label={t('account.email.title')} onPress={onBack ?? navigateBack} />
       </View>
       {!!footnote && (
         <AppText variant="footnote" color="textSecondary">

@@ -1,9 +1,13 @@
+import { BlurView } from 'expo-blur';
 import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from 'expo-glass-effect';
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { use, type PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { IsInToolbarContext } from '@/services/presentation/ToolbarPill';
 import { sizes, type ColorToken } from '@/theme';
+
+const BLUR_INTENSITY = 30;
 
 const CONTROL_COLORS = {
   surface: { background: 'surface', foreground: 'textPrimary' },
@@ -28,12 +32,13 @@ interface ControlBackgroundProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The capsule of a small control: Liquid Glass where iOS has it, and a flat fill elsewhere. */
+/** The capsule of a small control: Liquid Glass where iOS has it, and a fill elsewhere. */
 export function ControlBackground({ variant, isDisabled, style, children }: ControlBackgroundProps) {
   const { colors, colorScheme } = useTheme();
   const isOverlay = variant === 'overlay';
   const background = isDisabled && variant === 'primary' ? 'surfaceStrong' : CONTROL_COLORS[variant].background;
 
+  if (use(IsInToolbarContext)) return <View style={[styles.capsule, style]}>{children}</View>;
   if ((isOverlay || variant === 'surface') && isLiquidGlassAvailable() && isGlassEffectAPIAvailable()) {
     return (
       <GlassView
@@ -43,6 +48,15 @@ export function ControlBackground({ variant, isDisabled, style, children }: Cont
       >
         {children}
       </GlassView>
+    );
+  }
+  if (isOverlay && Platform.OS === 'ios') {
+    return (
+      <BlurView tint="dark" intensity={BLUR_INTENSITY} style={[styles.capsule, styles.clipped, style]}>
+        {/* The blur alone is too light over a white wall for the label's contrast. */}
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.controlOverlay }]} />
+        {children}
+      </BlurView>
     );
   }
   return <View style={[styles.capsule, { backgroundColor: colors[background] }, style]}>{children}</View>;
@@ -57,4 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: sizes.touchTarget / 2,
   },
+  clipped: { overflow: 'hidden' },
 });

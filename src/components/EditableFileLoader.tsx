@@ -8,7 +8,6 @@ import type { InspectionFile } from '@/inspection/types';
 import { EmptyState } from './EmptyState';
 import { FileLoader } from './FileLoader';
 import { Screen } from './Screen';
-import { ScreenHeader } from './ScreenHeader';
 
 export function returnToFile(fileId: string): void {
   router.dismissTo(`/files/${fileId}`);
@@ -18,7 +17,7 @@ function LockedFileScreen({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
   const leaveScreen = () => returnToFile(file.id);
   return (
-    <Screen header={<ScreenHeader navigation="close" onNavigate={leaveScreen} />}>
+    <Screen header={{ navigation: 'close', onNavigate: leaveScreen }}>
       <EmptyState
         icon="lock-closed-outline"
         title={t(file.status === 'sealed' ? 'capture.locked.sealed' : 'capture.locked.sealing')}

@@ -9,7 +9,6 @@ import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 import { Screen } from './Screen';
-import { ScreenHeader } from './ScreenHeader';
 
 interface FileLoaderProps {
   fileId: string;
@@ -23,7 +22,7 @@ export function FileLoader({ fileId, children }: FileLoaderProps) {
   if (file) return children(file);
 
   return (
-    <Screen header={<ScreenHeader navigation="back" />}>
+    <Screen header={{ navigation: 'back' }}>
       {isPending && <LoadingState />}
       {isError && <ErrorState message={t('errors.readFailed')} onRetry={() => void refetch()} />}
       {!isPending && !isError && (

@@ -1,33 +1,31 @@
 import { useIsFocused } from 'expo-router';
+import { useHeaderHeight } from 'expo-router/react-navigation';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  useWindowDimensions,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/contexts/ThemeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIsDarkThemeForced, useTheme } from '@/contexts/ThemeContext';
 import { createStyles } from '@/hooks/createStyles';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
+import type { HeaderProps } from '@/services/types';
 import { spacing } from '@/theme';
 
 import { FormScrollView } from './FormScrollView';
+import { HeaderArea } from './HeaderArea';
+import { ScreenHeader } from './ScreenHeader';
 
-interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
-  header?: ReactNode;
+interface ScreenProps extends PropsWithChildren {
+  /** Describes the platform's header. */
+  header?: HeaderProps;
+  /** A header that the screen draws itself, instead of `header`. */
+  customHeader?: ReactNode;
   /** Actions that stay at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** `scroll` pads and spaces the children. `fill` gives them the whole area unpadded, for a list or a camera. */
   layout?: 'scroll' | 'fill';
-  /** Starts the content under the status bar, with the header floating over it. */
+  /** Starts the content under the status bar, with `customHeader` floating over it. */
   isFullBleed?: boolean;
-  /** For a route presented as `modal`, which iOS places below the status bar. */
-  isModal?: boolean;
   /** Defaults to true when the content scrolls under the footer, and in the `fill` layout. */
   hasFooterSeparator?: boolean;
   statusBarStyle?: 'light' | 'dark';
@@ -36,33 +34,46 @@ interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshC
 
 export function Screen({
   header,
+  customHeader,
   footer,
   layout = 'scroll',
   isFullBleed = false,
-  isModal = false,
   hasFooterSeparator,
   statusBarStyle,
   contentStyle,
-  refreshControl,
   children,
 }: ScreenProps) {
   const styles = useStyles();
+  const { Header, hasLargeTitles } = useServices().presentation;
   const { colorScheme } = useTheme();
+  const isDarkThemeForced = useIsDarkThemeForced();
   const insets = useScreenInsets();
   const isFocused = useIsFocused();
-  const windowHeight = useWindowDimensions().height;
-  const [screenHeight, setScreenHeight] = useState(windowHeight);
+  const headerHeight = useHeaderHeight();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
-  const isPageSheet = isModal && Platform.OS === 'ios';
+  const isInsetBySystem = hasLargeTitles && !!header?.largeTitle;
   const isSeparatorShown = hasFooterSeparator ?? (layout === 'fill' || contentHeight > viewportHeight + 1);
   // KeyboardAvoidingView assumes that it starts at the top of the window. The keyboard also covers the bottom inset.
-  const keyboardOffset = (isPageSheet ? windowHeight - screenHeight : 0) - (insets.bottom - spacing.lg);
+  const keyboardOffset = (isInsetBySystem ? 0 : headerHeight) - (insets.bottom - spacing.lg);
+  const bottomPadding = (isInsetBySystem ? 0 : insets.bottom) + spacing.sm;
+
+  function renderHeader() {
+    if (!header) return <HeaderArea isFloating={isFullBleed}>{customHeader}</HeaderArea>;
+    if (!isDarkThemeForced) return <Header {...header} />;
+    // The platform's header follows the app's theme, and would appear between two states of a camera or photo screen.
+    return (
+      <HeaderArea>
+        <ScreenHeader {...header} />
+      </HeaderArea>
+    );
+  }
 
   return (
-    <View role="main" style={styles.screen} onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}>
-      {isFocused && <StatusBar style={statusBarStyle ?? (colorScheme === 'dark' || isPageSheet ? 'light' : 'dark')} />}
+    // iOS finds the scroll view for a large title among first children, which a flattened view would reorder.
+    <View role="main" collapsable={false} style={styles.screen}>
+      {isFocused && <StatusBar style={statusBarStyle ?? (colorScheme === 'dark' ? 'light' : 'dark')} />}
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need padding. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -70,21 +81,19 @@ export function Screen({
         keyboardVerticalOffset={keyboardOffset}
         style={styles.fill}
       >
-        <View style={[{ paddingTop: isPageSheet ? spacing.sm : insets.top }, isFullBleed && styles.floatingHeader]}>
-          {header}
-        </View>
+        {renderHeader()}
         {layout === 'fill' ? (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         ) : (
           <FormScrollView
             // Lets a hardware keyboard scroll a page that has only text.
             tabIndex={0}
-            refreshControl={refreshControl}
+            contentInsetAdjustmentBehavior={isInsetBySystem ? 'automatic' : 'never'}
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: footer ? spacing.xs : insets.bottom + spacing.sm },
+              { paddingBottom: footer ? spacing.xs : bottomPadding },
               contentStyle,
             ]}
           >
@@ -104,7 +113,6 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
   footer: {
     gap: 10,

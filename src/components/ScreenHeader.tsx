@@ -1,20 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
+import { navigateBack } from '@/services/navigation';
 import { maxFontScale, motion, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import type { PressHandler } from './Touchable';
-
-/** A screen that was opened by a link has no history, so it leaves to the first tab. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface ScreenHeaderProps {
   navigation?: 'back' | 'close';
@@ -32,6 +26,7 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** A header drawn by the app, for the camera and photo screens. Other screens describe theirs to `Screen`. */
 export function ScreenHeader({
   navigation,
   onNavigate = navigateBack,

@@ -41,7 +41,11 @@ export function useAppTheme(): Theme {
   return themes[use(ColorSchemeContext)];
 }
 
+export function useIsDarkThemeForced(): boolean {
+  return use(ForcedDarkContext);
+}
+
 export function useTheme(): Theme {
   const appTheme = useAppTheme();
-  return use(ForcedDarkContext) ? themes.dark : appTheme;
+  return useIsDarkThemeForced() ? themes.dark : appTheme;
 }

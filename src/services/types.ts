@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode, Ref } from 'react';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type {
@@ -232,9 +232,57 @@ export interface TabDefinition {
   icon: 'files' | 'verify' | 'settings';
 }
 
-/** The platform's own tab bar, sheet and alert. */
+/** The Ionicons that have an SF Symbol in `presentation/symbols.ts`. */
+export type ActionIcon =
+  'add' | 'camera-outline' | 'create-outline' | 'grid-outline' | 'list' | 'share-outline' | 'trash-outline';
+
+export interface Action {
+  label: string;
+  icon: ActionIcon;
+  isDisabled?: boolean;
+  onPress(): unknown;
+}
+
+export interface MenuAction extends Action {
+  /** A second line, such as the reason why the action is disabled. */
+  description?: string;
+  isDestructive?: boolean;
+}
+
+/** An ellipsis button and the menu that it opens. */
+export interface MenuProps {
+  /** Names the button for screen readers. */
+  label: string;
+  title: string;
+  actions: MenuAction[];
+}
+
+export interface HeaderProps {
+  navigation?: 'back' | 'close';
+  /** Replaces the default, which returns to the previous screen. */
+  onNavigate?(): unknown;
+  title?: string;
+  subtitle?: string;
+  /** Shown only if `Presentation.hasLargeTitles`. Otherwise the screen draws the title in its content. */
+  largeTitle?: string;
+  /** A pill in the place of the navigation button. */
+  leading?: ReactElement;
+  /** A pill before `button` and `menu`. */
+  trailing?: ReactElement;
+  /** Shows its icon only. */
+  button?: Action & { isProminent?: boolean };
+  menu?: MenuProps;
+  /** Lets the content start beneath the header, and names what is there now. */
+  floatsOver?: 'photo' | 'content';
+}
+
+/** The platform's own tab bar, header, menu, sheet and alert. */
 export interface Presentation {
   Tabs: ComponentType<{ tabs: TabDefinition[] }>;
+  Header: ComponentType<HeaderProps>;
+  /** Whether `Header` draws `largeTitle`. The system then insets the screen's scroll view at both ends. */
+  hasLargeTitles: boolean;
+  Menu: ComponentType<MenuProps>;
   Sheet: ComponentType<SheetProps>;
   confirm(options: ConfirmationOptions): Promise<boolean>;
   /** Applies the user's choice to what the system draws. */

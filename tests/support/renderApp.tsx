@@ -16,6 +16,8 @@ import type {
 } from '@/services/types';
 import { getSession } from '@/sync/session';
 
+import { PreviewHeader } from '../../dev/presentation/PreviewHeader';
+import { PreviewMenu } from '../../dev/presentation/PreviewMenu';
 import { createServerSession } from './testApi';
 import { addCleanUp, createPhone, type TestPhone } from './testPhone';
 import { TestWebSocket } from './webSocket';
@@ -78,6 +80,8 @@ function createRenderingServices(phone: TestPhone) {
     },
     presentation: {
       ...devicePresentation,
+      // The native header and menu are props of native views, which no query by role finds.
+      ...(!phone.hasNativeHeader && { Header: PreviewHeader, hasLargeTitles: false, Menu: PreviewMenu }),
       Sheet: TestSheet,
       /** Confirms by default. */
       confirm: jest.fn<Promise<boolean>, [ConfirmationOptions]>(async () => true),

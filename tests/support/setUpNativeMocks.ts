@@ -25,7 +25,11 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 
 // An icon whose font is not loaded updates its state after the test has ended.
-jest.mock('expo-font', () => ({ ...jest.requireActual<object>('expo-font'), isLoaded: () => true }));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual<object>('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
 
 jest.mock('expo-sqlite/kv-store', () => {
   const values = new Map<string, string>();

@@ -30,6 +30,8 @@ export class TestPhone {
   storedSession: StoredSession | null = null;
   isKeychainLocked = false;
   cameraPermission: PermissionState = 'granted';
+  /** True renders the phone's own header and menu instead of the preview's. */
+  hasNativeHeader = false;
   isLocationGranted = true;
   storeResult: StorePurchaseResult['status'] | 'unavailable' = 'purchased';
   passkeys = unsupportedPasskeys;

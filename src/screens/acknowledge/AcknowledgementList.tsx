@@ -8,11 +8,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconText } from '@/components/IconText';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
 import { useOutdatedAcknowledgements } from '@/hooks/useOutdatedAcknowledgements';
 import { MAX_ACKNOWLEDGEMENT_COUNT } from '@/inspection/limits';
 import { getFileProgress, isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
+import { navigateBack } from '@/services/navigation';
 import { spacing } from '@/theme';
 
 import { AcknowledgementCard } from './AcknowledgementCard';
@@ -86,7 +86,7 @@ export function AcknowledgementList({ file, onStart }: { file: InspectionFile; o
 
   return (
     <Screen
-      header={<ScreenHeader navigation="close" title={t('acknowledgement.title')} subtitle={file.title} />}
+      header={{ navigation: 'close', title: t('acknowledgement.title'), subtitle: file.title }}
       footer={renderFooter()}
     >
       {isOpen && <UnfinishedWorkNotice file={file} />}

@@ -7,7 +7,6 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { RecordDetails } from '@/components/RecordDetails';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import type { PressHandler } from '@/components/Touchable';
 import type { InspectionFile } from '@/inspection/types';
 import { formatDate, joinDetails } from '@/lang/format';
@@ -65,14 +64,12 @@ export function ReviewStep({ file, onClose, onContinue }: ReviewStepProps) {
   return (
     <Screen
       layout="fill"
-      header={
-        <ScreenHeader
-          navigation="close"
-          onNavigate={onClose}
-          title={t('acknowledgement.review.title')}
-          subtitle={t('acknowledgement.review.subtitle')}
-        />
-      }
+      header={{
+        navigation: 'close',
+        onNavigate: onClose,
+        title: t('acknowledgement.review.title'),
+        subtitle: t('acknowledgement.review.subtitle'),
+      }}
       footer={<Button label={t('acknowledgement.review.continue')} isDisabled={!canContinue} onPress={onContinue} />}
     >
       <FlashList

@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import type { Statement } from '@/inspection/acknowledgement';
 import { isSignatureDrawn, isSignatureFull } from '@/inspection/signature';
 import type { InspectionFile } from '@/inspection/types';
@@ -45,7 +44,7 @@ export function SignatureStep({ file, statement, onBack, onSave }: SignatureStep
   );
   return (
     <Screen
-      header={<ScreenHeader navigation="back" onNavigate={onBack} title={t('acknowledgement.signature.title')} />}
+      header={{ navigation: 'back', onNavigate: onBack, title: t('acknowledgement.signature.title') }}
       // In the footer, the pad stays still and in reach of the thumb, however long the remarks are.
       footer={
         <>

@@ -10,7 +10,6 @@ import { PillButton } from '@/components/PillButton';
 import { RadioRow } from '@/components/RadioRow';
 import { RolePicker } from '@/components/RolePicker';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { OUTCOMES, requiresSignature, type Statement, type StatementInput } from '@/inspection/acknowledgement';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import type { InspectionFile, Party } from '@/inspection/types';
@@ -48,7 +47,7 @@ export function StatementStep({
 
   return (
     <Screen
-      header={<ScreenHeader navigation="back" onNavigate={onBack} title={t('acknowledgement.form.title')} />}
+      header={{ navigation: 'back', onNavigate: onBack, title: t('acknowledgement.form.title') }}
       footer={
         <Button
           label={t(isFinalStep ? 'acknowledgement.form.save' : 'acknowledgement.form.continue')}

@@ -65,7 +65,7 @@ export function CameraScreen(props: CameraScreenProps) {
     />
   );
   return (
-    <Screen layout="fill" header={header}>
+    <Screen layout="fill" customHeader={header}>
       <Viewfinder
         cameraRef={cameraRef}
         isActive={isCameraActive}

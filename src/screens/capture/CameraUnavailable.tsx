@@ -23,7 +23,7 @@ export function CameraUnavailable({ fileId, header, cause, onResolve }: CameraUn
   useAnnouncement(t(`capture.${cause}.title`));
   return (
     <Screen
-      header={header}
+      customHeader={header}
       contentStyle={styles.content}
       footer={
         <>

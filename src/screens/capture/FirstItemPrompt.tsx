@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { returnToFile } from '@/components/EditableFileLoader';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import type { InspectionFile } from '@/inspection/types';
 
 /** Stands in for the camera in a file without items, such as a later finding. */
 export function FirstItemPrompt({ file, onAddItem }: { file: InspectionFile; onAddItem(): void }) {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader navigation="close" title={file.title} onNavigate={() => returnToFile(file.id)} />}>
+    <Screen header={{ navigation: 'close', title: file.title, onNavigate: () => returnToFile(file.id) }}>
       <EmptyState
         icon="camera-outline"
         title={t('capture.noItems.title')}

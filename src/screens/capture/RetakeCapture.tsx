@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { TextBand } from '@/components/CameraControls';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import type { InspectionFile, Item, Photo } from '@/inspection/types';
+import { navigateBack } from '@/services/navigation';
 import type { CameraHandle } from '@/services/types';
 
 import { CameraScreen } from './CameraScreen';

@@ -13,7 +13,6 @@ import { EmailField } from '@/components/EmailField';
 import { LargeTitle } from '@/components/LargeTitle';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useUser } from '@/hooks/useAccount';
 import { useCodeSender } from '@/hooks/useCodeSender';
@@ -24,6 +23,7 @@ import { getFailureReason } from '@/inspection/AppError';
 import { emailSchema } from '@/inspection/email';
 import { getAppLanguage } from '@/lang';
 import { playHaptic } from '@/services/haptics';
+import { navigateBack } from '@/services/navigation';
 
 function createFormSchema(currentEmail: string) {
   return z.object({ email: emailSchema.refine((email) => email !== currentEmail, 'account.email.unchanged') });
@@ -82,7 +82,7 @@ export function ChangeEmailScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader navigation="back" />}
+      header={{ navigation: 'back' }}
       footer={
         <Button
           label={t('signIn.sendCode')}

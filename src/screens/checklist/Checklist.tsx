@@ -13,7 +13,6 @@ import { ExtraDamageSheet } from '@/components/ExtraDamageSheet';
 import { LargeTitle } from '@/components/LargeTitle';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { findNextTodoItem } from '@/inspection/checklist';
 import type { InspectionFile } from '@/inspection/types';
 import { spacing } from '@/theme';
@@ -67,13 +66,11 @@ export function Checklist({ file }: { file: InspectionFile }) {
   return (
     <Screen
       layout={hasItems ? 'fill' : 'scroll'}
-      header={
-        <ScreenHeader
-          navigation="close"
-          onNavigate={() => returnToFile(fileId)}
-          trailing={hasItems && <PillButton {...extraDamageAction} />}
-        />
-      }
+      header={{
+        navigation: 'close',
+        onNavigate: () => returnToFile(fileId),
+        trailing: hasItems ? <PillButton {...extraDamageAction} /> : undefined,
+      }}
       footer={renderFooter()}
     >
       {hasItems ? (

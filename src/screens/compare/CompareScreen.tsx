@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFile } from '@/hooks/useFile';
 import type { Baseline, InspectionFile } from '@/inspection/types';
 import { formatDate } from '@/lang/format';
@@ -22,13 +21,13 @@ function BaselineComparison({ file, baseline }: { file: InspectionFile; baseline
 
   if (earlierFile === undefined) {
     return (
-      <Screen header={<ScreenHeader navigation="back" title={t('compare.title')} />}>
+      <Screen header={{ navigation: 'back', title: t('compare.title') }}>
         {isError ? <ErrorState message={t('errors.readFailed')} onRetry={() => void refetch()} /> : <LoadingState />}
       </Screen>
     );
   }
   return (
-    <Screen layout="fill" header={<ScreenHeader navigation="back" title={t('compare.title')} subtitle={dates} />}>
+    <Screen layout="fill" header={{ navigation: 'back', title: t('compare.title'), subtitle: dates }}>
       <ComparisonList file={file} baseline={baseline} earlierFile={earlierFile} />
     </Screen>
   );
@@ -39,7 +38,7 @@ export function CompareScreen({ file }: { file: InspectionFile }) {
   if (file.baseline) return <BaselineComparison file={file} baseline={file.baseline} />;
 
   return (
-    <Screen header={<ScreenHeader navigation="back" title={t('compare.title')} />}>
+    <Screen header={{ navigation: 'back', title: t('compare.title') }}>
       <EmptyState
         icon="git-compare-outline"
         title={t('compare.noBaseline.title')}

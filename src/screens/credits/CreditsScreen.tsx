@@ -6,7 +6,6 @@ import { LargeTitle } from '@/components/LargeTitle';
 import { ProductList } from '@/components/ProductList';
 import { PurchaseFooter } from '@/components/PurchaseFooter';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useCredits } from '@/hooks/useAccount';
 import { usePurchase } from '@/hooks/usePurchase';
 import { getAvailableCredits } from '@/inspection/status';
@@ -31,10 +30,7 @@ export function CreditsScreen() {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader navigation="back" />}
-      footer={<PurchaseFooter purchase={purchase} onBuy={buyCredit} />}
-    >
+    <Screen header={{ navigation: 'back' }} footer={<PurchaseFooter purchase={purchase} onBuy={buyCredit} />}>
       <LargeTitle title={t('seal.credits.title')} subtitle={t('seal.credits.subtitle')} />
       <CreditSummary
         heading={t('seal.yourCredits')}

@@ -12,7 +12,6 @@ import { LargeTitle } from '@/components/LargeTitle';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useSession } from '@/hooks/useSession';
 import { useIsOffline } from '@/hooks/useSyncStatus';
@@ -44,7 +43,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader navigation="back" />}
+      header={{ navigation: 'back' }}
       footer={
         <>
           <FormTextField

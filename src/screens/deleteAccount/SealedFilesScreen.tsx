@@ -10,7 +10,6 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useExportSheet } from '@/components/useExportSheet';
 import { useCoverPhotos, useFiles } from '@/hooks/useFiles';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
@@ -46,7 +45,7 @@ export function SealedFilesScreen() {
   const { openExportSheet, sheet } = useExportSheet();
 
   return (
-    <Screen layout="fill" header={<ScreenHeader navigation="back" />}>
+    <Screen layout="fill" header={{ navigation: 'back' }}>
       <FlashList
         data={sealedFiles}
         keyExtractor={(file) => file.id}

@@ -6,15 +6,14 @@ import { AccountSyncIndicator } from '@/components/AccountSyncIndicator';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { findNextTodoItem } from '@/inspection/checklist';
 import { getFileProgress, isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
 import { joinDetails } from '@/lang/format';
+import type { HeaderProps, MenuProps } from '@/services/types';
 import { sizes, spacing } from '@/theme';
 
 import { RecordSection } from '../fileRecord/RecordSection';
@@ -28,36 +27,32 @@ const MIN_FULL_INDICATOR_WIDTH = 190;
 
 interface DraftDetailProps {
   file: InspectionFile;
-  onOpenMenu(): void;
+  menu: MenuProps;
   onDelete(): Promise<unknown>;
 }
 
-export function DraftDetail({ file, onOpenMenu, onDelete }: DraftDetailProps) {
+export function DraftDetail({ file, menu, onDelete }: DraftDetailProps) {
   const { t } = useTranslation();
   const { photoCount, verifiedPhotoCount, queuedPhotoCount, failedPhotoCount, todoItemCount } = getFileProgress(file);
   const indicatorWidth = useWindowDimensions().width - HEADER_CONTROLS_WIDTH;
   const nextItem = findNextTodoItem(file.items);
   const openCapture = () => router.navigate(`/files/${file.id}/capture${nextItem ? `?itemId=${nextItem.id}` : ''}`);
 
-  const header = (
-    <ScreenHeader
-      navigation="back"
-      trailing={
-        <>
-          <View style={{ maxWidth: indicatorWidth }}>
-            <AccountSyncIndicator isCompact={indicatorWidth < MIN_FULL_INDICATOR_WIDTH} />
-          </View>
-          <IconButton
-            icon="camera-outline"
-            label={t('fileDetail.takePhotos')}
-            isDisabled={!isEditable(file)}
-            onPress={openCapture}
-          />
-          <IconButton icon="ellipsis-horizontal" label={t('fileDetail.menu.open')} onPress={onOpenMenu} />
-        </>
-      }
-    />
-  );
+  const header: HeaderProps = {
+    navigation: 'back',
+    trailing: (
+      <View style={{ maxWidth: indicatorWidth }}>
+        <AccountSyncIndicator isCompact={indicatorWidth < MIN_FULL_INDICATOR_WIDTH} />
+      </View>
+    ),
+    button: {
+      icon: 'camera-outline',
+      label: t('fileDetail.takePhotos'),
+      isDisabled: !isEditable(file),
+      onPress: openCapture,
+    },
+    menu,
+  };
 
   const footer =
     photoCount === 0 ? (

@@ -5,15 +5,15 @@ import { SealedDetail } from './SealedDetail';
 import { useFileMenu } from './useFileMenu';
 
 export function FileDetailScreen({ file }: { file: InspectionFile }) {
-  const { openMenu, deleteFile, sheets } = useFileMenu(file);
+  const { menu, deleteFile, exportSheet } = useFileMenu(file);
   return (
     <>
       {file.seal ? (
-        <SealedDetail file={file} seal={file.seal} onOpenMenu={openMenu} />
+        <SealedDetail file={file} seal={file.seal} menu={menu} />
       ) : (
-        <DraftDetail file={file} onOpenMenu={openMenu} onDelete={deleteFile} />
+        <DraftDetail file={file} menu={menu} onDelete={deleteFile} />
       )}
-      {sheets}
+      {exportSheet}
     </>
   );
 }

@@ -5,14 +5,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { HashRing } from '@/components/HashRing';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SealDetails } from '@/components/SealDetails';
 import { createStyles } from '@/hooks/createStyles';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { selectCoverPhotos } from '@/inspection/checklist';
 import type { InspectionFile, Seal } from '@/inspection/types';
+import type { HeaderProps, MenuProps } from '@/services/types';
 import { radii, sizes, spacing } from '@/theme';
 
 import { RecordSection } from '../fileRecord/RecordSection';
@@ -30,36 +29,22 @@ const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 interface SealedDetailProps {
   file: InspectionFile;
   seal: Seal;
-  onOpenMenu(): void;
+  menu: MenuProps;
 }
 
-export function SealedDetail({ file, seal, onOpenMenu }: SealedDetailProps) {
+export function SealedDetail({ file, seal, menu }: SealedDetailProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
   const mosaicHeight = Math.max(MIN_MOSAIC_HEIGHT, Math.round(useWindowDimensions().height * MOSAIC_HEIGHT_RATIO));
   const [isMosaicVisible, setIsMosaicVisible] = useState(true);
   const mosaicScrollRange = mosaicHeight - radii.sheet - insets.top - HEADER_HEIGHT;
-  const variant = isMosaicVisible ? 'overlay' : 'surface';
-
-  const header = (
-    <>
-      {!isMosaicVisible && <View style={styles.headerBackground} />}
-      <ScreenHeader
-        navigation="back"
-        variant={variant}
-        title={isMosaicVisible ? undefined : file.title}
-        trailing={
-          <IconButton
-            variant={variant}
-            icon="ellipsis-horizontal"
-            label={t('fileDetail.menu.open')}
-            onPress={onOpenMenu}
-          />
-        }
-      />
-    </>
-  );
+  const header: HeaderProps = {
+    navigation: 'back',
+    title: isMosaicVisible ? undefined : file.title,
+    floatsOver: isMosaicVisible ? 'photo' : 'content',
+    menu,
+  };
 
   const summary = (
     <View>
@@ -80,7 +65,6 @@ export function SealedDetail({ file, seal, onOpenMenu }: SealedDetailProps) {
   return (
     <Screen
       layout="fill"
-      isFullBleed
       statusBarStyle={isMosaicVisible ? 'light' : undefined}
       header={header}
       footer={
@@ -101,16 +85,6 @@ export function SealedDetail({ file, seal, onOpenMenu }: SealedDetailProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  headerBackground: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    bottom: 0,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.separator,
-    backgroundColor: colors.background,
-  },
   summary: {
     gap: spacing.md,
     marginTop: -spacing.xxl,

@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { LargeTitle } from '@/components/LargeTitle';
 import { useSyncRefreshControl } from '@/components/useSyncRefreshControl';
+import { useServices } from '@/contexts/ServicesContext';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { buildSearchIndex, EMPTY_FILTER, isFilterActive, searchFiles } from '@/inspection/fileSearch';
 import type { FileListEntry, InspectionFile } from '@/inspection/types';
@@ -15,11 +17,14 @@ import { SwipeableFileCard } from './SwipeableFileCard';
 
 interface FileListProps {
   files: FileListEntry[];
+  /** Shown while `files` is empty. */
+  emptyState: ReactNode;
   onExport(file: InspectionFile): void;
 }
 
-export function FileList({ files, onExport }: FileListProps) {
+export function FileList({ files, emptyState, onExport }: FileListProps) {
   const { t } = useTranslation();
+  const { hasLargeTitles } = useServices().presentation;
   const insets = useScreenInsets();
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
@@ -27,6 +32,7 @@ export function FileList({ files, onExport }: FileListProps) {
   const [swipedFileId, setSwipedFileId] = useState<string | null>(null);
   const searchIndex = useMemo(() => buildSearchIndex(files), [files]);
   const shownFiles = useMemo(() => searchFiles(searchIndex, query, filter), [searchIndex, query, filter]);
+  const hasFiles = files.length > 0;
   const isNarrowed = query.trim() !== '' || isFilterActive(filter);
   const largeFile = isNarrowed ? undefined : files[0];
 
@@ -54,22 +60,35 @@ export function FileList({ files, onExport }: FileListProps) {
         />
       )}
       ListHeaderComponent={
-        <FileListHeader
-          query={query}
-          filter={filter}
-          resultCount={shownFiles.length}
-          onQueryChange={setQuery}
-          onFilterChange={setFilter}
-        />
+        <>
+          {!hasLargeTitles && (
+            <View style={styles.title}>
+              <LargeTitle title={t('files.title')} />
+            </View>
+          )}
+          {hasFiles && (
+            <FileListHeader
+              query={query}
+              filter={filter}
+              resultCount={shownFiles.length}
+              onQueryChange={setQuery}
+              onFilterChange={setFilter}
+            />
+          )}
+        </>
       }
       ListEmptyComponent={
-        <View style={styles.noResults}>
-          <EmptyState
-            icon="search"
-            title={t('files.noResults.title')}
-            message={t('files.noResults.message')}
-            action={{ label: t('files.noResults.action'), onPress: showAllFiles }}
-          />
+        <View style={[styles.emptyState, !hasFiles && styles.filling]}>
+          {hasFiles ? (
+            <EmptyState
+              icon="search"
+              title={t('files.noResults.title')}
+              message={t('files.noResults.message')}
+              action={{ label: t('files.noResults.action'), onPress: showAllFiles }}
+            />
+          ) : (
+            emptyState
+          )}
         </View>
       }
       // By default the list keeps its first visible row in view, which would hide a file that is added above it.
@@ -78,11 +97,15 @@ export function FileList({ files, onExport }: FileListProps) {
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onScrollBeginDrag={() => setSwipedFileId(null)}
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      contentInsetAdjustmentBehavior="automatic"
+      // The system's insets add to the content's height, so filling content would end beneath the tab bar.
+      contentContainerStyle={hasLargeTitles ? undefined : { flexGrow: 1, paddingBottom: insets.bottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  noResults: { paddingHorizontal: spacing.gutter },
+  title: { paddingHorizontal: spacing.gutter },
+  emptyState: { paddingHorizontal: spacing.gutter },
+  filling: { flexGrow: 1 },
 });

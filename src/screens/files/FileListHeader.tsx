@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { LargeTitle } from '@/components/LargeTitle';
 import { SearchField } from '@/components/SearchField';
 import { EMPTY_FILTER, isFilterActive, type FileFilter } from '@/inspection/fileSearch';
 import { spacing } from '@/theme';
@@ -36,7 +35,6 @@ export function FileListHeader({ query, filter, resultCount, onQueryChange, onFi
 
   return (
     <View style={styles.header}>
-      <LargeTitle title={t('files.title')} />
       <View style={[styles.row, styles.search]}>
         <View style={styles.fill}>
           <SearchField label={t('files.search')} value={query} onChangeText={onQueryChange} />

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { AccountSyncIndicator } from '@/components/AccountSyncIndicator';
 import { CreditBalance } from '@/components/CreditBalance';
 import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
-import { LargeTitle } from '@/components/LargeTitle';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useExportSheet } from '@/components/useExportSheet';
-import { useSyncRefreshControl } from '@/components/useSyncRefreshControl';
 import { useCredits } from '@/hooks/useAccount';
 import { useFiles } from '@/hooks/useFiles';
 import { getAvailableCredits } from '@/inspection/status';
+import type { FileListEntry } from '@/inspection/types';
+import type { HeaderProps } from '@/services/types';
 
 import { FileList } from './FileList';
 import { NoFilesState } from './NoFilesState';
+
+const NO_FILES: FileListEntry[] = [];
 
 function openNewFile() {
   router.navigate('/new-file');
@@ -26,36 +26,25 @@ export function FilesScreen() {
   const { data: files, isError, refetch } = useFiles();
   const creditCount = getAvailableCredits(useCredits()).length;
   const { openExportSheet, sheet: exportSheet } = useExportSheet();
-  const refreshControl = useSyncRefreshControl();
 
-  const header = (
-    <ScreenHeader
-      leading={<AccountSyncIndicator />}
-      trailing={
-        <>
-          <CreditBalance creditCount={creditCount} onPress={() => router.navigate('/credits')} />
-          <IconButton variant="primary" icon="add" label={t('newFile.title')} onPress={openNewFile} />
-        </>
-      }
-    />
+  const header: HeaderProps = {
+    largeTitle: t('files.title'),
+    leading: <AccountSyncIndicator />,
+    trailing: <CreditBalance creditCount={creditCount} onPress={() => router.navigate('/credits')} />,
+    button: { icon: 'add', label: t('newFile.title'), isProminent: true, onPress: openNewFile },
+  };
+
+  const emptyState = isError ? (
+    <ErrorState message={t('errors.readFailed')} onRetry={() => void refetch()} />
+  ) : (
+    files && <NoFilesState onCreate={openNewFile} />
   );
 
-  if (files?.length) {
-    return (
-      <Screen layout="fill" header={header}>
-        <FileList files={files} onExport={openExportSheet} />
-        {exportSheet}
-      </Screen>
-    );
-  }
+  // One list shows every state, because iOS binds the large title to the scroll view that it finds first.
   return (
-    <Screen header={header} refreshControl={refreshControl}>
-      <LargeTitle title={t('files.title')} />
-      {isError ? (
-        <ErrorState message={t('errors.readFailed')} onRetry={() => void refetch()} />
-      ) : (
-        files && <NoFilesState onCreate={openNewFile} />
-      )}
+    <Screen layout="fill" header={header}>
+      <FileList files={files ?? NO_FILES} emptyState={emptyState} onExport={openExportSheet} />
+      {exportSheet}
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SealClaims } from '@/components/SealClaims';
 import { SealMark } from '@/components/SealMark';
 import { spacing } from '@/theme';
@@ -23,7 +22,7 @@ export function AboutScreen() {
   const version = Constants.expoConfig?.version;
 
   return (
-    <Screen header={<ScreenHeader navigation="back" title={t('settings.about.title')} />}>
+    <Screen header={{ navigation: 'back', title: t('settings.about.title') }}>
       <View style={styles.identity}>
         <SealMark size={72} />
         <AppText variant="title" style={styles.name}>

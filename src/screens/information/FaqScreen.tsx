@@ -8,7 +8,6 @@ import { LargeTitle } from '@/components/LargeTitle';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { sizes, spacing } from '@/theme';
 
 function FaqEntry({ question, answer }: { question: string; answer: string }) {
@@ -35,7 +34,7 @@ export function FaqScreen() {
   const { t } = useTranslation();
   const entries = t('settings.faq.entries', { returnObjects: true });
   return (
-    <Screen header={<ScreenHeader navigation="back" />}>
+    <Screen header={{ navigation: 'back' }}>
       <LargeTitle title={t('settings.faq.title')} />
       <ListGroup>
         {Object.entries(entries).map(([name, entry]) => (

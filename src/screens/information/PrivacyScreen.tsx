@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { LargeTitle } from '@/components/LargeTitle';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 
 import { TopicRow } from './TopicRow';
 
@@ -20,7 +19,7 @@ const SECTIONS = [
 export function PrivacyScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader navigation="back" />}>
+    <Screen header={{ navigation: 'back' }}>
       <LargeTitle title={t('settings.privacy.title')} subtitle={t('settings.privacy.subtitle')} />
       <ListGroup>
         {SECTIONS.map(({ name, icon }) => (

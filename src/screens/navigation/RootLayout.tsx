@@ -38,7 +38,12 @@ function ThemedLayout() {
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
+      <ThemeProvider
+        value={{
+          ...baseTheme,
+          colors: { ...baseTheme.colors, background: colors.background, card: colors.background },
+        }}
+      >
         <QueryClientProvider client={queryClient}>
           <RootNavigator />
         </QueryClientProvider>

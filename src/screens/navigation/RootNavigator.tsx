@@ -1,6 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import { SplashScreen, Stack, usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { useSession, useSessionState } from '@/hooks/useSession';
 
@@ -15,6 +17,8 @@ export function RootNavigator() {
   const session = useSession();
   const { status } = useSessionState();
   const isCapturing = CAPTURE_PATH_PATTERN.test(usePathname());
+  const [isIconFontLoaded, iconFontError] = useFonts(Ionicons.font);
+  const isReady = status !== 'loading' && (isIconFontLoaded || iconFontError !== null);
 
   useEffect(() => {
     void session.restore();
@@ -24,10 +28,10 @@ export function RootNavigator() {
   }, [session]);
 
   useEffect(() => {
-    if (status !== 'loading') SplashScreen.hide();
-  }, [status]);
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
-  if (status === 'loading') return null;
+  if (!isReady) return null;
   if (status === 'unreadable') return <StartFailedScreen onRetry={session.restore} />;
 
   // A handover cannot wait for a sign-in, so an expired session lasts until the user leaves Capture.
@@ -41,7 +45,8 @@ export function RootNavigator() {
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
       <Stack.Screen name="scan" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
-      <Stack.Screen name="verify" options={{ presentation: 'modal' }} />
+      {/* iOS remounts a modal whose header appears later. */}
+      <Stack.Screen name="verify" options={{ presentation: 'modal', headerShown: Platform.OS === 'ios' }} />
     </Stack>
   );
 }

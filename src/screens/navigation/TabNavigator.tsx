@@ -8,7 +8,7 @@ export function TabNavigator() {
   return (
     <Tabs
       tabs={[
-        { routeName: 'index', icon: 'files', label: t('files.title') },
+        { routeName: '(files)', icon: 'files', label: t('files.title') },
         { routeName: 'scanner', icon: 'verify', label: t('verify.title') },
         { routeName: 'settings', icon: 'settings', label: t('settings.title') },
       ]}

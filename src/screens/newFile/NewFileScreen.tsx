@@ -10,7 +10,6 @@ import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { useLocationChoice } from '@/components/LocationQuestion';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useEdit } from '@/hooks/useFileEdit';
@@ -81,7 +80,7 @@ export function NewFileScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader navigation="close" title={t('newFile.title')} />}
+      header={{ navigation: 'close', title: t('newFile.title') }}
       footer={<Button label={t('newFile.create')} onPress={submitForm} />}
     >
       <TypeCards value={type} onChange={changeType} />

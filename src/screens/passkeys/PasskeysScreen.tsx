@@ -10,7 +10,6 @@ import { ListGroup } from '@/components/ListGroup';
 import { LoadingState } from '@/components/LoadingState';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { usePasskeyCreation, usePasskeys } from '@/hooks/usePasskeys';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
@@ -65,7 +64,7 @@ export function PasskeysScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader navigation="back" />}
+      header={{ navigation: 'back' }}
       footer={
         passkeys && (
           <Button

@@ -6,13 +6,14 @@ import { IconButton } from '@/components/IconButton';
 import { PhotoPager } from '@/components/PhotoPager';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { UploadFailureNotice } from '@/components/UploadFailureNotice';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { hasUploadFailed, isEditable } from '@/inspection/status';
 import type { InspectionFile, Photo } from '@/inspection/types';
 import { formatByteCount, joinDetails } from '@/lang/format';
+import { navigateBack } from '@/services/navigation';
 import { spacing } from '@/theme';
 
 import { PhotoDetails } from './PhotoDetails';
@@ -62,7 +63,7 @@ export function PhotoViewer({ file, photo, index, onIndexChange }: PhotoViewerPr
   );
 
   return (
-    <Screen layout="fill" header={header}>
+    <Screen layout="fill" customHeader={header}>
       <View style={styles.stage}>
         <PhotoPager photos={file.photos} index={index} width={width} height={height} onIndexChange={onIndexChange} />
         <View style={styles.badge}>

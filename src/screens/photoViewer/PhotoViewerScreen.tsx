@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import type { InspectionFile } from '@/inspection/types';
 
 import { PhotoViewer } from './PhotoViewer';
@@ -23,7 +22,7 @@ export function PhotoViewerScreen({ file, initialPhotoId }: { file: InspectionFi
 
   if (!photo) {
     return (
-      <Screen header={<ScreenHeader navigation="close" />}>
+      <Screen header={{ navigation: 'close' }}>
         <EmptyState
           icon="image-outline"
           title={t('fileDetail.photo.gone.title')}

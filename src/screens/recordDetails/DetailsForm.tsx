@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
-import { navigateBack } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
@@ -21,6 +20,8 @@ import { detailsSchema, ROLES_BY_TYPE, type Details, type DetailsInput } from '@
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import type { InspectionFile } from '@/inspection/types';
 import { LANGUAGES } from '@/lang';
+import { navigateBack } from '@/services/navigation';
+import type { HeaderProps } from '@/services/types';
 import { spacing } from '@/theme';
 
 import { PartyFields } from './PartyFields';
@@ -35,7 +36,7 @@ function getDefaultValues({ type, assetDescription, note, parties, language }: I
   };
 }
 
-export function DetailsForm({ file, header }: { file: InspectionFile; header: ReactNode }) {
+export function DetailsForm({ file, header }: { file: InspectionFile; header: HeaderProps }) {
   const { t } = useTranslation();
   const runEdit = useEdit();
   const runContentEdit = useFileEdit(file);

@@ -4,15 +4,15 @@ import { KeyValueRow } from '@/components/KeyValueRow';
 import { Notice } from '@/components/Notice';
 import { RecordDetails } from '@/components/RecordDetails';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
+import type { HeaderProps } from '@/services/types';
 
 import { DetailsForm } from './DetailsForm';
 
 export function DetailsScreen({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
-  const header = <ScreenHeader navigation="back" title={t('common.details')} subtitle={file.title} />;
+  const header: HeaderProps = { navigation: 'back', title: t('common.details'), subtitle: file.title };
   if (isEditable(file)) return <DetailsForm file={file} header={header} />;
 
   return (

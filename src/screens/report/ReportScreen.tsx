@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
@@ -59,7 +58,7 @@ export function ReportScreen({ file }: { file: InspectionFile }) {
   }
 
   return (
-    <Screen header={<ScreenHeader navigation="close" title={file.title} subtitle={t('report.export.pdf.title')} />}>
+    <Screen header={{ navigation: 'close', title: file.title, subtitle: t('report.export.pdf.title') }}>
       {renderState()}
     </Screen>
   );

@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useExportSheet } from '@/components/useExportSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -51,7 +50,7 @@ export function ReportViewer({ file, path }: { file: InspectionFile; path: strin
   return (
     <Screen
       layout={hasFailed ? 'scroll' : 'fill'}
-      header={<ScreenHeader navigation="close" title={file.title} subtitle={subtitle} />}
+      header={{ navigation: 'close', title: file.title, subtitle }}
       footer={footer}
     >
       {hasFailed ? (

@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet } from '@/components/MenuSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useFileEdit } from '@/hooks/useFileEdit';
 import type { Zone } from '@/inspection/checklist';
 import type { InspectionFile } from '@/inspection/types';
+import { joinDetails } from '@/lang/format';
 
 interface RoomMenuProps {
   file: InspectionFile;
   zone: Zone;
-  isOpen: boolean;
   onRename(): void;
-  onClose(): void;
 }
 
-export function RoomMenu({ file, zone, isOpen, onRename, onClose }: RoomMenuProps) {
+export function RoomMenu({ file, zone, onRename }: RoomMenuProps) {
   const { t } = useTranslation();
   const { presentation } = useServices();
   const runFileEdit = useFileEdit(file);
@@ -33,11 +31,9 @@ export function RoomMenu({ file, zone, isOpen, onRename, onClose }: RoomMenuProp
   }
 
   return (
-    <MenuSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={zone.name}
-      subtitle={t('checklist.rooms.itemCount', { count: itemIds.length })}
+    <presentation.Menu
+      label={t('checklist.rooms.options', { zone: zone.name })}
+      title={joinDetails([zone.name, t('checklist.rooms.itemCount', { count: itemIds.length })])}
       actions={[
         { icon: 'create-outline', label: t('checklist.rooms.rename'), onPress: onRename },
         {

@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LargeTitle } from '@/components/LargeTitle';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { groupByZone, type Zone } from '@/inspection/checklist';
 import type { InspectionFile } from '@/inspection/types';
 
@@ -20,15 +19,13 @@ type OpenSheet = { name: 'addRoom' } | { name: 'addItems' | 'rename'; zone: Zone
 export function Rooms({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
-  // The zone outlives `isOpen`, so that the menu keeps its content while it closes.
-  const [menu, setMenu] = useState<{ zone: Zone; isOpen: boolean } | null>(null);
   const zones = groupByZone(file);
   const hasRooms = file.type === 'home';
   const sheetProps = { file, onClosed: () => setOpenSheet(null) };
 
   return (
     <Screen
-      header={<ScreenHeader navigation="back" />}
+      header={{ navigation: 'back' }}
       footer={
         hasRooms && (
           <Button icon="add" label={t('checklist.rooms.addRoom')} onPress={() => setOpenSheet({ name: 'addRoom' })} />
@@ -45,17 +42,11 @@ export function Rooms({ file }: { file: InspectionFile }) {
           key={zone.name}
           zone={zone}
           onAddItems={() => setOpenSheet({ name: 'addItems', zone })}
-          onOpenMenu={hasRooms ? () => setMenu({ zone, isOpen: true }) : undefined}
+          menu={
+            hasRooms && <RoomMenu file={file} zone={zone} onRename={() => setOpenSheet({ name: 'rename', zone })} />
+          }
         />
       ))}
-      {menu && (
-        <RoomMenu
-          file={file}
-          {...menu}
-          onRename={() => setOpenSheet({ name: 'rename', zone: menu.zone })}
-          onClose={() => setMenu({ ...menu, isOpen: false })}
-        />
-      )}
       {openSheet?.name === 'addRoom' && <AddRoomSheet {...sheetProps} />}
       {openSheet?.name === 'addItems' && <AddItemsSheet {...sheetProps} zone={openSheet.zone} />}
       {openSheet?.name === 'rename' && <RenameRoomSheet {...sheetProps} zoneName={openSheet.zone.name} />}

@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { Zone } from '@/inspection/checklist';
@@ -11,27 +11,18 @@ interface ZoneCardProps {
   zone: Zone;
   onAddItems(): void;
   /** A vehicle's zones have no menu. */
-  onOpenMenu?(): void;
+  menu?: ReactNode;
 }
 
-export function ZoneCard({ zone, onAddItems, onOpenMenu }: ZoneCardProps) {
+export function ZoneCard({ zone, onAddItems, menu }: ZoneCardProps) {
   const { t } = useTranslation();
   return (
     <ListGroup>
       <ListRow
         title={zone.name}
         subtitle={zone.items.map((item) => item.label).join(' · ')}
-        style={[styles.summary, onOpenMenu && styles.summaryWithMenu]}
-        trailing={
-          onOpenMenu && (
-            <IconButton
-              variant="plain"
-              icon="ellipsis-horizontal"
-              label={t('checklist.rooms.options', { zone: zone.name })}
-              onPress={onOpenMenu}
-            />
-          )
-        }
+        style={[styles.summary, !!menu && styles.summaryWithMenu]}
+        trailing={menu}
       />
       <ListRow
         icon="add"

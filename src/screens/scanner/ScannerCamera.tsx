@@ -39,7 +39,7 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
     <Screen
       layout="fill"
       isFullBleed
-      header={
+      customHeader={
         <ScreenHeader
           navigation="close"
           variant="overlay"

@@ -6,7 +6,6 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import type { PressHandler } from '@/components/Touchable';
 import { DarkThemeProvider } from '@/contexts/ThemeContext';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
@@ -60,7 +59,7 @@ export function ScannerScreen({ onClose }: ScannerScreenProps) {
   return (
     <DarkThemeProvider>
       {unavailableState ? (
-        <Screen header={onClose && <ScreenHeader navigation="close" onNavigate={onClose} />}>
+        <Screen header={onClose && { navigation: 'close', onNavigate: onClose }}>
           <EmptyState {...unavailableState}>
             <Button
               variant="text"

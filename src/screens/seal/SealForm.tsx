@@ -8,7 +8,6 @@ import { PhotoThumbnail } from '@/components/PhotoThumbnail';
 import { ProductList } from '@/components/ProductList';
 import { PurchaseFooter } from '@/components/PurchaseFooter';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SealClaims } from '@/components/SealClaims';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -74,7 +73,7 @@ export function SealForm({ file }: { file: InspectionFile }) {
   );
 
   return (
-    <Screen header={<ScreenHeader navigation="close" title={t('seal.title')} />} footer={footer}>
+    <Screen header={{ navigation: 'close', title: t('seal.title') }} footer={footer}>
       {windowHeight >= MIN_HEIGHT_FOR_PHOTOS && coverPhotos.length > 0 && (
         <View style={styles.photos}>
           {coverPhotos.map((photo) => (

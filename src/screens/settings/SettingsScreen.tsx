@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { LargeTitle } from '@/components/LargeTitle';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { useServices } from '@/contexts/ServicesContext';
 import { sizes, spacing } from '@/theme';
 
 import { AccountList } from './AccountList';
@@ -22,10 +23,15 @@ const HELP_PAGES = [
 
 export function SettingsScreen() {
   const { t } = useTranslation();
+  const { hasLargeTitles } = useServices().presentation;
 
   return (
-    <Screen contentStyle={styles.content}>
-      <LargeTitle title={t('settings.title')} />
+    <Screen header={hasLargeTitles ? { largeTitle: t('settings.title') } : undefined}>
+      {!hasLargeTitles && (
+        <View style={styles.title}>
+          <LargeTitle title={t('settings.title')} />
+        </View>
+      )}
       <AccountList />
       <CreditList />
       <LocationDefaultControl />
@@ -59,6 +65,6 @@ export function SettingsScreen() {
 
 const styles = StyleSheet.create({
   // The height of a header, so that the title sits where it does on the Files tab.
-  content: { paddingTop: sizes.touchTarget + 2 * spacing.sm },
+  title: { paddingTop: sizes.touchTarget + 2 * spacing.sm },
   accountActions: { marginTop: spacing.sm },
 });

@@ -2,7 +2,6 @@ import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { CodeEntry } from '@/components/CodeEntry';
-import { navigateBack } from '@/components/ScreenHeader';
 import { useSession } from '@/hooks/useSession';
 
 import { useCodeRequest } from './CodeRequestContext';
@@ -19,7 +18,6 @@ export function CodeScreen() {
       submitLabel={t('signIn.code.submit')}
       onSubmit={(code) => session.signInWithCode(codeRequest.email, code)}
       onResend={() => requestCode(codeRequest.email)}
-      onBack={navigateBack}
     />
   );
 }

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useClosePublicScreen } from '@/hooks/useClosePublicScreen';
 
 import { ArchiveHelp } from './ArchiveHelp';
@@ -21,13 +20,13 @@ export function VerdictScreen(input: VerdictInput) {
   const { verdict, seal, checkedAtMs, retry } = useVerdict(input);
   const closeScreen = useClosePublicScreen();
   // When a link launches the app, this is the stack's first screen, which iOS never presents as a sheet.
-  const [isModal] = useState(() => router.canGoBack());
+  const [isPageSheet] = useState(() => Platform.OS === 'ios' && router.canGoBack());
   const openScanner = input.isFromScanner ? closeScreen : () => router.dismissTo('/scan');
 
   return (
     <Screen
-      isModal={isModal}
-      header={<ScreenHeader navigation="close" onNavigate={closeScreen} />}
+      statusBarStyle={isPageSheet ? 'light' : undefined}
+      header={{ navigation: 'close', onNavigate: closeScreen }}
       footer={verdict && <VerdictActions verdict={verdict} onRetry={retry} onScan={openScanner} />}
       contentStyle={(verdict === 'offline' || verdict === 'serverError') && styles.centered}
     >

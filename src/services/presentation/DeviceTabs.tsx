@@ -1,12 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { NativeTabs } from 'expo-router/unstable-native-tabs';
-import { Platform, useColorScheme } from 'react-native';
+import { Platform } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { themes } from '@/theme';
 
 import type { TabDefinition } from '../types';
 import { TAB_ICONS } from './tabIcons';
+import { useSystemTheme } from './useSystemTheme';
 
 function renderIcon(icon: TabDefinition['icon']) {
   const { symbol, ionicon } = TAB_ICONS[icon];
@@ -22,7 +21,7 @@ function renderIcon(icon: TabDefinition['icon']) {
 }
 
 export function DeviceTabs({ tabs }: { tabs: TabDefinition[] }) {
-  const { colors } = themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const { colors } = useSystemTheme();
   const insets = useSafeAreaInsets();
 
   return (
@@ -42,7 +41,7 @@ export function DeviceTabs({ tabs }: { tabs: TabDefinition[] }) {
           <NativeTabs.Trigger
             key={routeName}
             name={routeName}
-            // Screens apply the insets themselves, so iOS must not add them to the scroll view.
+            // Each screen decides whether iOS insets its scroll view.
             disableAutomaticContentInsets={Platform.OS === 'ios'}
             contentStyle={{ backgroundColor: colors.background }}
           >

@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
-import { navigateBack } from '@/components/ScreenHeader';
 import { useExportSheet } from '@/components/useExportSheet';
 import { useFileDeletion } from '@/hooks/useFileDeletion';
 import { isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
+import { navigateBack } from '@/services/navigation';
+import type { MenuAction, MenuProps } from '@/services/types';
 
-/** The caller renders `sheets`. */
+/** The caller renders `exportSheet`. */
 export function useFileMenu(file: InspectionFile) {
   const { t } = useTranslation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { openExportSheet, sheet: exportSheet } = useExportSheet();
   const openExport = () => openExportSheet(file);
   const deleteFileById = useFileDeletion({ onExport: openExport, onConfirm: navigateBack });
@@ -41,11 +39,6 @@ export function useFileMenu(file: InspectionFile) {
     },
   ];
 
-  const sheets = (
-    <>
-      <MenuSheet title={file.title} actions={actions} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-      {exportSheet}
-    </>
-  );
-  return { openMenu: () => setIsMenuOpen(true), deleteFile, sheets };
+  const menu: MenuProps = { label: t('fileDetail.menu.open'), title: file.title, actions };
+  return { menu, deleteFile, exportSheet };
 }

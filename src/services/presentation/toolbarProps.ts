@@ -1,0 +1,7 @@
+import type { HeaderProps } from '../types';
+
+export interface ToolbarsProps extends Pick<HeaderProps, 'leading' | 'trailing' | 'button' | 'menu'> {
+  /** Absent if the system's back button serves. */
+  navigationButton?: { type: 'back' | 'close'; label: string; onPress(): unknown };
+  tintColor: string;
+}
