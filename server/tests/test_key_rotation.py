@@ -6,13 +6,13 @@ from base64 import b64decode
 
 import pytest
 
+from handseal.base64url import encode_base64url
 from handseal.key_rotation import activate_signing_key, add_master_key, add_signing_key, rewrap_data_keys
 from handseal.keys import generate_key_variables, generate_master_key
 from handseal.seals.keys import register_signing_keys
 from handseal.seals.signing import Signer
 from handseal.settings import Settings
 from handseal.storage.encryption import MasterKeyring
-from handseal.verification.link import encode_base64url
 from tests.support.api import compute_sha256, get_json
 from tests.support.servers import SERVER_DIRECTORY
 

@@ -4,7 +4,7 @@ from tests.support.api import get_refusal
 
 
 @pytest.mark.parametrize(
-    ("query", "accept_language", "expected"),
+    ("query", "accept_language", "expected_language"),
     [
         ("", "fr-CH, fr;q=0.9, en;q=0.8", "fr"),
         ("", "nl, DE;q=0.8", "de"),
@@ -13,10 +13,10 @@ from tests.support.api import get_refusal
         ("?lang=../en", "fr", "fr"),
     ],
 )
-def test_page_language_follows_the_query_and_then_the_browser(client, query, accept_language, expected):
+def test_page_language_follows_the_query_and_then_the_browser(client, query, accept_language, expected_language):
     response = client.get(f"/verify{query}", headers={"Accept-Language": accept_language})
 
-    assert f'<html lang="{expected}">' in response.text
+    assert f'<html lang="{expected_language}">' in response.text
 
 
 @pytest.mark.parametrize("path", ["/verify", "/delete-account"])

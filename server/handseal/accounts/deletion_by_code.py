@@ -1,25 +1,20 @@
 """Account deletion without a session, for the web page."""
 
 from handseal.accounts.access import find_user_by_email
-from handseal.accounts.mail import create_account_mail
 from handseal.accounts.service import delete_account, is_email_registered
-from handseal.auth.codes import CodePurpose, CodeScope, consume_code, normalize_email, send_code
+from handseal.auth.codes import CodePurpose, CodeScope, consume_code, send_code
+from handseal.auth.email_address import normalize_email
 from handseal.auth.schemas import CodeRequest, CodeVerification
 from handseal.context import Context
 from handseal.errors import InvalidCodeError
-from handseal.services import Mail
+from handseal.mail.messages import MailKind
 
 
 def send_deletion_code(context: Context, code_request: CodeRequest, client_host: str) -> None:
-    """An address without an account gets a notice in place of the code, so only its owner learns of it."""
+    """An address without an account gets a notice instead of the code, so only its owner learns of it."""
     email = normalize_email(code_request.email)
-
-    def create_mail(code: str) -> Mail:
-        if is_email_registered(context, email):
-            return create_account_mail("deletion_code", email, code_request.language, code=code)
-        return create_account_mail("no_account", email, code_request.language)
-
-    send_code(context, CodeScope(CodePurpose.ACCOUNT_DELETION, email), client_host, create_mail)
+    mail_kind = MailKind.DELETION_CODE if is_email_registered(context, email) else MailKind.NO_ACCOUNT
+    send_code(context, CodeScope(CodePurpose.ACCOUNT_DELETION, email), client_host, mail_kind, code_request.language)
 
 
 def delete_account_with_code(context: Context, verification: CodeVerification) -> None:

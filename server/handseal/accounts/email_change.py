@@ -1,28 +1,24 @@
 import structlog
 
 from handseal.accounts.access import find_user_by_email, lock_user
-from handseal.accounts.mail import create_account_mail
 from handseal.accounts.schemas import User
 from handseal.accounts.service import get_account, is_email_registered
-from handseal.auth.codes import CodePurpose, CodeScope, consume_code, normalize_email, send_code
+from handseal.auth.codes import CodePurpose, CodeScope, consume_code, send_code
+from handseal.auth.email_address import normalize_email
 from handseal.auth.schemas import CodeRequest, EmailChange
 from handseal.context import Context
 from handseal.errors import ApiError, InvalidCodeError
-from handseal.services import Mail
+from handseal.mail.messages import MailKind, create_mail
 
 logger = structlog.get_logger()
 
 
 def send_email_change_code(context: Context, user_id: str, code_request: CodeRequest, client_host: str) -> None:
-    """An address that has an account gets a notice in place of the code, so only its owner learns of it."""
+    """An address that has an account gets a notice instead of the code, so only its owner learns of it."""
     email = normalize_email(code_request.email)
-
-    def create_mail(code: str) -> Mail:
-        if is_email_registered(context, email):
-            return create_account_mail("email_taken", email, code_request.language)
-        return create_account_mail("email_change_code", email, code_request.language, code=code)
-
-    send_code(context, CodeScope(CodePurpose.EMAIL_CHANGE, email, user_id), client_host, create_mail)
+    mail_kind = MailKind.EMAIL_TAKEN if is_email_registered(context, email) else MailKind.EMAIL_CHANGE_CODE
+    scope = CodeScope(CodePurpose.EMAIL_CHANGE, email, user_id)
+    send_code(context, scope, client_host, mail_kind, code_request.language)
 
 
 def change_email(context: Context, user_id: str, change: EmailChange) -> User:
@@ -33,7 +29,7 @@ def change_email(context: Context, user_id: str, change: EmailChange) -> User:
         return old_account
 
     new_account = apply_email_change(context, user_id, email, change.code)
-    notice = create_account_mail("email_changed", old_account.email, change.language, new_email=email)
+    notice = create_mail(MailKind.EMAIL_CHANGED, old_account.email, change.language, new_email=email)
     try:
         context.services.mail_sender.send_mail(notice)
     except ApiError:

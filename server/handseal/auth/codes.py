@@ -1,29 +1,25 @@
+"""One-time codes that prove access to a mailbox. An address has one code at a time, whatever its purpose."""
+
 import hmac
 import secrets
-from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
 
-from email_validator import EmailNotValidError, validate_email
 from sqlmodel import Session, col, delete
 
-from handseal.accounts.access import find_user_by_email, lock_user
-from handseal.accounts.models import UserRow
-from handseal.accounts.schemas import User
-from handseal.auth.mail import create_code_mail
+from handseal.accounts.access import lock_user
+from handseal.auth.keyed_hash import compute_keyed_hash
 from handseal.auth.models import RateLimitRow, SignInCodeRow
 from handseal.auth.rate_limits import count_request, get_client_network, uncount_request
-from handseal.auth.schemas import CodeRequest, CodeVerification, SignInResult
-from handseal.auth.sessions import create_session
 from handseal.clock import get_utc_now
 from handseal.context import Context
-from handseal.errors import ApiError, ErrorReason, InvalidCodeError, RateLimitError, ServiceUnavailableError
-from handseal.services import Mail
+from handseal.errors import ErrorReason, RateLimitError, ServiceUnavailableError
+from handseal.mail.messages import MailKind, create_mail
+from handseal.schemas import Language
 
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME_MINUTES = 10
-MAX_EMAIL_LENGTH = 254
 
 
 class CodePurpose(StrEnum):
@@ -41,40 +37,12 @@ class CodeScope:
     user_id: str | None = None
 
 
-def normalize_email(email: str) -> str:
-    # The length is checked first because validation is slow on very long input.
-    if len(email) > MAX_EMAIL_LENGTH:
-        raise ApiError(ErrorReason.INVALID_EMAIL, f"email exceeds {MAX_EMAIL_LENGTH} characters")
-    # The email package decodes an RFC 2047 encoded word in the To header, and would send the code to another address.
-    if email.startswith("=?"):
-        raise ApiError(ErrorReason.INVALID_EMAIL, "email starts with an encoded word")
-    try:
-        return validate_email(email.lower(), check_deliverability=False).normalized
-    except EmailNotValidError as error:
-        raise ApiError(ErrorReason.INVALID_EMAIL, "email is not a valid address") from error
-
-
-def compute_keyed_hash(context: Context, *parts: str) -> str:
-    """The key keeps a copy of the database from revealing codes or addresses by brute force."""
-    secret_key = context.settings.secret_key.get_secret_value().encode()
-    return hmac.digest(secret_key, "\0".join(parts).encode(), "sha256").hex()
-
-
 def compute_code_hash(context: Context, scope: CodeScope, code: str) -> str:
     return compute_keyed_hash(context, "code", scope.purpose, scope.email, scope.user_id or "", code)
 
 
-def send_sign_in_code(context: Context, code_request: CodeRequest, client_host: str) -> None:
-    email = normalize_email(code_request.email)
-
-    def create_mail(code: str) -> Mail:
-        return create_code_mail(email, code, CODE_LIFETIME_MINUTES, code_request.language)
-
-    send_code(context, CodeScope(CodePurpose.SIGN_IN, email), client_host, create_mail)
-
-
-def send_code(context: Context, scope: CodeScope, client_host: str, create_mail: Callable[[str], Mail]) -> None:
-    """Replace the code of `scope.email`, and send the mail that `create_mail` returns for the new code."""
+def send_code(context: Context, scope: CodeScope, client_host: str, mail_kind: MailKind, language: Language) -> None:
+    """Replace the code of `scope.email`, and send it, or a notice without it if `mail_kind` is one."""
     limits = context.settings.limits
     email = scope.email
     code = f"{secrets.randbelow(10**CODE_DIGIT_COUNT):0{CODE_DIGIT_COUNT}}"
@@ -96,8 +64,9 @@ def send_code(context: Context, scope: CodeScope, client_host: str, create_mail:
             )
         )
 
+    mail = create_mail(mail_kind, email, language, code=code, minutes=str(CODE_LIFETIME_MINUTES))
     try:
-        context.services.mail_sender.send_mail(create_mail(code))
+        context.services.mail_sender.send_mail(mail)
     except ServiceUnavailableError:
         # A mail outage must not lock the user out. A code that was guessed at stays counted, which bounds guesses.
         with context.begin_transaction() as session:
@@ -107,15 +76,6 @@ def send_code(context: Context, scope: CodeScope, client_host: str, create_mail:
             if session.exec(delete_unused_code).rowcount == 0:
                 session.rollback()
         raise
-
-
-def verify_code(context: Context, verification: CodeVerification) -> SignInResult:
-    email = normalize_email(verification.email)
-    with context.begin_transaction() as session:
-        if consume_code(context, session, CodeScope(CodePurpose.SIGN_IN, email), verification.code):
-            user = find_or_create_user(session, email)
-            return SignInResult(token=create_session(context, session, user.id), user=User.model_validate(user))
-    raise InvalidCodeError
 
 
 def consume_code(context: Context, session: Session, scope: CodeScope, code: str) -> bool:
@@ -133,15 +93,6 @@ def consume_code(context: Context, session: Session, scope: CodeScope, code: str
         return False
     session.delete(stored_code)
     return True
-
-
-def find_or_create_user(session: Session, email: str) -> UserRow:
-    user = find_user_by_email(session, email)
-    if user is None:
-        user = UserRow(email=email)
-        session.add(user)
-        session.flush()
-    return user
 
 
 def delete_codes_of_account(context: Context, session: Session, user_id: str, email: str) -> None:

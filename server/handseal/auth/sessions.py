@@ -5,7 +5,10 @@ import hashlib
 from itsdangerous import BadSignature, Signer
 from sqlmodel import Session, col, delete
 
+from handseal.accounts.models import UserRow
+from handseal.accounts.schemas import User
 from handseal.auth.models import AuthSessionRow
+from handseal.auth.schemas import SignInResult
 from handseal.context import Context
 
 
@@ -13,11 +16,11 @@ def create_token_signer(context: Context) -> Signer:
     return Signer(context.settings.secret_key.get_secret_value(), salt="session", digest_method=hashlib.sha256)
 
 
-def create_session(context: Context, session: Session, user_id: str) -> str:
-    """Return the new session's token."""
-    auth_session = AuthSessionRow(user_id=user_id)
+def create_session(context: Context, session: Session, user: UserRow) -> SignInResult:
+    auth_session = AuthSessionRow(user_id=user.id)
     session.add(auth_session)
-    return create_token_signer(context).sign(auth_session.id).decode()
+    token = create_token_signer(context).sign(auth_session.id).decode()
+    return SignInResult(token=token, user=User.model_validate(user))
 
 
 def find_session(context: Context, token: str) -> AuthSessionRow | None:

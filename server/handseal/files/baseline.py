@@ -1,5 +1,3 @@
-from collections import defaultdict
-
 from sqlmodel import Session
 
 from handseal.files.access import FileRef, find_file
@@ -14,10 +12,7 @@ def find_baseline(session: Session, baseline_ref: FileRef) -> Baseline | None:
     if seal is None:
         return None
     manifest = Manifest.model_validate_json(seal.manifest)
-    photos_by_item_id = defaultdict(list)
-    # Archive paths are numbered in checklist and capture order.
-    for photo in sorted(manifest.photos, key=lambda photo: photo.archive_path):
-        photos_by_item_id[photo.item_id].append(photo)
+    photos_by_item_id = manifest.group_photos_by_item()
     return Baseline(
         file_id=seal.file_id,
         title=manifest.file.title,

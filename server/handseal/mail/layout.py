@@ -6,17 +6,13 @@ from pathlib import Path
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
+from handseal.localization.localizer import Localizer
 from handseal.schemas import Language
 from handseal.services import Mail
 
 # The logo is attached, because a remote image would tell the server when the e-mail is opened.
 LOGO_PATH = Path(__file__).parent / "logo.png"
 LOGO_CONTENT_ID = "logo@handseal"
-FOOTERS = {
-    Language.EN: "Handseal never asks for a code by phone, message or e-mail.",
-    Language.FR: "Handseal ne vous demande jamais de code par téléphone, message ou e-mail.",
-    Language.DE: "Handseal fragt nie per Telefon, Nachricht oder E-Mail nach einem Code.",
-}
 TEMPLATES = Environment(
     loader=FileSystemLoader(Path(__file__).parent),
     autoescape=True,
@@ -38,7 +34,7 @@ class MailContent:
 
 
 def render_mail(recipient: str, language: Language, content: MailContent) -> Mail:
-    footer = FOOTERS[language]
+    footer = Localizer(language).translate("mail.footer")
     text_blocks = [content.heading, *content.paragraphs, content.code, *content.notes, f"-- \n{footer}\n"]
     html = TEMPLATES.get_template("layout.html").render(
         language=language, content=content, footer=footer, logo_content_id=LOGO_CONTENT_ID

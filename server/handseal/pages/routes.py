@@ -8,7 +8,7 @@ from fastapi.responses import FileResponse, HTMLResponse
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from handseal.errors import ApiError, ErrorReason
-from handseal.reports.localization import Localizer
+from handseal.localization.localizer import Localizer
 from handseal.schemas import Language
 
 PACKAGE_DIRECTORY = Path(__file__).parent

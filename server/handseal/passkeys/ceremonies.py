@@ -13,6 +13,7 @@ from webauthn.helpers.exceptions import WebAuthnException
 from webauthn.registration.verify_registration_response import VerifiedRegistration
 
 from handseal.accounts.schemas import User
+from handseal.base64url import encode_base64url
 from handseal.errors import ApiError, ErrorReason
 from handseal.passkeys.challenges import CHALLENGE_LIFETIME
 from handseal.passkeys.models import PasskeyRow
@@ -23,7 +24,6 @@ from handseal.passkeys.schemas import (
     PasskeyRequestOptions,
 )
 from handseal.settings import Settings
-from handseal.verification.link import encode_base64url
 
 ALGORITHMS = [COSEAlgorithmIdentifier.ECDSA_SHA_256, COSEAlgorithmIdentifier.RSASSA_PKCS1_v1_5_SHA_256]
 TIMEOUT_MS = CHALLENGE_LIFETIME // timedelta(milliseconds=1)

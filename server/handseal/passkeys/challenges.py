@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from sqlmodel import col, delete
 
 from handseal.accounts.access import lock_user
-from handseal.auth.codes import compute_keyed_hash
+from handseal.auth.keyed_hash import compute_keyed_hash
 from handseal.auth.rate_limits import count_request, get_client_network
 from handseal.clock import get_utc_now
 from handseal.context import Context

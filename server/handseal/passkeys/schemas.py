@@ -4,8 +4,8 @@ from typing import Annotated, Literal
 
 from pydantic import BeforeValidator, Field, WithJsonSchema
 
+from handseal.base64url import decode_base64url
 from handseal.schemas import ApiModel, RequestModel, ServerTime
-from handseal.verification.link import decode_base64url
 
 MAX_FIELD_BYTES = 16 * 1024
 

@@ -112,4 +112,4 @@ def sign_in(context: Context, assertion: PasskeyAssertion) -> SignInResult:
         passkey.sign_count = authentication.new_sign_count
         passkey.is_backed_up = authentication.credential_backed_up
         passkey.last_used_at = get_utc_now()
-        return SignInResult(token=create_session(context, session, user.id), user=User.model_validate(user))
+        return create_session(context, session, user)

@@ -115,7 +115,7 @@ def change_credit_states(
 
 
 def consume_credit(session: Session, file: FileRow) -> None:
-    """Spend the oldest credit of the file's type, or else the oldest credit of a pack."""
+    """Consume the oldest credit of the file's type, or else the oldest credit of a pack."""
     fits_any_type = col(CreditRow.kind).is_(None)
     credit = session.exec(
         select(CreditRow)

@@ -108,6 +108,13 @@ class Manifest(Document):
     acknowledgements: list[ManifestAcknowledgement]
     baseline: Baseline | None
 
+    def group_photos_by_item(self) -> dict[str, list[ManifestPhoto]]:
+        """Return each item's photos by its id, in the order of their archive paths, which is the capture order."""
+        photos_by_item_id: dict[str, list[ManifestPhoto]] = {item.id: [] for item in self.items}
+        for photo in sorted(self.photos, key=lambda photo: photo.archive_path):
+            photos_by_item_id[photo.item_id].append(photo)
+        return photos_by_item_id
+
 
 class SealStatement(Document):
     version: int

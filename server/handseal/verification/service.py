@@ -7,12 +7,12 @@ from cryptography.hazmat.primitives.serialization import load_pem_public_key
 from pydantic import ValidationError
 from sqlmodel import col, select
 
+from handseal.base64url import decode_base64url
 from handseal.context import Context
 from handseal.errors import ApiError, ErrorReason
 from handseal.reports.models import ReportRow
 from handseal.seals.manifest import SealStatement
 from handseal.seals.models import SealRow, SigningKeyRow
-from handseal.verification.link import decode_base64url
 from handseal.verification.schemas import (
     PublicSeal,
     SealKey,

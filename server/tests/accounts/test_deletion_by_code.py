@@ -59,7 +59,7 @@ def test_replies_do_not_reveal_a_registered_address(client, account):
     assert collect_replies(account.email) == collect_replies(generate_email())
 
 
-def test_unregistered_address_gets_a_notice_in_place_of_the_code(client, stand_ins):
+def test_unregistered_address_gets_a_notice_instead_of_the_code(client, stand_ins):
     email = generate_email()
 
     request_deletion_code(client, email)

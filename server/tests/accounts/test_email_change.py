@@ -28,13 +28,13 @@ def change_email(account, email, code, **fields):
     return account.send("PUT", "/account/email", json={"email": email, "code": code, **fields})
 
 
-def test_new_address_opens_the_account(client, account, new_email, code):
+def test_new_address_signs_in_to_the_account(client, account, new_email, code):
     change_email(account, f" {new_email.upper()} ", code)
 
     assert sign_in(client, new_email).id == account.id
 
 
-def test_old_address_no_longer_opens_the_account(client, account, new_email, code):
+def test_old_address_no_longer_signs_in_to_the_account(client, account, new_email, code):
     change_email(account, new_email, code)
 
     assert sign_in(client, account.email).id != account.id
@@ -89,7 +89,7 @@ def test_reply_does_not_reveal_a_registered_address(account, other_account, new_
     assert [(response.status_code, response.text) for response in responses] == [(204, "")] * 2
 
 
-def test_registered_address_gets_a_notice_in_place_of_the_code(account, other_account, stand_ins):
+def test_registered_address_gets_a_notice_instead_of_the_code(account, other_account, stand_ins):
     request_change_code(account, other_account.email)
 
     assert stand_ins.mailbox.list_mails(other_account.email)[0].subject == "This address already has a Handseal account"

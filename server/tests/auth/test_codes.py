@@ -39,7 +39,7 @@ def get_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"
 
 
-def test_second_sign_in_opens_the_same_account(client, account):
+def test_second_sign_in_returns_the_same_account(client, account):
     assert sign_in(client, account.email).id == account.id
 
 

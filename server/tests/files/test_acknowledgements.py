@@ -12,7 +12,7 @@ def test_acknowledgement_is_returned_as_sent(ready_file):
     assert ready_file.get_detail()["acknowledgements"] == [expected_acknowledgement]
 
 
-def test_only_a_new_or_changed_acknowledgement_raises_the_revision(draft_file):
+def test_only_a_new_or_changed_acknowledgement_increments_the_revision(draft_file):
     revisions = []
     for remarks in ("First", "First", "Second"):
         draft_file.save_acknowledgement(ACKNOWLEDGEMENT_ID, remarks=remarks)

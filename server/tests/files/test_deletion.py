@@ -4,7 +4,7 @@ from unittest.mock import patch
 import pytest
 from sqlmodel import func, select
 
-from handseal.auth.codes import find_or_create_user
+from handseal.auth.sign_in import find_or_create_user
 from handseal.files.deletion import OBJECT_REFERENCE_COLUMNS
 from handseal.metadata import metadata
 from tests.support.api import build_file, get_refusal, request_code, sign_in
@@ -108,11 +108,11 @@ def test_account_deletion_removes_an_unused_code(client, context, account):
 
 
 def test_account_deletion_revokes_every_token(client, account):
-    second_phone = sign_in(client, account.email)
+    second_session = sign_in(client, account.email)
 
     account.send("DELETE", "/account")
 
-    assert second_phone.send("GET", "/account").status_code == 401
+    assert second_session.send("GET", "/account").status_code == 401
 
 
 def test_account_deletion_keeps_other_accounts(account, other_account, ready_file):
@@ -207,7 +207,7 @@ def test_account_deletion_waits_for_a_sign_in_without_deadlock(client, context, 
 
     with (
         ThreadPoolExecutor() as executor,
-        patch("handseal.auth.codes.find_or_create_user", start_deletion_and_find_user),
+        patch("handseal.auth.sign_in.find_or_create_user", start_deletion_and_find_user),
     ):
         response = client.post("/auth/verify", json={"email": account.email, "code": code})
 

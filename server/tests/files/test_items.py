@@ -139,7 +139,7 @@ def test_file_with_501_items_is_refused(account):
     assert get_refusal(account.send("POST", "/files", json=body)) == (422, "too_many_items")
 
 
-def test_removal_frees_room_under_the_item_limit(file, set_limits):
+def test_removed_item_does_not_count_against_the_item_limit(file, set_limits):
     set_limits(items_per_file=2)
 
     assert file.update(items=[build_item()], removedItemIds=[file.item_ids[0]]).status_code == 200

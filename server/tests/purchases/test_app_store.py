@@ -93,7 +93,7 @@ def test_reversed_refund_leaves_one_credit_in_any_order(account, order, deliver_
 
 
 @pytest.mark.parametrize("event_names", list(permutations(["refund", "reversal", "second refund"])), ids=", ".join)
-def test_second_refund_outranks_the_reversal_in_any_order(account, order, deliver_events, event_names):
+def test_second_refund_supersedes_the_reversal_in_any_order(account, order, deliver_events, event_names):
     deliver_events(order, ["receipt", *event_names, "receipt"])
 
     assert account.list_credit_states() == ["refunded"]

@@ -1,9 +1,9 @@
 import pytest
 
 from handseal.adapters.smtp import SmtpMailSender
-from handseal.auth.mail import create_code_mail
 from handseal.errors import ServiceUnavailableError
 from handseal.mail.layout import LOGO_CONTENT_ID
+from handseal.mail.messages import MailKind, create_mail
 from handseal.schemas import Language
 from tests.support.servers import HOST
 
@@ -21,7 +21,7 @@ def send_code(base_environment, monkeypatch):
             password=base_environment["SMTP_PASSWORD"],
             sender="no-reply@example.com",
         )
-        mail_sender.send_mail(create_code_mail(recipient, "042917", 10, Language.FR))
+        mail_sender.send_mail(create_mail(MailKind.SIGN_IN_CODE, recipient, Language.FR, code="042917", minutes="10"))
 
     return send_code
 

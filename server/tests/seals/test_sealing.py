@@ -51,7 +51,7 @@ def test_single_credit_is_used_before_a_pack(account, ready_file):
     assert [credit["source"] for credit in account.list_credits() if credit["state"] == "consumed"] == ["single"]
 
 
-def test_credit_of_the_other_type_does_not_fit(account, ready_file):
+def test_credit_of_the_other_type_is_refused(account, ready_file):
     account.buy_product("vehicle")
 
     assert get_refusal(ready_file.seal()) == (409, "no_credit")
@@ -109,7 +109,7 @@ def test_sealed_file_refuses_every_edit(sealed_file):
     assert {get_refusal(response) for response in responses} == {(409, "file_sealed")}
 
 
-def test_concurrent_seals_of_one_file_spend_one_credit(account, ready_file):
+def test_concurrent_seals_of_one_file_consume_one_credit(account, ready_file):
     account.buy_product("pack3")
 
     responses = run_concurrently([ready_file.seal] * 5)

@@ -10,7 +10,7 @@ import cbor2
 from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 
-from handseal.verification.link import encode_base64url
+from handseal.base64url import encode_base64url
 from tests.support.api import get_json
 
 IOS_ORIGIN = "https://handseal.example.com"

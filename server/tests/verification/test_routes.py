@@ -5,11 +5,11 @@ from zipfile import ZipFile
 import pytest
 from pydantic import SecretStr
 
+from handseal.base64url import encode_base64url
 from handseal.clock import get_utc_now
 from handseal.keys import generate_signing_key
 from handseal.seals.models import SigningKeyRow
 from handseal.seals.signing import Signer
-from handseal.verification.link import encode_base64url
 from tests.support.api import compute_sha256, get_json, get_refusal
 from tests.support.evidence import download_rendered, scan_cover
 

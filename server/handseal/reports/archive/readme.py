@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from handseal.reports.localization import Localizer
+from handseal.localization.localizer import Localizer
 from handseal.seals.manifest import SealStatement
 from handseal.verification.link import build_verify_page_url
 

@@ -1,6 +1,5 @@
 """Arranges a manifest's items and photos in the order in which the report prints them."""
 
-from collections import defaultdict
 from dataclasses import dataclass, field
 from itertools import groupby
 
@@ -43,10 +42,7 @@ class Zone:
 
 def arrange_items(manifest: Manifest) -> list[PrintedItem]:
     """Number the photos as the archive does: by item, then in the order of their paths."""
-    photos_by_item_id = defaultdict(list)
-    for photo in sorted(manifest.photos, key=lambda photo: photo.archive_path):
-        photos_by_item_id[photo.item_id].append(photo)
-
+    photos_by_item_id = manifest.group_photos_by_item()
     items = [PrintedItem(record) for record in manifest.items]
     photo_count = 0
     finding_photo_count = 0

@@ -8,11 +8,11 @@ from typing import TYPE_CHECKING
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from weasyprint import CSS, HTML  # type: ignore[import-untyped]
 
-from handseal.reports.localization import Localizer
+from handseal.localization.localizer import Localizer
 from handseal.reports.rendering.comparison import ItemComparison, compare_items
 from handseal.reports.rendering.content import PrintedItem, arrange_items, group_by_zone, select_cover_photos
 from handseal.reports.rendering.graphics import draw_hash_ring, draw_qr_code
-from handseal.reports.rendering.resources import ImageLoader, ImageRequest, ReportResources
+from handseal.reports.rendering.resources import ImageRequest, LoadImage, ReportResources
 from handseal.seals.manifest import Manifest, SealStatement
 from handseal.verification.link import build_verification_link, build_verify_page_url
 
@@ -37,7 +37,7 @@ def render_report(
     statement_bytes: bytes,
     signature: bytes,
     public_url: str,
-    load_image: ImageLoader,
+    load_image: LoadImage,
     output: "SupportsWrite[bytes]",
 ) -> None:
     """Write the PDF. load_image returns a rendition, which is embedded unchanged, or None for a placeholder."""

@@ -27,7 +27,7 @@ class ImageRequest:
     max_side: int
 
 
-ImageLoader = Callable[[ImageRequest], bytes | None]
+LoadImage = Callable[[ImageRequest], bytes | None]
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,7 @@ class ReportResources(URLFetcher):  # type: ignore[misc]
         self.images_by_request: dict[ImageRequest, ReportImage | None] = {}
         self.resources_by_url = dict(ARTWORK_BY_URL)
 
-    def load_images(self, load_image: ImageLoader, requests: Collection[ImageRequest]) -> None:
+    def load_images(self, load_image: LoadImage, requests: Collection[ImageRequest]) -> None:
         with ThreadPoolExecutor(LOADING_THREAD_COUNT) as executor:
             for request, jpeg in zip(requests, executor.map(load_image, requests), strict=True):
                 self.images_by_request[request] = None if jpeg is None else self.register_jpeg(jpeg)

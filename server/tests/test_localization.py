@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from handseal.files.enums import AcknowledgementOutcome, Condition, FileContext, FileType, PartyRole
-from handseal.reports.localization import Localizer, load_catalog
+from handseal.localization.localizer import Localizer, load_catalog
 from handseal.schemas import Language
 
 ENUMS_BY_SECTION = {

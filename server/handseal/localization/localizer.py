@@ -1,4 +1,4 @@
-"""Messages, dates and numbers in a file's language."""
+"""Messages, dates and numbers in one language, for reports, archives, web pages and e-mails."""
 
 import tomllib
 from datetime import UTC, datetime, timedelta, timezone
@@ -11,7 +11,7 @@ from babel import Locale
 from babel.dates import format_date
 from babel.numbers import get_decimal_symbol
 
-CATALOG_DIRECTORY = Path(__file__).parent / "lang"
+CATALOG_DIRECTORY = Path(__file__).parent / "catalogs"
 LOCALE_BY_LANGUAGE = {"en": "en_GB", "fr": "fr_FR", "de": "de_DE"}
 
 

@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 from sqlmodel import select
 
+from handseal.base64url import encode_base64url
 from handseal.clock import get_utc_now
 from handseal.passkeys.models import PasskeyChallengeRow
-from handseal.verification.link import encode_base64url
 from tests.support.api import get_json, get_refusal
 from tests.support.authenticator import Authenticator
 from tests.support.concurrency import run_concurrently
