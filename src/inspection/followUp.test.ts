@@ -100,6 +100,10 @@ it('copies extra damage', () => {
   expect(buildFollowUpFile(sealedFile).items).toMatchObject([{ isExtra: true, baselineItemId: 'scuff' }]);
 });
 
+it('starts the title of a later finding with its label', () => {
+  expect(buildLaterFindingFile(buildSealedFile({ title: 'A'.repeat(80) })).title).toMatch(/^Later finding · A+$/);
+});
+
 it('starts a later finding with one extra item', () => {
   expect(buildLaterFindingFile(buildSealedFile()).items).toMatchObject([{ isExtra: true }]);
 });

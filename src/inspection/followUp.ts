@@ -105,7 +105,8 @@ export function buildLaterFindingFile(sealedFile: SealedFile): LinkedFile {
   return {
     ...copyDetails(sealedFile),
     context: sealedFile.context,
-    title: appendToTitle(sealedFile.title, label),
+    // The label comes first, because cards and headers cut off the end of a long title.
+    title: truncateText(`${label} · ${sealedFile.title}`, MAX_TEXT_LENGTHS.title),
     items: [{ zone: i18n.t('record.laterFinding.zone'), label, isExtra: true }],
   };
 }

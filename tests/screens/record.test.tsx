@@ -81,7 +81,7 @@ describe('linked files', () => {
   it('creates a later finding with one extra item', async () => {
     const { serverFile } = await createLinkedFile('Add a later finding');
 
-    expect(serverFile).toMatchObject({ title: 'Flat 3B move-in · Later finding', items: [{ isExtra: true }] });
+    expect(serverFile).toMatchObject({ title: 'Later finding · Flat 3B move-in', items: [{ isExtra: true }] });
   });
 
   it('links to an existing move-out file instead of offering a second one', async () => {
