@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -12,6 +12,7 @@ import { spacing } from '@/theme';
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SheetToaster } from './Toaster';
 
 /** The height of the sheet's handle and of the gap above the sheet. */
 const SHEET_CHROME_HEIGHT = 64;
@@ -64,6 +65,7 @@ export function BottomSheet({ title, subtitle, hasHeader = true, footer, childre
             {children}
           </FormScrollView>
           {!!footer && <View style={styles.footer}>{footer}</View>}
+          {Platform.OS === 'android' && <SheetToaster />}
         </View>
       </AppThemeProvider>
     </Sheet>

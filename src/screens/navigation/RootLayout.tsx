@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Toaster } from '@/components/Toaster';
+import { RootToaster } from '@/components/Toaster';
 import { PreferencesProvider, usePreferences } from '@/contexts/PreferencesContext';
 import { createQueryClient } from '@/contexts/queryClient';
 import { AppearanceProvider, useTheme } from '@/contexts/ThemeContext';
@@ -41,14 +41,14 @@ function ThemedLayout() {
       <ThemeProvider
         value={{
           ...baseTheme,
-          colors: { ...baseTheme.colors, background: colors.background, card: colors.background },
+          colors: { ...baseTheme.colors, background: colors.background },
         }}
       >
         <QueryClientProvider client={queryClient}>
           <RootNavigator />
         </QueryClientProvider>
       </ThemeProvider>
-      <Toaster />
+      <RootToaster />
     </GestureHandlerRootView>
   );
 }
