@@ -77,7 +77,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Titles start large, so they follow the system's text size less far. */
-export const maxFontScale = { title: 1.4, text: 2 } as const;
+export const maxFontScale = { toolbar: 1.1, title: 1.4, text: 2 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 20 } as const;
 

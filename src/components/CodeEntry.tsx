@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
 import type { CodeRequest } from '@/hooks/useCodeSender';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
 import type { FailureReason } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
@@ -36,6 +37,8 @@ export function CodeEntry({ email, resendTime, submitLabel, footnote, onSubmit, 
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [errorText, setErrorText] = useState<string>();
+  const returnToAddress = onBack ?? navigateBack;
+  useHardwareBack(returnToAddress);
 
   function changeCode(nextCode: string) {
     setCode(nextCode);
@@ -98,7 +101,7 @@ export function CodeEntry({ email, resendTime, submitLabel, footnote, onSubmit, 
           isLoading={resend.isPending}
           onPress={() => resend.mutate()}
         />
-        <Button variant="text" label={t('account.email.title')} onPress={onBack ?? navigateBack} />
+        <Button variant="text" label={t('account.email.title')} onPress={returnToAddress} />
       </View>
       {!!footnote && (
         <AppText variant="footnote" color="textSecondary">

@@ -1,4 +1,7 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { IsInToolbarContext } from '@/services/presentation/ToolbarPill';
 
 import { Icon } from './Icon';
 import { PillButton } from './PillButton';
@@ -22,6 +25,7 @@ export function SyncIndicator({
   isCompact,
 }: SyncIndicatorProps) {
   const { t } = useTranslation();
+  const isInToolbar = use(IsInToolbarContext);
   const overlayColor = variant === 'overlay' ? 'textOnOverlay' : undefined;
 
   function getLabel(isShort = false) {
@@ -37,7 +41,7 @@ export function SyncIndicator({
 
   return (
     <PillButton
-      label={getLabel(isCompact)}
+      label={getLabel(isCompact || isInToolbar)}
       aria-label={getLabel()}
       leading={renderIcon()}
       variant={variant}

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useGuardedPress } from '@/services/presentation/useGuardedPress';
 import { motion } from '@/theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -38,7 +39,7 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
-  const isPendingRef = useRef(false);
+  const handlePress = useGuardedPress(onPress);
   const pressProgress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
   const pressedScale = feedback === 'scale' && !isMotionReduced ? motion.pressScale : 1;
@@ -47,16 +48,6 @@ export function Touchable({
     opacity: 1 - pressProgress.get() * (1 - PRESSED_OPACITY),
     transform: [{ scale: 1 - pressProgress.get() * (1 - pressedScale) }],
   }));
-
-  function handlePress() {
-    if (isPendingRef.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-    isPendingRef.current = true;
-    void result.finally(() => {
-      isPendingRef.current = false;
-    });
-  }
 
   return (
     <AnimatedPressable

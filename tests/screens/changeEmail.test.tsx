@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
 
 import { findButton, pressButton, typeText } from '../support/queries';
 import { renderApp, waitForPathname } from '../support/renderApp';
@@ -57,6 +58,19 @@ it('keeps the typed address when the user returns from the code', async () => {
 
   expect(await screen.findByLabelText('New e-mail')).toHaveDisplayValue(email);
 });
+
+if (Platform.OS === 'android') {
+  it('returns from the code to the address with the back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderChangeEmail();
+    await submitAddress(createEmail());
+    await screen.findByLabelText('6-digit code');
+
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(await screen.findByLabelText('New e-mail')).toBeOnTheScreen();
+  });
+}
 
 it('disables sending while offline', async () => {
   const { phone } = await renderChangeEmail();

@@ -143,6 +143,21 @@ it('asks before the system back button discards typed text', async () => {
   expect(getPathname()).toBe('/change-email');
 });
 
+it('asks once when the close button is tapped twice', async () => {
+  const { services } = await renderWithNativeHeader(async (running) => {
+    const file = await createReadyFile(running);
+    return `/files/${file.id}/acknowledge`;
+  });
+  services.presentation.confirm.mockReturnValue(new Promise(() => undefined));
+  await pressButton('Hand over the phone');
+  await findButton('Continue');
+
+  await pressHeaderButton('Close');
+  await pressHeaderButton('Close');
+
+  expect(services.presentation.confirm).toHaveBeenCalledTimes(1);
+});
+
 it('closes a linked verdict to Sign-in', async () => {
   const phone = await createPhone(null);
   phone.hasNativeHeader = true;

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { listFiles, readFile } from '@/db/fileQueries';
 import type { InspectionFile } from '@/inspection/types';
 
 import { pressButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
+import { renderApp, waitForPathname } from '../support/renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -34,6 +35,19 @@ it('creates a draft without location and opens Capture', async () => {
     status: 'draft',
     locationEnabled: false,
   });
+});
+
+it('leaves the created file beneath Capture, and Files beneath that', async () => {
+  const app = await renderNewFile();
+  await pressButton('Create');
+  await pressButton('No thanks');
+  const file = await waitForCreatedFile(app);
+
+  act(() => router.back());
+  await waitForPathname(`/files/${file?.id}`);
+  act(() => router.back());
+
+  await waitForPathname('/');
 });
 
 it('turns location off if the system permission is denied', async () => {

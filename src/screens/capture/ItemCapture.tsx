@@ -5,6 +5,7 @@ import { toast } from 'sonner-native';
 
 import { returnToFile } from '@/components/EditableFileLoader';
 import { useFileEdit } from '@/hooks/useFileEdit';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { getItemPhotos } from '@/inspection/checklist';
 import type { InspectionFile, Item, ItemEdit, Photo } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
@@ -20,7 +21,6 @@ import { ItemPhotoStack } from './ItemPhotoStack';
 import { NextItemButton } from './NextItemButton';
 import { ReadingPrompt } from './ReadingPrompt';
 import { SkipSheet } from './SkipSheet';
-import { useHardwareBack } from './useHardwareBack';
 import { useItemExit } from './useItemExit';
 import { useShutter } from './useShutter';
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { TextBand } from '@/components/CameraControls';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import type { InspectionFile, Item, Photo } from '@/inspection/types';
 import { navigateBack } from '@/services/navigation';
 import type { CameraHandle } from '@/services/types';
 
 import { CameraScreen } from './CameraScreen';
 import { ItemPhotoStack } from './ItemPhotoStack';
-import { useHardwareBack } from './useHardwareBack';
 import { useShutter } from './useShutter';
 
 interface RetakeCaptureProps {

@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { useSessionState } from '@/hooks/useSession';
 
+import { useCoveringScreenOptions } from './useCoveringScreenOptions';
+
 // These cover the screen and close with ✕. They stay cards, so that each can push and replace like any other route.
 const FULL_SCREEN_ROUTES = new Set([
   'new-file',
@@ -16,6 +18,7 @@ const FULL_SCREEN_ROUTES = new Set([
 
 export function AccountNavigator() {
   const { workspace } = useSessionState();
+  const coveringScreenOptions = useCoveringScreenOptions();
   if (!workspace) return null;
 
   return (
@@ -23,7 +26,7 @@ export function AccountNavigator() {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          ...(FULL_SCREEN_ROUTES.has(route.name) && { animation: 'slide_from_bottom', gestureEnabled: false }),
+          ...(FULL_SCREEN_ROUTES.has(route.name) && coveringScreenOptions),
         })}
       />
     </WorkspaceProvider>

@@ -7,6 +7,7 @@ import { AppState, Platform } from 'react-native';
 import { useSession, useSessionState } from '@/hooks/useSession';
 
 import { StartFailedScreen } from '../fallbacks/StartFailedScreen';
+import { useCoveringScreenOptions } from './useCoveringScreenOptions';
 
 /** Capture and the screens that it opens: the Checklist, its Rooms and the photo viewer. */
 const CAPTURE_PATH_PATTERN = /^\/files\/[^/]+\/(capture|checklist|rooms|photos\/[^/]+)$/;
@@ -17,6 +18,7 @@ export function RootNavigator() {
   const session = useSession();
   const { status } = useSessionState();
   const isCapturing = CAPTURE_PATH_PATTERN.test(usePathname());
+  const coveringScreenOptions = useCoveringScreenOptions();
   const [isIconFontLoaded, iconFontError] = useFonts(Ionicons.font);
   const isReady = status !== 'loading' && (isIconFontLoaded || iconFontError !== null);
 
@@ -44,7 +46,7 @@ export function RootNavigator() {
       <Stack.Protected guard={!isAccountOpen}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
-      <Stack.Screen name="scan" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
+      <Stack.Screen name="scan" options={coveringScreenOptions} />
       {/* iOS remounts a modal whose header appears later. */}
       <Stack.Screen name="verify" options={{ presentation: 'modal', headerShown: Platform.OS === 'ios' }} />
     </Stack>

@@ -7,7 +7,8 @@ import { ToolbarPill } from './ToolbarPill';
 import type { ToolbarsProps } from './toolbarProps';
 
 /** `Stack.Toolbar.Menu` is not used: on Android it takes the header's colour and draws disabled actions as enabled. */
-export function AndroidToolbars({ navigationButton, leading, trailing, button, menu, tintColor }: ToolbarsProps) {
+export function AndroidToolbars(props: ToolbarsProps) {
+  const { navigationButton, leading, trailing, button, menu, tintColor, pillMaxWidth } = props;
   return (
     <>
       {(navigationButton ?? leading) && (
@@ -20,13 +21,13 @@ export function AndroidToolbars({ navigationButton, leading, trailing, button, m
               onPress={navigationButton.onPress}
             />
           )}
-          {leading && <ToolbarPill>{leading}</ToolbarPill>}
+          {leading && <ToolbarPill maxWidth={pillMaxWidth}>{leading}</ToolbarPill>}
         </Stack.Toolbar>
       )}
       {(trailing ?? button ?? menu) && (
         <Stack.Toolbar placement="right" asChild>
           <View style={styles.row}>
-            {trailing && <ToolbarPill>{trailing}</ToolbarPill>}
+            {trailing && <ToolbarPill maxWidth={pillMaxWidth}>{trailing}</ToolbarPill>}
             {button && <AndroidIconButton {...button} color={tintColor} />}
             {menu && <DeviceMenu {...menu} tintColor={tintColor} />}
           </View>

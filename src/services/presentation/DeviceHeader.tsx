@@ -12,6 +12,8 @@ import type { HeaderProps } from '../types';
 import { AndroidToolbars } from './AndroidToolbars';
 import { IosToolbars } from './IosToolbars';
 import { TwoLineTitle } from './TwoLineTitle';
+import { useGuardedPress } from './useGuardedPress';
+import { usePillMaxWidth } from './usePillMaxWidth';
 import { useSystemTheme } from './useSystemTheme';
 
 export const HAS_LARGE_TITLES = Platform.OS === 'ios';
@@ -36,15 +38,17 @@ function getHeaderStyle(header: HeaderProps, { colors }: Theme): ComponentProps<
 
 /** Configures the native stack's header while it is mounted, and draws nothing in the screen. */
 export function DeviceHeader(header: HeaderProps) {
-  const { navigation, onNavigate, title = '', subtitle, leading, trailing, button, menu } = header;
+  const { navigation, onNavigate, title = '', subtitle } = header;
   const { t } = useTranslation();
   const theme = useSystemTheme();
+  const pillMaxWidth = usePillMaxWidth(header);
+  const navigate = useGuardedPress(onNavigate ?? navigateBack);
   const largeTitle = HAS_LARGE_TITLES ? header.largeTitle : undefined;
   const hasPreviousScreen = use(HeaderBackContext) !== undefined;
   const hasSystemBackButton = navigation === 'back' && !onNavigate && hasPreviousScreen;
   const navigationButton =
     navigation && !hasSystemBackButton
-      ? { type: navigation, label: t(`common.${navigation}`), onPress: onNavigate ?? navigateBack }
+      ? { type: navigation, label: t(`common.${navigation}`), onPress: navigate }
       : undefined;
   const isOnDarkBackground = header.floatsOver === 'photo' && !isLiquidGlassAvailable();
   const tintColor = theme.colors[isOnDarkBackground ? 'textOnOverlay' : 'textPrimary'];
@@ -64,7 +68,7 @@ export function DeviceHeader(header: HeaderProps) {
       ) : (
         <Stack.Title large={!!largeTitle}>{largeTitle ?? title}</Stack.Title>
       )}
-      <Toolbars {...{ navigationButton, leading, trailing, button, menu, tintColor }} />
+      <Toolbars {...header} navigationButton={navigationButton} pillMaxWidth={pillMaxWidth} tintColor={tintColor} />
     </>
   );
 }

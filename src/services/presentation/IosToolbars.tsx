@@ -5,7 +5,8 @@ import { ToolbarPill } from './ToolbarPill';
 import type { ToolbarsProps } from './toolbarProps';
 
 /** `Stack.Toolbar` turns its direct children into bar button items, so they cannot be wrapped in components. */
-export function IosToolbars({ navigationButton, leading, trailing, button, menu }: ToolbarsProps) {
+export function IosToolbars(props: ToolbarsProps) {
+  const { navigationButton, leading, trailing, button, menu, pillMaxWidth } = props;
   return (
     <>
       <Stack.Toolbar placement="left">
@@ -18,14 +19,14 @@ export function IosToolbars({ navigationButton, leading, trailing, button, menu 
         )}
         {leading && (
           <Stack.Toolbar.View>
-            <ToolbarPill>{leading}</ToolbarPill>
+            <ToolbarPill maxWidth={pillMaxWidth}>{leading}</ToolbarPill>
           </Stack.Toolbar.View>
         )}
       </Stack.Toolbar>
       <Stack.Toolbar placement="right">
         {trailing && (
           <Stack.Toolbar.View>
-            <ToolbarPill>{trailing}</ToolbarPill>
+            <ToolbarPill maxWidth={pillMaxWidth}>{trailing}</ToolbarPill>
           </Stack.Toolbar.View>
         )}
         {button && (

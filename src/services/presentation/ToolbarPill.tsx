@@ -1,13 +1,13 @@
 import { createContext, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-/** True for a control in the system's header, where it draws no background of its own. */
+/** True for a control in the system's header, where it has one line of text and no background of its own. */
 export const IsInToolbarContext = createContext(false);
 
-export function ToolbarPill({ children }: PropsWithChildren) {
+export function ToolbarPill({ maxWidth, children }: PropsWithChildren<{ maxWidth: number }>) {
   return (
     <IsInToolbarContext value={true}>
-      <View>{children}</View>
+      <View style={{ maxWidth }}>{children}</View>
     </IsInToolbarContext>
   );
 }

@@ -1,13 +1,12 @@
 import { Platform, Text, useWindowDimensions, View } from 'react-native';
 
-import { typography } from '@/theme';
+import { maxFontScale, typography } from '@/theme';
 
 import { useSystemTheme } from './useSystemTheme';
 
 /** What iOS needs on each side of a centred title for a button and its margins. */
 const SIDE_WIDTH = 72;
-/** The header's height is fixed. */
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.toolbar };
 
 /** react-native-screens has no subtitle option. */
 export function TwoLineTitle({ title, subtitle }: { title: string; subtitle: string }) {
