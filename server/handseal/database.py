@@ -1,10 +1,12 @@
 from datetime import UTC, datetime
 from enum import StrEnum
+from typing import Any
 from uuid import uuid4
 
 from pydantic import TypeAdapter
-from sqlalchemy import Dialect, Engine, Enum, String, TypeDecorator, create_engine
+from sqlalchemy import CursorResult, Dialect, Engine, Enum, String, TypeDecorator, create_engine, insert
 from sqlalchemy.dialects.mysql import DATETIME, MEDIUMTEXT
+from sqlmodel import Session, SQLModel
 
 ID_TYPE = String(36)
 SHA256_TYPE = String(64)
@@ -21,8 +23,15 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=20,
         max_overflow=20,
         pool_pre_ping=True,
+        # Closing a connection already ends its transaction, so the pool's rollback would only add a round trip.
+        pool_reset_on_return=None,
         hide_parameters=True,
     )
+
+
+def insert_row(session: Session, row: SQLModel) -> CursorResult[Any]:
+    """Insert at once and without tracking the row, which takes half the CPU time of `Session.add` and a flush."""
+    return session.connection().execute(insert(type(row)), dict(row))
 
 
 def generate_id() -> str:

@@ -3,13 +3,16 @@
 import hashlib
 
 from itsdangerous import BadSignature, Signer
-from sqlmodel import Session, col, delete
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, delete, select
 
 from handseal.accounts.models import UserRow
 from handseal.accounts.schemas import User
 from handseal.auth.models import AuthSessionRow
 from handseal.auth.schemas import SignInResult
 from handseal.context import Context
+
+SELECT_SESSION = select(AuthSessionRow).where(AuthSessionRow.id == bindparam("session_id"))
 
 
 def create_token_signer(context: Context) -> Signer:
@@ -29,7 +32,7 @@ def find_session(context: Context, token: str) -> AuthSessionRow | None:
     except BadSignature:
         return None
     with context.begin_transaction() as session:
-        return session.get(AuthSessionRow, session_id)
+        return session.exec(SELECT_SESSION, params={"session_id": session_id}).first()
 
 
 def delete_session(context: Context, session_id: str) -> None:

@@ -1,13 +1,20 @@
-"""The ownership check. Every read and write of a file's content starts with a function of this module."""
+"""The ownership check. Every read and write of a file's content starts with this module."""
 
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
+from typing import NoReturn
 
-from sqlmodel import Session, select
+from sqlalchemy import bindparam
+from sqlmodel import Session, and_, select
 
 from handseal.accounts.access import format_user_key_prefix
 from handseal.errors import ApiError, ErrorReason
 from handseal.files.enums import FileStatus
 from handseal.files.models import DeletedEntryRow, DeletedFileRow, FileRow
+
+# Its parameters are the fields of a `FileRef`.
+IS_REQUESTED_FILE = and_(FileRow.id == bindparam("file_id"), FileRow.user_id == bindparam("user_id"))
+SELECT_FILE = select(FileRow).where(IS_REQUESTED_FILE)
+SELECT_FILE_FOR_UPDATE = SELECT_FILE.with_for_update()
 
 
 @dataclass(frozen=True)
@@ -28,10 +35,13 @@ class FileNotFoundApiError(ApiError):
         super().__init__(ErrorReason.NOT_FOUND, f"File {file_ref.file_id} does not exist in this account")
 
 
+class FileSealedError(ApiError):
+    def __init__(self, file_id: str) -> None:
+        super().__init__(ErrorReason.FILE_SEALED, f"File {file_id} is sealed")
+
+
 def find_file(session: Session, file_ref: FileRef, *, lock: bool = False) -> FileRow | None:
-    statement = select(FileRow).where(FileRow.id == file_ref.file_id)
-    file = session.exec(statement.with_for_update() if lock else statement).first()
-    return file if file is not None and file.user_id == file_ref.user_id else None
+    return session.exec(SELECT_FILE_FOR_UPDATE if lock else SELECT_FILE, params=asdict(file_ref)).first()
 
 
 def get_file(session: Session, file_ref: FileRef, *, lock: bool = False) -> FileRow:
@@ -46,9 +56,13 @@ def lock_file(session: Session, file_ref: FileRef) -> FileRow:
     """Return the file for a write, locked until the transaction ends."""
     file = find_file(session, file_ref, lock=True)
     if file is None:
-        check_file_not_deleted(session, file_ref)
-        raise FileNotFoundApiError(file_ref)
+        refuse_write_to_missing_file(session, file_ref)
     return file
+
+
+def refuse_write_to_missing_file(session: Session, file_ref: FileRef) -> NoReturn:
+    check_file_not_deleted(session, file_ref)
+    raise FileNotFoundApiError(file_ref)
 
 
 def lock_unsealed_file(session: Session, file_ref: FileRef) -> FileRow:
@@ -59,7 +73,7 @@ def lock_unsealed_file(session: Session, file_ref: FileRef) -> FileRow:
 
 def check_file_not_sealed(file: FileRow) -> None:
     if file.status is FileStatus.SEALED:
-        raise ApiError(ErrorReason.FILE_SEALED, f"File {file.id} is sealed")
+        raise FileSealedError(file.id)
 
 
 def is_file_deleted(session: Session, file_ref: FileRef) -> bool:

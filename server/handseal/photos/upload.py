@@ -5,15 +5,16 @@ from collections.abc import Iterable
 from contextlib import closing
 from typing import NoReturn
 
-from sqlmodel import Session
+from sqlmodel import Session, update
 
 from handseal.clock import get_utc_now
 from handseal.context import Context
-from handseal.database import generate_id
+from handseal.database import generate_id, insert_row
 from handseal.errors import ApiError, ErrorReason
 from handseal.events.schemas import FileChanged
-from handseal.files.access import FileRef
+from handseal.files.access import FileRef, lock_file
 from handseal.files.content import record_content_change
+from handseal.files.models import FileRow, ItemRow
 from handseal.jobs.schemas import RenditionJob
 from handseal.photos.admission import Admission, admit_photo
 from handseal.photos.jpeg import check_jpeg
@@ -119,13 +120,18 @@ class Upload:
             raise
 
         with write_objects(self._context, [self._spool]) as session:
-            photo = self._insert_photo(session)
-        if self._saved_bytes or photo.storage_key != self._spool.storage_key:
+            file = lock_file(session, self._file_ref)
+            admission = self._admit_again(session)
+            if isinstance(admission, Admission):
+                result = self._insert_photo(session, file, admission)
+            else:
+                result = admission
+                schedule_object_deletion(session, [self._spool.storage_key])
+        if result is admission or self._saved_bytes:
             delete_scheduled_objects(self._context, self._key_prefix)
-        user_id = self._file_ref.user_id
-        self._context.enqueue_job(RenditionJob(user_id=user_id, file_id=photo.file_id, photo_id=photo.id))
-        self._context.publish_event(user_id, FileChanged(file_id=photo.file_id))
-        return create_verified_result(photo)
+        self._context.enqueue_job(RenditionJob(user_id=file.user_id, file_id=file.id, photo_id=self._photo_id))
+        self._context.publish_event(file.user_id, FileChanged(file_id=file.id))
+        return result
 
     def close(self) -> None:
         self._spool.close()
@@ -137,21 +143,23 @@ class Upload:
     def _matches_hash(self) -> bool:
         return self._hash.hexdigest() == self._headers.sha256
 
-    def _admit_again(self, session: Session) -> Admission | PhotoRow:
+    def _admit_again(self, session: Session) -> Admission | PhotoUploadResult:
+        """The caller holds the file's lock."""
         admission = admit_photo(session, self._admission.limits, self._file_ref, self._photo_id, self._headers)
         if isinstance(admission, Admission):
             admission.check_size(self._spool.size_bytes)
         return admission
 
     def _insert_partial_upload(self, session: Session, storage_key: str) -> None:
+        file = lock_file(session, self._file_ref)
         admission = self._admit_again(session)
-        if isinstance(admission, PhotoRow) or self._is_overtaken_by(admission.partial_upload):
+        if isinstance(admission, PhotoUploadResult) or self._is_overtaken_by(admission.partial_upload):
             schedule_object_deletion(session, [storage_key])
             return
         remove_partial_upload(session, admission.partial_upload)
         session.add(
             PartialUploadRow(
-                file_id=admission.file.id,
+                file_id=file.id,
                 photo_id=self._photo_id,
                 sha256=self._headers.sha256,
                 size_bytes=self._spool.size_bytes,
@@ -167,20 +175,16 @@ class Upload:
             and partial_upload.size_bytes >= self._spool.size_bytes
         )
 
-    def _insert_photo(self, session: Session) -> PhotoRow:
-        admission = self._admit_again(session)
-        if isinstance(admission, PhotoRow):
-            schedule_object_deletion(session, [self._spool.storage_key])
-            return admission
-        file, item = admission.file, admission.item
+    def _insert_photo(self, session: Session, file: FileRow, admission: Admission) -> PhotoUploadResult:
         remove_partial_upload(session, admission.partial_upload)
-        # A photo wins over a skip or a removal from another phone.
-        item.is_removed = False
-        item.skip_reason = None
+        if admission.is_item_excluded:
+            # A photo wins over a skip or a removal from another phone.
+            update_item = update(ItemRow).filter_by(file_id=file.id, id=self._headers.item_id)
+            session.exec(update_item.values(is_removed=False, skip_reason=None))
         photo = PhotoRow(
             file_id=file.id,
             id=self._photo_id,
-            item_id=item.id,
+            item_id=self._headers.item_id,
             sha256=self._headers.sha256,
             size_bytes=self._spool.size_bytes,
             captured_at=self._headers.captured_at,
@@ -188,11 +192,10 @@ class Upload:
             server_received_at=get_utc_now(),
             storage_key=self._spool.storage_key,
         )
-        session.add(photo)
-        session.flush()
-        session.add(RenditionRow(file_id=file.id, photo_id=photo.id, pending_since=photo.server_received_at))
+        insert_row(session, photo)
+        insert_row(session, RenditionRow(file_id=file.id, photo_id=photo.id, pending_since=photo.server_received_at))
         record_content_change(session, file)
-        return photo
+        return PhotoUploadResult(upload_state=UploadState.VERIFIED, server_received_at=photo.server_received_at)
 
 
 def start_upload(
@@ -201,12 +204,8 @@ def start_upload(
     """Return the result at once if the photo is already verified."""
     with context.begin_transaction() as session:
         admission = admit_photo(session, context.settings.limits, file_ref, photo_id, headers)
-        if isinstance(admission, PhotoRow):
-            return create_verified_result(admission)
+        if isinstance(admission, PhotoUploadResult):
+            return admission
         data_key = load_data_key(context, session, file_ref.file_id)
     admission.check_size(headers.total_bytes or 0)
     return Upload(context, file_ref, photo_id, headers, admission, data_key)
-
-
-def create_verified_result(photo: PhotoRow) -> PhotoUploadResult:
-    return PhotoUploadResult(upload_state=UploadState.VERIFIED, server_received_at=photo.server_received_at)

@@ -5,10 +5,12 @@ from contextlib import closing, contextmanager
 from datetime import datetime, timedelta
 
 import structlog
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, insert, select, update
 
 from handseal.clock import get_utc_now
 from handseal.context import Context
+from handseal.database import insert_row
 from handseal.errors import ApiError, ServiceUnavailableError
 from handseal.services import ObjectNotFoundError
 from handseal.storage.encryption import ObjectCipher
@@ -17,6 +19,9 @@ from handseal.storage.spool import EncryptedSpool
 
 RESERVATION_DURATION = timedelta(hours=1)
 DELETION_BATCH_SIZE = 1_000
+DELETE_RESERVATIONS = delete(ObjectDeletionRow).where(
+    col(ObjectDeletionRow.id).in_(bindparam("ids")), col(ObjectDeletionRow.reserved_until).is_not(None)
+)
 
 logger = structlog.get_logger()
 
@@ -58,31 +63,36 @@ def write_objects(context: Context, spools: Sequence[EncryptedSpool]) -> Iterato
     failure whose outcome is unknown, the reservation expires and maintenance deletes the object.
     """
     storage_keys = [spool.storage_key for spool in spools]
-    reserved_until = get_utc_now() + RESERVATION_DURATION
-    with context.begin_transaction() as session:
-        reservations = [ObjectDeletionRow(storage_key=key, reserved_until=reserved_until) for key in storage_keys]
-        session.add_all(reservations)
-    remove_reservations = delete(ObjectDeletionRow).where(
-        col(ObjectDeletionRow.id).in_([reservation.id for reservation in reservations]),
-        col(ObjectDeletionRow.reserved_until).is_not(None),
-    )
-
+    reservation_ids = reserve_keys(context, storage_keys)
     for spool in spools:
         context.services.object_store.put_object(spool.storage_key, spool.get_ciphertext())
 
     try:
         with context.begin_transaction() as session:
-            yield session
-            if session.exec(remove_reservations).rowcount != len(reservations):
+            # This comes first, so that it does not lengthen the caller's lock on the file.
+            if remove_reservations(session, reservation_ids) != len(reservation_ids):
                 raise ServiceUnavailableError(f"The reservation of {storage_keys} expired before the commit")
+            yield session
     except ApiError:
         # A refusal certainly rolled back, so nothing references the objects.
         with context.begin_transaction() as session:
-            session.exec(remove_reservations)
+            remove_reservations(session, reservation_ids)
             schedule_object_deletion(session, storage_keys)
         for storage_key in storage_keys:
             delete_scheduled_objects(context, storage_key)
         raise
+
+
+def reserve_keys(context: Context, storage_keys: Sequence[str]) -> list[int]:
+    reserved_until = get_utc_now() + RESERVATION_DURATION
+    reservations = [ObjectDeletionRow(storage_key=key, reserved_until=reserved_until) for key in storage_keys]
+    with context.begin_transaction() as session:
+        return [insert_row(session, reservation).lastrowid for reservation in reservations]
+
+
+def remove_reservations(session: Session, reservation_ids: list[int]) -> int:
+    """Return how many of them had not expired."""
+    return session.connection().execute(DELETE_RESERVATIONS, {"ids": reservation_ids}).rowcount
 
 
 def schedule_object_deletion(session: Session, storage_keys: Iterable[str | None]) -> None:
