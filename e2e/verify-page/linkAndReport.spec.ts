@@ -63,6 +63,22 @@ test('the link with another file’s PDF gets no green check', async ({ page, ve
   await expect(verifyPage.greenCheck).toHaveCount(0);
 });
 
+test('a PDF whose seal shares only its id with the link is a different seal', async ({
+  page,
+  verifyPage,
+  evidence,
+}) => {
+  await page.route('**/reports/*', async (route) => {
+    const record: { seal: object } = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...record, seal: { ...record.seal, manifestHash: '0'.repeat(64) } } });
+  });
+  await page.goto(evidence.link);
+
+  await verifyPage.chooseFile('report.pdf', evidence.report);
+
+  await expect(verifyPage.verdict).toHaveText('A different seal');
+});
+
 test('the link and the archive still verify after the account is deleted', async ({ page, api, verifyPage }) => {
   const { account, link, archive } = await createEvidence(api);
   await account.client.delete('/account');
@@ -80,6 +96,16 @@ test('a revoked key confirms neither link nor archive', async ({ page, verifyPag
   await expect(verifyPage.verdict).toHaveText('Seal cannot be confirmed');
   await verifyPage.chooseFile('evidence.zip', evidence.archive);
   await expect(page.getByRole('status')).toContainText('evidence.zip');
+  await expect(verifyPage.verdict).toHaveText('Seal cannot be confirmed');
+});
+
+test('a revoked key does not confirm a PDF', async ({ page, verifyPage, evidence }) => {
+  await page.route('**/reports/*', async (route) => {
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), result: 'revoked_key' } });
+  });
+
+  await verifyPage.chooseFile('report.pdf', evidence.report);
+
   await expect(verifyPage.verdict).toHaveText('Seal cannot be confirmed');
 });
 

@@ -18,7 +18,7 @@ const FIXED_ENTRIES = [...SEAL_ENTRIES, ...REPORT_ENTRIES, 'public-key.pem', 'RE
 class Archive {
   /** @param {ZipEntry[]} entries */
   constructor(entries) {
-    this.names = entries.map(({ name }) => name).filter((name) => name !== 'photos/');
+    this.names = entries.filter(({ name, storedSize }) => name !== 'photos/' || storedSize > 0).map(({ name }) => name);
     this.entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
   }
 
@@ -84,6 +84,17 @@ async function checkPublicKey(archive, key) {
 }
 
 /**
+ * README.txt is not signed. It must be text, because a program that streams the archive would find entries in it.
+ * @param {Archive} archive
+ * @returns {Promise<Problem[]>}
+ */
+async function checkReadme(archive) {
+  if (!archive.hasEntry('README.txt')) return archive.findMissingEntries(['README.txt']);
+  const text = await (await archive.readEntry('README.txt')).text();
+  return /^[\t\n\r\P{Control}]+$/u.test(text) ? [] : [{ reason: 'readme_replaced' }];
+}
+
+/**
  * @param {Archive} archive
  * @param {Manifest} manifest
  * @param {ProgressListener} onProgress
@@ -146,7 +157,7 @@ export async function checkArchive(file, onProgress) {
     ...photoProblems,
     ...reportProblems,
     ...(await checkPublicKey(archive, key)),
-    ...archive.findMissingEntries(['README.txt']),
+    ...(await checkReadme(archive)),
   ];
   if (key.revokedAt && problems.length === 0) return { verdict: 'revoked_key', checks, seal };
   const verdict = problems.length > 0 ? 'invalid_archive' : 'valid_archive';

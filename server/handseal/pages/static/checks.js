@@ -10,6 +10,7 @@ import { verifySeal } from './seal.js';
 
 /** @type {Checks} */
 const NOTHING_CHECKED = { seal: 'unchecked', report: 'unchecked', photos: 'unchecked' };
+const SEAL_IDENTITY_KEYS = /** @type {const} */ (['sealId', 'manifestHash', 'serverTimestamp']);
 
 /** @param {string} fragment */
 function parseFragment(fragment) {
@@ -63,9 +64,10 @@ async function checkPdf(file) {
  * @returns {Promise<Result>}
  */
 async function checkFileAlone(file, onProgress) {
-  const magicNumber = await file.slice(0, 4).text();
-  if (magicNumber.startsWith('PK')) return checkArchive(file, onProgress);
-  if (magicNumber === '%PDF' || file.type === 'application/pdf') return checkPdf(file);
+  // One file can be both a valid archive and a forged PDF, so it is checked as the type that the reader opens it as.
+  if (file.type === 'application/pdf' || /\.pdf$/i.test(file.name)) return checkPdf(file);
+  if (file.type === 'application/zip' || /\.zip$/i.test(file.name)) return checkArchive(file, onProgress);
+  if ((await file.slice(0, 4).text()) === '%PDF') return checkPdf(file);
   return { verdict: 'unreadable_file' };
 }
 
@@ -78,7 +80,7 @@ async function checkFileAlone(file, onProgress) {
 export async function checkFile(file, linkedSeal, onProgress) {
   const result = await checkFileAlone(file, onProgress);
   const isValid = result.verdict === 'valid_report' || result.verdict === 'valid_archive';
-  if (isValid && linkedSeal && linkedSeal.sealId !== result.seal?.sealId) {
+  if (isValid && linkedSeal && SEAL_IDENTITY_KEYS.some((key) => linkedSeal[key] !== result.seal?.[key])) {
     return { verdict: 'other_seal', checks: { ...NOTHING_CHECKED, report: 'failed' }, seal: result.seal };
   }
   return result;
