@@ -54,6 +54,8 @@ export async function readFile(sql: Sql, fileId: string): Promise<InspectionFile
 export async function listFiles(sql: Sql): Promise<FileListEntry[]> {
   const isPhotoOfFile = eq(photos.fileId, files.id);
   const hasNoPhoto = notExists(sql.select({ id: photos.id }).from(photos).where(IS_PHOTO_OF_ITEM));
+  // Most files are sealed, and their status does not depend on their items.
+  const isTodoItemOfFile = and(isNull(files.seal), eq(items.fileId, files.id), isNull(items.skipReason), hasNoPhoto);
   const rows = await sql
     .select({
       entry: {
@@ -72,7 +74,7 @@ export async function listFiles(sql: Sql): Promise<FileListEntry[]> {
       photoCount: sql.$count(photos, isPhotoOfFile),
       queuedPhotoCount: sql.$count(photos, and(isPhotoOfFile, IS_QUEUED)),
       failedPhotoCount: sql.$count(photos, and(isPhotoOfFile, HAS_FAILED)),
-      todoItemCount: sql.$count(items, and(eq(items.fileId, files.id), isNull(items.skipReason), hasNoPhoto)),
+      todoItemCount: sql.$count(items, isTodoItemOfFile),
     })
     .from(files)
     .orderBy(desc(sqlText`julianday(${files.createdAt})`), files.id);

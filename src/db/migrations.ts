@@ -1,7 +1,7 @@
 import type { SqlConnection } from '@/services/types';
 
 /** Each entry is one schema version. Append to this list; a released entry never changes. */
-const MIGRATIONS: string[][] = [
+export const MIGRATIONS: string[][] = [
   [
     `CREATE TABLE files (
       id TEXT PRIMARY KEY,
@@ -64,6 +64,14 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX outbox_by_subject ON outbox (subject_id)',
     'CREATE TABLE obsolete_paths (path TEXT PRIMARY KEY)',
     'CREATE TABLE account_values (key TEXT PRIMARY KEY, value TEXT)',
+  ],
+  [
+    // Its entries are in rowid order, which is the order of the upload queue.
+    "CREATE INDEX queued_photos ON photos (upload_state) WHERE upload_state = 'queued'",
+    // The counts of the file list come from this index alone.
+    'CREATE INDEX photos_by_file_and_upload_state ON photos (file_id, upload_state)',
+    // These columns come after the seal, so a scan of the table would read every manifest.
+    'CREATE INDEX changed_files ON files (id) WHERE change_count <> pulled_change_count',
   ],
 ];
 

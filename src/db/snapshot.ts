@@ -1,6 +1,6 @@
 import { and, eq, inArray, notInArray } from 'drizzle-orm';
 
-import type { FileDetail } from '@/api/generated/types.gen';
+import type { FileDetail, Photo } from '@/api/generated/types.gen';
 
 import { insertItems } from './changes';
 import type { Sql } from './database';
@@ -10,22 +10,28 @@ import { markPhotoVerified } from './photoWrites';
 import { moveUnsentPhotos } from './recovery';
 import { files, items, photos } from './schema';
 
-/** Replaces a file's rows with the server's, and keeps its unsent photos. The file's outbox must be empty. */
-export async function applySnapshot(sql: Sql, snapshot: FileDetail, createId: () => string): Promise<void> {
-  const { id, type, context, title, note, assetDescription, parties, language, locationEnabled, createdAt } = snapshot;
+function toFileColumns(snapshot: FileDetail) {
+  const { type, context, title, note, assetDescription, parties, language, locationEnabled, createdAt } = snapshot;
   const { acknowledgements, baseline, seal, revision } = snapshot;
   const fields = { type, context, title, note, assetDescription, parties, language, locationEnabled, createdAt };
-  const row = { ...fields, acknowledgements, baseline, seal, serverRevision: revision };
-  await sql
-    .insert(files)
-    .values({ id, ...row })
-    .onConflictDoUpdate({ target: files.id, set: row });
+  return { ...fields, acknowledgements, baseline, seal, serverRevision: revision };
+}
 
+/** Adds a file that is not on this phone. */
+export async function insertSnapshot(sql: Sql, snapshot: FileDetail): Promise<void> {
+  await sql.insert(files).values({ id: snapshot.id, ...toFileColumns(snapshot) });
+  await insertItems(sql, snapshot.id, snapshot.items);
+  await insertServerPhotos(sql, snapshot.id, snapshot.photos);
+}
+
+/** Replaces a file's rows with the server's, and keeps its unsent photos. The file's outbox must be empty. */
+export async function applySnapshot(sql: Sql, snapshot: FileDetail, createId: () => string): Promise<void> {
+  const isFile = eq(files.id, snapshot.id);
+  const [file] = await sql.update(files).set(toFileColumns(snapshot)).where(isFile).returning();
   await applyPhotos(sql, snapshot);
-  const file = await readFileRow(sql, id);
   if (file?.seal) await moveUnsentPhotos(sql, file, 'sealed', createId);
   await applyItems(sql, snapshot);
-  await sql.update(files).set({ pulledChangeCount: files.changeCount }).where(eq(files.id, id));
+  await sql.update(files).set({ pulledChangeCount: files.changeCount }).where(isFile);
 }
 
 /** Removes a file that was deleted on another phone, and keeps its unsent photos. */
@@ -34,6 +40,10 @@ export async function applyRemoteDeletion(sql: Sql, fileId: string, createId: ()
   if (!file) return;
   await moveUnsentPhotos(sql, file, 'deleted', createId);
   await deleteFileRows(sql, fileId);
+}
+
+async function insertServerPhotos(sql: Sql, fileId: string, serverPhotos: Photo[]): Promise<void> {
+  if (serverPhotos.length > 0) await sql.insert(photos).values(serverPhotos.map((photo) => ({ ...photo, fileId })));
 }
 
 async function applyPhotos(sql: Sql, snapshot: FileDetail): Promise<void> {
@@ -54,8 +64,7 @@ async function applyPhotos(sql: Sql, snapshot: FileDetail): Promise<void> {
   }
 
   await deletePhotoRows(sql, inArray(photos.id, remotelyDeletedIds));
-  const newPhotos = [...serverPhotosById.values()].map((photo) => ({ ...photo, fileId: snapshot.id }));
-  if (newPhotos.length > 0) await sql.insert(photos).values(newPhotos);
+  await insertServerPhotos(sql, snapshot.id, [...serverPhotosById.values()]);
 }
 
 async function applyItems(sql: Sql, snapshot: FileDetail): Promise<void> {

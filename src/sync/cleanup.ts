@@ -13,5 +13,6 @@ export async function deleteObsoletePaths({ database, services, resolvePath }: A
     if (paths.length === 0) return;
     for (const path of paths) await services.fileStorage.delete(resolvePath(path));
     await database.write((sql) => sql.delete(obsoletePaths).where(inArray(obsoletePaths.path, paths)));
+    if (paths.length < BATCH_SIZE) return;
   }
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { isServerReachable } from '@/api/health';
 import { writeAccountValue } from '@/db/accountValues';
+import type { PhotoReference } from '@/db/paths';
 import { AppError, getFailureReason } from '@/inspection/AppError';
 
 import { deleteObsoletePaths } from './cleanup';
@@ -109,9 +110,13 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     isAccountPullIncomplete = true;
   }
 
+  function isUploading(fileId: string): boolean {
+    return [...activeUploads.values()].some((upload) => upload.fileId === fileId);
+  }
+
   async function pullStaleFile(fileId: string): Promise<void> {
     // A file is pulled once, after its last upload, and not after each.
-    if (isProbeDue || [...activeUploads.values()].some((upload) => upload.fileId === fileId)) return;
+    if (isProbeDue || isUploading(fileId)) return;
     await attempt(`pull:${fileId}`, async () => {
       staleFileIds.delete(fileId);
       await pullFile(context, fileId).catch((error: unknown) => {
@@ -150,25 +155,38 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     if (subjectIds.some((subjectId) => canAttempt(`changes:${subjectId}`))) void exchangeTask.request();
   }
 
+  function canTransfer(): boolean {
+    return !signal.aborted && !isProbeDue && !syncState.getState().isOffline;
+  }
+
   function canStartUpload(): boolean {
-    return !isProbeDue && !syncState.getState().isOffline && activeUploads.size < MAX_CONCURRENT_UPLOAD_COUNT;
+    return canTransfer() && activeUploads.size < MAX_CONCURRENT_UPLOAD_COUNT;
+  }
+
+  async function runUpload({ id, fileId }: PhotoReference): Promise<void> {
+    await attempt(`upload:${id}`, () => uploadPhoto(context, id));
+    activeUploads.delete(id);
+    if (!signal.aborted) void cleanupTask.request();
+    await uploadTask.request();
+    if (!isUploading(fileId)) requestSync();
   }
 
   async function startUploads(): Promise<void> {
-    if (!canStartUpload()) return;
-    for (const photo of await listUploadablePhotos(context)) {
-      if (!canStartUpload()) return;
-      const key = `upload:${photo.id}`;
-      if (activeUploads.has(photo.id) || activeCaptures.has(photo.id) || !canAttempt(key)) continue;
-      const completion = attempt(key, () => uploadPhoto(context, photo.id)).then(() => {
-        activeUploads.delete(photo.id);
-        requestSync();
-      });
-      activeUploads.set(photo.id, { fileId: photo.fileId, completion });
+    let position = 0;
+    while (canStartUpload()) {
+      const page = await listUploadablePhotos(context, position);
+      if (page.length === 0) return;
+      for (const photo of page) {
+        position = photo.position;
+        const isBusy = activeUploads.has(photo.id) || activeCaptures.has(photo.id);
+        if (isBusy || !canStartUpload() || !canAttempt(`upload:${photo.id}`)) continue;
+        activeUploads.set(photo.id, { fileId: photo.fileId, completion: runUpload(photo) });
+      }
     }
   }
 
   async function downloadImages(): Promise<void> {
+    if (!canTransfer()) return;
     for (const { id, baseline } of await downloads.listFilesToPrefetch()) {
       if (baseline) await attempt(`baseline:${id}`, () => downloads.prefetchBaseline(id, baseline));
     }
@@ -182,7 +200,8 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     requestPull(fileId) {
       if (fileId) staleFileIds.add(fileId);
       else isAccountPullDue = true;
-      requestSync();
+      // The server announces each upload, and the file's last upload requests the sync.
+      if (!fileId || !isUploading(fileId)) requestSync();
     },
     async syncNow() {
       retries.reset();

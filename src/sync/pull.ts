@@ -6,8 +6,8 @@ import type { FileDetail } from '@/api/generated/types.gen';
 import { writeAccountValue, writeCredits } from '@/db/accountValues';
 import type { Sql } from '@/db/database';
 import { readFileRow } from '@/db/fileQueries';
-import { files, outbox, photos } from '@/db/schema';
-import { applyRemoteDeletion, applySnapshot } from '@/db/snapshot';
+import { files, outbox, photos, type FileRow } from '@/db/schema';
+import { applyRemoteDeletion, applySnapshot, insertSnapshot } from '@/db/snapshot';
 
 import type { AccountContext } from './context';
 import { isSealConsistent } from './sealCheck';
@@ -26,10 +26,14 @@ async function fetchSnapshot({ client }: AccountContext, fileId: string): Promis
 }
 
 /** Compares a seal that is new to this phone with the hashes that it recorded, before the snapshot replaces them. */
-async function isNewSealMismatched(context: AccountContext, sql: Sql, snapshot: FileDetail): Promise<boolean> {
-  const file = await readFileRow(sql, snapshot.id);
+async function isNewSealMismatched(
+  context: AccountContext,
+  sql: Sql,
+  snapshot: FileDetail,
+  file: FileRow | undefined,
+): Promise<boolean> {
   if (!snapshot.seal || file?.seal) return false;
-  const localPhotos = await sql.select().from(photos).where(eq(photos.fileId, snapshot.id));
+  const localPhotos = file ? await sql.select().from(photos).where(eq(photos.fileId, file.id)) : [];
   const localPhotosById = new Map(localPhotos.map((photo) => [photo.id, photo]));
   // Another phone may have added and deleted photos before it sealed, so only this phone's own seal must match fully.
   const expectedPhotos =
@@ -55,8 +59,9 @@ export async function pullFile(context: AccountContext, fileId: string): Promise
     if (await hasUnsentChanges(sql, fileId)) return;
     if (!snapshot) return applyRemoteDeletion(sql, fileId, createId);
 
-    const isSealMismatched = await isNewSealMismatched(context, sql, snapshot);
-    await applySnapshot(sql, snapshot, createId);
+    const isSealMismatched = await isNewSealMismatched(context, sql, snapshot, file);
+    if (file) await applySnapshot(sql, snapshot, createId);
+    else await insertSnapshot(sql, snapshot);
     if (isSealMismatched) await sql.update(files).set({ isSealMismatched }).where(eq(files.id, fileId));
   });
 }

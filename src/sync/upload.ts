@@ -1,4 +1,4 @@
-import { and, eq, notInArray, sql as sqlText } from 'drizzle-orm';
+import { and, eq, gt, notInArray, sql as sqlText } from 'drizzle-orm';
 
 import { ApiError, isRefusal } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
@@ -12,21 +12,29 @@ import type { FailureReason } from '@/inspection/types';
 
 import type { AccountContext } from './context';
 
+export const QUEUE_PAGE_SIZE = 10;
+const QUEUE_POSITION = sqlText<number>`rowid`;
+
+export interface QueuedPhoto extends PhotoReference {
+  position: number;
+}
+
 /**
- * Returns the queued photos, oldest first, except those of a file whose unsent changes they may depend on: the
- * creation of the file or of an item, or a deletion that makes room under the server's limits.
+ * Returns a page of the queued photos, oldest first, except those of a file whose unsent changes they may depend on:
+ * the creation of the file or of an item, or a deletion that makes room under the server's limits.
  */
-export function listUploadablePhotos({ database }: AccountContext): Promise<PhotoReference[]> {
+export function listUploadablePhotos({ database }: AccountContext, afterPosition: number): Promise<QueuedPhoto[]> {
   return database.read((sql) => {
     const blockedFileIds = sql
       .select({ id: outbox.subjectId })
       .from(outbox)
       .where(sqlText`${outbox.change} ->> 'type' IN ('createFile', 'addItems', 'deletePhoto')`);
     return sql
-      .select({ id: photos.id, fileId: photos.fileId })
+      .select({ id: photos.id, fileId: photos.fileId, position: QUEUE_POSITION })
       .from(photos)
-      .where(and(IS_QUEUED, notInArray(photos.fileId, blockedFileIds)))
-      .orderBy(sqlText`rowid`);
+      .where(and(IS_QUEUED, gt(QUEUE_POSITION, afterPosition), notInArray(photos.fileId, blockedFileIds)))
+      .orderBy(QUEUE_POSITION)
+      .limit(QUEUE_PAGE_SIZE);
   });
 }
 
