@@ -29,7 +29,7 @@ export interface Handover {
   acknowledgements?: NewAcknowledgement[];
 }
 
-function computeSha256(content: Buffer | string): string {
+export function computeSha256(content: Uint8Array | string): string {
   return createHash('sha256').update(content).digest('hex');
 }
 

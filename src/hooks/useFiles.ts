@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { readAccountValue } from '@/db/accountValues';
 import { listFiles, readCoverPhotos } from '@/db/fileQueries';
@@ -6,9 +7,9 @@ import type { FileListEntry, Photo } from '@/inspection/types';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-/** Newest first. */
+/** Newest first. Files stays mounted beneath Capture, so the list is read only while its screen has the focus. */
 export function useFiles(): UseQueryResult<FileListEntry[]> {
-  return useDatabaseQuery(['files'], listFiles);
+  return useDatabaseQuery(['files'], listFiles, { isEnabled: useIsFocused() });
 }
 
 /** False on a new phone until the first pull has finished, while an empty list does not yet mean "no files". */
@@ -17,5 +18,6 @@ export function useHasPulledFiles(): boolean {
 }
 
 export function useCoverPhotos(fileId: string): Photo[] {
-  return useDatabaseQuery(['coverPhotos', fileId], (sql) => readCoverPhotos(sql, fileId)).data ?? [];
+  const isEnabled = useIsFocused();
+  return useDatabaseQuery(['coverPhotos', fileId], (sql) => readCoverPhotos(sql, fileId), { isEnabled }).data ?? [];
 }
