@@ -1,4 +1,4 @@
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { AppText } from '@/components/AppText';
@@ -39,14 +39,14 @@ export function ConfirmationHost() {
     <Modal transparent aria-label={confirmation.title} onRequestClose={() => settleConfirmation(false)}>
       <View style={styles.backdrop}>
         <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
-          <View style={styles.text}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
             <AppText role="heading" aria-level={2} variant="subtitle">
               {confirmation.title}
             </AppText>
             <AppText variant="callout" color="textSecondary">
               {confirmation.message}
             </AppText>
-          </View>
+          </ScrollView>
           {alternative && <Button label={alternative.label} onPress={chooseAlternative} />}
           <Button
             variant={confirmation.isDestructive ? 'destructive' : 'primary'}
@@ -71,6 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
   dialog: {
     width: '100%',
     maxWidth: 320,
+    maxHeight: '100%',
     gap: spacing.sm,
     padding: spacing.lg,
     borderWidth: 1,

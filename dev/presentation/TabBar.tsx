@@ -36,7 +36,7 @@ export function TabBar({ tabs, selectedTab, onSelect }: TabBarProps) {
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={TAB_ICONS[tab.icon].ionicon[isSelected ? 'selected' : 'default']} size={24} color={color} />
-              <AppText variant="caption" color={color}>
+              <AppText variant="caption" color={color} maxFontSizeMultiplier={1}>
                 {tab.label}
               </AppText>
             </Touchable>

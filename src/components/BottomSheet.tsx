@@ -57,6 +57,8 @@ export function BottomSheet({ title, subtitle, hasHeader = true, footer, childre
             </View>
           )}
           <FormScrollView
+            // Lets a hardware keyboard scroll a sheet that has only text.
+            tabIndex={0}
             alwaysBounceVertical={false}
             nestedScrollEnabled
             style={styles.scrollView}

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { IsInToolbarContext } from '@/services/presentation/ToolbarPill';
-import { sizes, type ColorToken } from '@/theme';
+import { sizes, spacing, type ColorToken } from '@/theme';
 
 const BLUR_INTENSITY = 30;
 
@@ -38,7 +38,7 @@ export function ControlBackground({ variant, isDisabled, style, children }: Cont
   const isOverlay = variant === 'overlay';
   const background = isDisabled && variant === 'primary' ? 'surfaceStrong' : CONTROL_COLORS[variant].background;
 
-  if (use(IsInToolbarContext)) return <View style={[styles.capsule, style]}>{children}</View>;
+  if (use(IsInToolbarContext)) return <View style={[styles.capsule, style, styles.inToolbar]}>{children}</View>;
   if ((isOverlay || variant === 'surface') && isLiquidGlassAvailable() && isGlassEffectAPIAvailable()) {
     return (
       <GlassView
@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: sizes.touchTarget / 2,
   },
+  inToolbar: { paddingHorizontal: spacing.sm },
   clipped: { overflow: 'hidden' },
 });

@@ -88,10 +88,10 @@ describe.each([
   });
 });
 
-it('shows the sync state in the header of Files', async () => {
+it('shows the sync state on one line in the header of Files', async () => {
   await renderWithNativeHeader(() => '/');
 
-  expect(await findButton('Synced')).toBeOnTheScreen();
+  expect(await screen.findByText('Synced')).toHaveProp('numberOfLines', 1);
 });
 
 it('opens Capture from the header of a draft', async () => {
