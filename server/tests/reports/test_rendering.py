@@ -71,7 +71,7 @@ def overlong_pdf(overlong_manifest):
 def list_image_requests(manifest):
     requests = []
     # The images are loaded before the slow layout starts.
-    with patch("handseal.reports.rendering.document.HTML"):
+    with patch("handseal.reports.rendering.document.lay_out_report"):
         render_manifest(manifest, requests.append)
     return requests
 
@@ -112,6 +112,16 @@ def test_cover_names_the_page_of_a_damaged_item(manifest, pages):
     page_number = next(number for number, text in enumerate(pages, start=1) if manifest["photos"][1]["sha256"] in text)
 
     assert f"Living room · Walls Page {page_number}" in pages[0]
+
+
+def test_cover_names_the_page_of_the_disclosure(pages):
+    assert f"See page {len(pages)}." in pages[0]
+
+
+def test_cover_links_to_the_damaged_item_and_the_disclosure(pdf):
+    annotations = [annotation.get_object() for annotation in PdfReader(BytesIO(pdf)).pages[0]["/Annots"]]
+
+    assert {annotation["/Dest"] for annotation in annotations if "/Dest" in annotation} == {"photo-2", "disclosure"}
 
 
 def test_checklist_lists_a_skipped_item_with_its_reason(pages):
@@ -257,6 +267,13 @@ def test_overlong_text_leaves_the_qr_code_on_the_cover(overlong_manifest, overlo
     expected = build_verification_link(PUBLIC_URL, build_statement(overlong_manifest), SIGNATURE)
 
     assert scan_cover(overlong_pdf) == [expected]
+
+
+def test_pages_are_numbered_in_sequence_after_an_overlong_cover(overlong_pdf):
+    pages = extract_page_texts(overlong_pdf)
+
+    for number, text in enumerate(pages, start=1):
+        assert f"Page {number} of {len(pages)}" in text
 
 
 def test_overlong_text_stays_within_the_page_margins(overlong_pdf):

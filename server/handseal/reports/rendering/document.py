@@ -1,12 +1,15 @@
 """Renders a sealed manifest as the PDF report."""
 
 from base64 import b64encode
+from collections.abc import Callable
 from datetime import datetime, timedelta
+from functools import partial
 from pathlib import Path
 from typing import TYPE_CHECKING
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
-from weasyprint import CSS, HTML  # type: ignore[import-untyped]
+from weasyprint import CSS, HTML, Document  # type: ignore[import-untyped]
+from weasyprint.text.fonts import FontConfiguration  # type: ignore[import-untyped]
 
 from handseal.localization.localizer import Localizer
 from handseal.reports.rendering.comparison import ItemComparison, compare_items
@@ -51,7 +54,8 @@ def render_report(
     resources.load_images(load_image, list_image_requests(manifest, items, comparisons))
     verification_link = build_verification_link(public_url, statement_bytes, signature)
 
-    html = TEMPLATES.get_template("report.html").render(
+    render_html = partial(
+        TEMPLATES.get_template("report.html").render,
         t=localizer.translate,
         localizer=localizer,
         get_image=resources.get_image,
@@ -68,9 +72,22 @@ def render_report(
         qr_code_url=resources.register_resource(draw_qr_code(verification_link), "image/png"),
         hash_ring_path=draw_hash_ring(statement.manifest_hash),
     )
-    # WeasyPrint fails an assertion on a PARAGRAPH SEPARATOR that follows a space, which pasted text can contain.
-    html = html.replace("\N{PARAGRAPH SEPARATOR}", "\n")
-    HTML(string=html, url_fetcher=resources).write_pdf(output, stylesheets=STYLESHEETS)
+    lay_out_report(render_html, resources).write_pdf(output)
+
+
+def lay_out_report(render_html: Callable[..., str], resources: ReportResources) -> Document:
+    """Lay the cover out again once its page references are known. With target-counter(), WeasyPrint does so 7 times."""
+    font_config = FontConfiguration()
+
+    def lay_out_html(html: str) -> Document:
+        # WeasyPrint fails an assertion on a PARAGRAPH SEPARATOR that follows a space, which pasted text can contain.
+        html = html.replace("\N{PARAGRAPH SEPARATOR}", "\n")
+        return HTML(string=html, url_fetcher=resources).render(font_config, stylesheets=STYLESHEETS)
+
+    report = lay_out_html(render_html(is_cover_only=False, page_numbers={}))
+    page_numbers = {anchor: number for number, page in enumerate(report.pages, start=1) for anchor in page.anchors}
+    cover = lay_out_html(render_html(is_cover_only=True, page_numbers=page_numbers, page_count=len(report.pages)))
+    return report.copy(cover.pages + report.pages[len(cover.pages) :])
 
 
 def list_image_requests(

@@ -81,9 +81,6 @@
 .facts.short-values th {
   width: 57mm;
 }
-.page-reference::after {
-  content: '\a0' target-counter(attr(href), page);
-}
 
 .seal-block {
   position: absolute;

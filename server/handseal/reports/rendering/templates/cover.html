@@ -26,6 +26,10 @@
   {% endif %}
 {% endmacro %}
 
+{% macro page_reference(anchor, text) -%}
+  <a href="#{{ anchor }}">{{ text }}&nbsp;{{ page_numbers.get(anchor, 0) }}</a>
+{%- endmacro %}
+
 {% macro remainder(count) %}
   {% if count > 0 %}
     <tr><th colspan="2"><a href="#checklist">{{ t('cover.more', count=count) }}</a></th></tr>
@@ -49,7 +53,7 @@
     <img src="{{ qr_code_url }}" alt="">
     {{ t('cover.scan') }}
   </a>
-  <p class="seal-claim">{{ t('cover.claim') }} <a class="page-reference" href="#disclosure">{{ t('cover.see_page') }}</a>.</p>
+  <p class="seal-claim">{{ t('cover.claim') }} {{ page_reference('disclosure', t('cover.see_page')) }}.</p>
 </div>
 
 <div class="cover">
@@ -101,7 +105,7 @@
         {% for item in findings[:max_finding_count] %}
           <tr>
             <th>{{ item.record.zone }} · {{ item.record.label }}</th>
-            <td><a class="page-reference" href="#photo-{{ item.photos[0].number }}">{{ t('report.page') }}</a></td>
+            <td>{{ page_reference('photo-' ~ item.photos[0].number, t('report.page')) }}</td>
           </tr>
         {% else %}
           <tr><th colspan="2">{{ t('cover.no_findings') }}</th></tr>

@@ -9,7 +9,7 @@
   <style>
     @page {
       @bottom-left { content: "{{ t('report.file_hash') }} {{ seal.manifest_hash }}"; }
-      @bottom-right { content: "{{ t('report.page') }} " counter(page) " {{ t('report.of') }} " counter(pages); }
+      @bottom-right { content: "{{ t('report.page') }} " counter(page) " {{ t('report.of') }} " {% if is_cover_only %}"{{ page_count }}"{% else %}counter(pages){% endif %}; }
     }
     @page :first {
       @top-right { content: "{{ t('report.name') }}"; }
@@ -18,10 +18,12 @@
 </head>
 <body>
   {% include "cover.html" %}
-  {% include "checklist.html" %}
-  {% include "photos.html" %}
-  {% if manifest.baseline %}{% include "comparison.html" %}{% endif %}
-  {% if manifest.acknowledgements %}{% include "acknowledgements.html" %}{% endif %}
-  {% include "disclosure.html" %}
+  {% if not is_cover_only %}
+    {% include "checklist.html" %}
+    {% include "photos.html" %}
+    {% if manifest.baseline %}{% include "comparison.html" %}{% endif %}
+    {% if manifest.acknowledgements %}{% include "acknowledgements.html" %}{% endif %}
+    {% include "disclosure.html" %}
+  {% endif %}
 </body>
 </html>
