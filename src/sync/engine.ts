@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import type { FileDetail } from '@/api/generated/types.gen';
 import { isServerReachable } from '@/api/health';
 import { writeAccountValue } from '@/db/accountValues';
 import type { PhotoReference } from '@/db/paths';
@@ -10,12 +11,22 @@ import { createCoalescedTask } from './coalescedTask';
 import type { AccountContext } from './context';
 import type { Downloads } from './downloads';
 import { listChangedSubjectIds, sendChanges } from './outbox';
-import { listLocallyChangedFileIds, listRemotelyChangedFileIds, pullCredits, pullFile, pullUser } from './pull';
+import {
+  fetchSnapshot,
+  listLocallyChangedFileIds,
+  listRemotelyChangedFileIds,
+  pullCredits,
+  pullFile,
+  pullUser,
+  selectNewFileIds,
+  storeNewFiles,
+} from './pull';
 import { createRetrySchedule } from './retrySchedule';
 import { listUploadablePhotos, uploadPhoto } from './upload';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 4;
+const PULL_BATCH_SIZE = 20;
 
 async function downloadConcurrently<T>(subjects: T[], download: (subject: T) => Promise<void>): Promise<void> {
   const runLimited = pLimit(MAX_CONCURRENT_DOWNLOAD_COUNT);
@@ -114,20 +125,48 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     return [...activeUploads.values()].some((upload) => upload.fileId === fileId);
   }
 
-  async function pullStaleFile(fileId: string): Promise<void> {
-    // A file is pulled once, after its last upload, and not after each.
-    if (isProbeDue || isUploading(fileId)) return;
+  async function attemptFilePull(fileId: string, pull: () => Promise<void>): Promise<void> {
+    if (isProbeDue) return;
     await attempt(`pull:${fileId}`, async () => {
       staleFileIds.delete(fileId);
-      await pullFile(context, fileId).catch((error: unknown) => {
+      await pull().catch((error: unknown) => {
         staleFileIds.add(fileId);
         throw error;
       });
     });
+  }
+
+  async function pullStaleFile(fileId: string): Promise<void> {
+    // A file is pulled once, after its last upload, and not after each.
+    if (isUploading(fileId)) return;
+    await attemptFilePull(fileId, () => pullFile(context, fileId));
     syncState.setState({ staleFileCount: staleFileIds.size });
   }
 
+  /** Pulls the new files among `fileIds` with one commit. If that fails, they stay stale and are pulled one by one. */
+  async function pullNewFiles(fileIds: string[]): Promise<void> {
+    const snapshots: FileDetail[] = [];
+    const newFileIds = await context.database.read((sql) => selectNewFileIds(sql, fileIds));
+    await downloadConcurrently(newFileIds, (fileId) =>
+      attemptFilePull(fileId, async () => {
+        const snapshot = await fetchSnapshot(context, fileId);
+        if (snapshot) snapshots.push(snapshot);
+      }),
+    );
+    try {
+      if (snapshots.length > 0) await storeNewFiles(context, snapshots);
+    } catch (error) {
+      for (const { id } of snapshots) staleFileIds.add(id);
+      throw error;
+    }
+    if (newFileIds.length > 0) syncState.setState({ staleFileCount: staleFileIds.size });
+  }
+
   async function pullStaleFiles(): Promise<void> {
+    const fileIds = [...staleFileIds];
+    for (let index = 0; index < fileIds.length; index += PULL_BATCH_SIZE) {
+      await attempt('newFiles', () => pullNewFiles(fileIds.slice(index, index + PULL_BATCH_SIZE)));
+    }
     await downloadConcurrently([...staleFileIds], pullStaleFile);
     if (!isAccountPullIncomplete || staleFileIds.size > 0) return;
     await attempt('completeAccountPull', async () => {

@@ -1,4 +1,4 @@
-import { and, eq, ne, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
 
 import { isRefusal } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
@@ -16,7 +16,8 @@ async function hasUnsentChanges(sql: Sql, subjectId: string): Promise<boolean> {
   return (await sql.$count(outbox, eq(outbox.subjectId, subjectId))) > 0;
 }
 
-async function fetchSnapshot({ client }: AccountContext, fileId: string): Promise<FileDetail | null> {
+/** Returns null if the server does not have the file. */
+export async function fetchSnapshot({ client }: AccountContext, fileId: string): Promise<FileDetail | null> {
   try {
     return (await api.getFile({ client, path: { fileId } })).data;
   } catch (error) {
@@ -43,6 +44,14 @@ async function isNewSealMismatched(
   return !(await isSealConsistent(context.services.crypto, snapshot.seal, expectedPhotos));
 }
 
+/** `file` is the local row, if there is one. */
+async function storeSnapshot(context: AccountContext, sql: Sql, snapshot: FileDetail, file?: FileRow): Promise<void> {
+  const isSealMismatched = await isNewSealMismatched(context, sql, snapshot, file);
+  if (file) await applySnapshot(sql, snapshot, context.createId);
+  else await insertSnapshot(sql, snapshot);
+  if (isSealMismatched) await sql.update(files).set({ isSealMismatched }).where(eq(files.id, snapshot.id));
+}
+
 /**
  * Replaces the local copy of a file with the server's. It does nothing if the file has unsent changes, or changed
  * locally during the request; the file then stays due for a pull.
@@ -58,11 +67,28 @@ export async function pullFile(context: AccountContext, fileId: string): Promise
     if (isCapturing || file?.changeCount !== fileBeforeRequest?.changeCount) return;
     if (await hasUnsentChanges(sql, fileId)) return;
     if (!snapshot) return applyRemoteDeletion(sql, fileId, createId);
+    await storeSnapshot(context, sql, snapshot, file);
+  });
+}
 
-    const isSealMismatched = await isNewSealMismatched(context, sql, snapshot, file);
-    if (file) await applySnapshot(sql, snapshot, createId);
-    else await insertSnapshot(sql, snapshot);
-    if (isSealMismatched) await sql.update(files).set({ isSealMismatched }).where(eq(files.id, fileId));
+/** Returns those of `fileIds` that are not on this phone, and whose deletion is not waiting in the outbox. */
+export async function selectNewFileIds(sql: Sql, fileIds: string[]): Promise<string[]> {
+  const knownRows = await sql
+    .select({ id: files.id })
+    .from(files)
+    .where(inArray(files.id, fileIds))
+    .union(sql.select({ id: outbox.subjectId }).from(outbox).where(inArray(outbox.subjectId, fileIds)));
+  return fileIds.filter((fileId) => !knownRows.some((row) => row.id === fileId));
+}
+
+/** Adds, in one transaction, the files that are still new to this phone. */
+export function storeNewFiles(context: AccountContext, snapshots: FileDetail[]): Promise<void> {
+  const fileIds = snapshots.map((snapshot) => snapshot.id);
+  return context.database.write(async (sql) => {
+    const newFileIds = await selectNewFileIds(sql, fileIds);
+    for (const snapshot of snapshots) {
+      if (newFileIds.includes(snapshot.id)) await storeSnapshot(context, sql, snapshot);
+    }
   });
 }
 
