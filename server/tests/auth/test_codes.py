@@ -1,5 +1,6 @@
 import time
 from datetime import timedelta
+from unittest.mock import Mock, patch
 
 import pytest
 from sqlmodel import select, update
@@ -7,6 +8,7 @@ from sqlmodel import select, update
 from handseal.auth.models import RateLimitRow, SignInCodeRow
 from handseal.auth.rate_limits import get_client_network
 from handseal.clock import get_utc_now
+from handseal.errors import ServiceUnavailableError
 from tests.support.api import generate_email, get_refusal, request_code, sign_in
 from tests.support.concurrency import run_concurrently
 
@@ -103,6 +105,33 @@ def test_code_expires_after_10_minutes(client, email, monkeypatch):
     assert get_refusal(verify_code(client, email, code)) == (400, "invalid_code")
 
 
+def test_new_code_replaces_the_previous_one(client, email, monkeypatch):
+    monkeypatch.setattr("handseal.auth.codes.secrets.randbelow", Mock(side_effect=[111_111, 222_222]))
+    previous_code = request_code(client, email)
+
+    request_code(client, email)
+
+    assert get_refusal(verify_code(client, email, previous_code)) == (400, "invalid_code")
+
+
+def test_maintenance_keeps_an_unexpired_code(client, email, run_maintenance):
+    code = request_code(client, email)
+
+    run_maintenance()
+
+    assert verify_code(client, email, code).status_code == 200
+
+
+def test_maintenance_deletes_an_expired_code(client, context, email, run_maintenance, monkeypatch):
+    request_code(client, email)
+    monkeypatch.setattr("handseal.auth.codes.get_utc_now", lambda: get_utc_now() + timedelta(minutes=10))
+
+    run_maintenance()
+
+    with context.begin_transaction() as session:
+        assert session.get(SignInCodeRow, email) is None
+
+
 def test_concurrent_verifications_use_a_code_once(client, account, slow_comparison):
     email = account.email
     code = request_code(client, email)
@@ -164,3 +193,16 @@ def test_mail_outage_does_not_count_against_the_limit(client, stand_ins, email, 
         assert get_refusal(post_code_request(client, email)) == (503, "service_unavailable")
 
     assert post_code_request(client, email).status_code == 204
+
+
+def test_code_that_was_tried_during_a_mail_outage_counts_against_the_limit(client, stand_ins, email, set_limits):
+    set_limits(hourly_codes_per_email=1)
+
+    def try_code_and_fail(_mail):
+        verify_code(client, email, "wrong")
+        raise ServiceUnavailableError("send_mail failed")
+
+    with patch.object(stand_ins.mailbox, "send_mail", try_code_and_fail):
+        post_code_request(client, email)
+
+    assert get_refusal(post_code_request(client, email)) == (429, "too_many_codes")

@@ -77,6 +77,15 @@ def test_refund_revokes_only_unused_credits(account, ready_file, refund_order):
     assert ready_file.get_detail()["status"] == "sealed"
 
 
+def test_refunded_credit_cannot_seal(account, ready_file, refund_order):
+    order = account.order_product("home")
+    redeem_order(account, order)
+
+    refund_order(order)
+
+    assert get_refusal(ready_file.seal()) == (409, "no_credit")
+
+
 def test_paid_receipt_grants_nothing_after_its_refund(account, stand_ins, refund_order):
     order = account.order_product("home")
     refund_order(order)

@@ -57,6 +57,12 @@ def test_credit_of_the_other_type_is_refused(account, ready_file):
     assert get_refusal(ready_file.seal()) == (409, "no_credit")
 
 
+def test_credit_of_another_account_is_not_consumed(other_account, ready_file):
+    other_account.buy_product("home")
+
+    assert get_refusal(ready_file.seal()) == (409, "no_credit")
+
+
 def test_file_without_photos_is_refused(draft_file, home_credit):
     assert get_refusal(draft_file.seal()) == (409, "no_photos")
 
