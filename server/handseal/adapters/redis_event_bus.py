@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -41,8 +42,9 @@ class RedisEventBus:
     async def subscribe_to_events(self, user_id: str) -> AsyncIterator[AsyncIterator[Event]]:
         client = redis.asyncio.Redis.from_url(self._redis_url, socket_keepalive=True)
         async with client, client.pubsub() as subscription:
-            with translate_failures("Redis", redis.RedisError):
-                await subscription.subscribe(format_channel(user_id))
-                # The subscription is active only once Redis has confirmed it.
-                await subscription.get_message(timeout=None)
+            with translate_failures("Redis", redis.RedisError, TimeoutError):
+                async with asyncio.timeout(TIMEOUT_SECONDS):
+                    await subscription.subscribe(format_channel(user_id))
+                    # The subscription is active only once Redis has confirmed it.
+                    await subscription.get_message(timeout=None)
             yield read_events(subscription)

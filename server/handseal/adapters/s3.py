@@ -12,6 +12,7 @@ from botocore.awsrequest import AWSRequest
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 from botocore.response import StreamingBody
+from urllib3.exceptions import HTTPError
 
 from handseal.adapters.failures import translate_failures
 from handseal.errors import ServiceUnavailableError
@@ -27,7 +28,9 @@ CLIENT_CONFIG = Config(
     read_timeout=30,
     retries={"mode": "standard", "total_max_attempts": 3},
     max_pool_connections=50,
-    # Some compatible stores reject the default CRC32 trailer. AES-GCM authenticates every object anyway.
+    # The store checks the signed SHA-256 before it confirms a write, and AES-GCM authenticates every read.
+    # That replaces the default CRC32 trailer, which some compatible stores reject.
+    s3={"payload_signing_enabled": True},
     request_checksum_calculation="when_required",
     response_checksum_validation="when_required",
 )
@@ -35,7 +38,8 @@ CLIENT_CONFIG = Config(
 
 @contextmanager
 def translate_s3_failures() -> Iterator[None]:
-    with translate_failures("S3", BotoCoreError):
+    # botocore passes urllib3's error on if TLS fails in the middle of a body.
+    with translate_failures("S3", BotoCoreError, HTTPError):
         try:
             yield
         except ClientError as error:

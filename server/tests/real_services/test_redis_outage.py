@@ -1,3 +1,4 @@
+import asyncio
 from functools import partial
 
 import pytest
@@ -11,6 +12,8 @@ from handseal.jobs.schemas import MaintenanceJob
 from tests.real_services.backends import run_redis
 from tests.real_services.processes import find_free_port
 from tests.support.servers import HOST
+
+PAUSE_MILLISECONDS = 4_000
 
 
 @pytest.mark.parametrize(
@@ -34,3 +37,16 @@ def test_sender_fails_during_an_outage_and_works_after_it(tmp_path, create_sende
     with run_redis(port, tmp_path), Redis.from_url(url) as redis:
         send_message()
         assert {"cmdstat_lpush", "cmdstat_publish"} & redis.info("commandstats").keys()
+
+
+def test_subscription_fails_when_redis_does_not_confirm_it(tmp_path):
+    async def subscribe(url):
+        async with RedisEventBus(url).subscribe_to_events("user"):
+            pass
+
+    with run_redis(find_free_port(), tmp_path) as url, Redis.from_url(url) as redis:
+        # Redis accepts connections during the pause, and answers no command.
+        redis.client_pause(PAUSE_MILLISECONDS)
+
+        with pytest.raises(ServiceUnavailableError):
+            asyncio.run(subscribe(url))

@@ -1,5 +1,8 @@
 import os
+from http.client import HTTPResponse
 from io import BytesIO
+from ssl import SSLError
+from unittest.mock import patch
 
 import pytest
 
@@ -42,6 +45,29 @@ def test_read_is_short_only_at_the_end(object_store):
         chunks = [stream.read(1_000_000) for _ in range(3)]
 
     assert chunks == [content[:1_000_000], content[1_000_000:2_000_000], content[2_000_000:]]
+
+
+def test_write_that_is_altered_in_transit_is_refused(object_store, s3_client, bucket):
+    def alter_body(request, **_):
+        request.body = b"altered"
+
+    object_store._client.meta.events.register("before-send.s3.PutObject", alter_body)
+
+    with pytest.raises(ServiceUnavailableError, match="XAmzContentSHA256Mismatch"):
+        object_store.put_object(KEY, BytesIO(b"content"))
+    assert list_version_keys(s3_client, bucket) == []
+
+
+@pytest.mark.parametrize("error", [SSLError, ConnectionResetError, TimeoutError])
+def test_connection_that_fails_during_a_read_is_an_outage(object_store, error):
+    object_store.put_object(KEY, BytesIO(b"content"))
+
+    with (
+        object_store.open_object(KEY) as stream,
+        patch.object(HTTPResponse, "read", side_effect=error),
+        pytest.raises(ServiceUnavailableError),
+    ):
+        stream.read(1)
 
 
 def test_missing_object_is_not_found(object_store):
