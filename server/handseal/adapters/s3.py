@@ -53,6 +53,11 @@ def add_content_md5(request: AWSRequest, **_: object) -> None:
     request.headers["Content-MD5"] = base64.b64encode(digest).decode()
 
 
+def remove_expect_header(request: AWSRequest, **_: object) -> None:
+    """`Expect: 100-continue` costs a round trip, and botocore reads the answer with two system calls per byte."""
+    del request.headers["Expect"]
+
+
 def list_covering_prefixes(storage_keys: Sequence[str]) -> list[str]:
     """Return the longest common prefix of each account's keys, so that deleting a whole file needs one listing."""
     keys_by_account = itertools.groupby(sorted(storage_keys), lambda storage_key: storage_key.split("/")[:2])
@@ -89,6 +94,7 @@ class S3ObjectStore:
             config=CLIENT_CONFIG,
         )
         self._client.meta.events.register("before-sign.s3.DeleteObjects", add_content_md5)
+        self._client.meta.events.register("before-sign.s3.PutObject", remove_expect_header)
 
     def check_access(self) -> None:
         with translate_s3_failures():
