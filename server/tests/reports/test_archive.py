@@ -8,6 +8,7 @@ from zipfile import ZIP_STORED, ZipFile
 import pytest
 
 from handseal.files.access import FileRef
+from handseal.reports.archive.batching import BATCH_BYTES, batch_chunks
 from handseal.reports.archive.service import create_archive
 from handseal.reports.service import request_report
 from handseal.storage.encryption import DecryptionError
@@ -168,3 +169,12 @@ def test_archive_streams_in_less_memory_than_one_photo(context, account, draft_f
 
     assert streamed_size > 3 * photo_size
     assert peak_size < photo_size / 2
+
+
+def test_batches_keep_every_byte_and_are_bounded():
+    chunks = [bytes([index]) * 300_000 for index in range(20)]
+
+    batches = list(batch_chunks(chunks))
+
+    assert b"".join(batches) == b"".join(chunks)
+    assert max(map(len, batches)) < BATCH_BYTES + 300_000

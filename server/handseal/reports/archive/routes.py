@@ -2,6 +2,7 @@ from fastapi import APIRouter, Response
 from fastapi.responses import StreamingResponse
 
 from handseal.dependencies import AppContext, RequestedFile
+from handseal.reports.archive.batching import batch_chunks
 from handseal.reports.archive.service import create_archive
 from handseal.reports.routes import RENDERING_RESPONSES, create_rendering_response
 from handseal.reports.service import request_report
@@ -27,4 +28,4 @@ def get_archive(context: AppContext, file_ref: RequestedFile) -> Response:
         "Content-Length": str(archive.size_bytes),
         "Content-Disposition": f'attachment; filename="{archive.file_name}"',
     }
-    return StreamingResponse(archive.content, media_type=ZIP_MEDIA_TYPE, headers=headers)
+    return StreamingResponse(batch_chunks(archive.content), media_type=ZIP_MEDIA_TYPE, headers=headers)
