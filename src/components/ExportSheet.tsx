@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFile } from '@/hooks/useFile';
 import { useFileExport } from '@/hooks/useFileExport';
+import { useReportByteCount } from '@/hooks/useReportByteCount';
 import { getFailureText } from '@/inspection/AppError';
 import { formatByteCount } from '@/lang/format';
 
@@ -25,6 +26,8 @@ export function ExportSheet({ fileId, title, isOpen, onClose }: ExportSheetProps
   const { download, failureReason, exportFile, cancelExport } = useFileExport(fileId, title);
   const photos = useFile(fileId).data?.photos ?? [];
   const size = formatByteCount(photos.reduce((byteCount, photo) => byteCount + photo.sizeBytes, 0));
+  const reportByteCount = useReportByteCount(fileId, isOpen);
+  const reportDescription = [t('report.export.pdf.description'), reportByteCount && formatByteCount(reportByteCount)];
   const rowProps = { download, onExport: exportFile, onCancel: cancelExport };
 
   function closeSheet() {
@@ -38,7 +41,7 @@ export function ExportSheet({ fileId, title, isOpen, onClose }: ExportSheetProps
         <Notice tone="error" title={t('report.export.failed')} message={getFailureText(failureReason)} />
       )}
       <ListGroup>
-        <ExportRow format="pdf" description={t('report.export.pdf.description')} {...rowProps} />
+        <ExportRow format="pdf" description={reportDescription.filter(Boolean).join(' ')} {...rowProps} />
         <ExportRow format="zip" description={t('report.export.zip.description', { size })} {...rowProps} />
       </ListGroup>
       <AppText variant="footnote" color="textSecondary" align="center">

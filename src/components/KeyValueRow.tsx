@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
+import { toast } from '@/services/toast';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';

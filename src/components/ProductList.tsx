@@ -5,6 +5,7 @@ import { createStyles } from '@/hooks/createStyles';
 import type { Purchase } from '@/hooks/usePurchase';
 import type { FileType, Product } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
+import type { StoreProduct } from '@/services/types';
 import { radii, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -26,7 +27,8 @@ export function ProductList({ purchase, fileType }: ProductListProps) {
   const styles = useStyles();
   const { products, selection, isBuying, isRestoring } = purchase;
 
-  function describeProduct(product: Product): string {
+  function describeProduct({ product, displayUnitPrice }: StoreProduct): string {
+    if (displayUnitPrice) return t('seal.products.pack3.unitPrice', { price: displayUnitPrice });
     if (!fileType || product === 'pack3') return t(`seal.products.${product}.description`);
     return product === fileType ? t('seal.sealsThisFile') : t(`seal.products.${product}.otherType`);
   }
@@ -42,10 +44,11 @@ export function ProductList({ purchase, fileType }: ProductListProps) {
       {purchase.isLoadingProducts && <LoadingState message={t('seal.loadingPrices')} />}
       {products.length > 0 && (
         <View role="radiogroup" aria-label={t('seal.buyCredit')} style={styles.options}>
-          {products.map(({ product, displayPrice }) => {
+          {products.map((storeProduct) => {
+            const { product, displayPrice } = storeProduct;
             const isSelected = product === selection?.product;
             const title = t(`seal.products.${product}.title`);
-            const description = describeProduct(product);
+            const description = describeProduct(storeProduct);
             return (
               <ListRow
                 key={product}

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { DATABASE_QUERY_KEY } from '@/contexts/queryClient';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorText } from '@/inspection/AppError';
 import type { InspectionFile } from '@/inspection/types';
+import { toast } from '@/services/toast';
 import type { Edits } from '@/sync/edits';
 
 /** Resolves to whether the edit was saved. By then, every screen shows it. */

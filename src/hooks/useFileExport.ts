@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getFailureReason } from '@/inspection/AppError';
 import { buildExportFileName } from '@/inspection/exportName';
 import type { FailureReason } from '@/inspection/types';
+import { toast } from '@/services/toast';
 
 const MIME_TYPES = { pdf: 'application/pdf', zip: 'application/zip' } as const;
 

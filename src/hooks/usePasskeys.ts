@@ -1,12 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import * as api from '@/api/generated/sdk.gen';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
 import type { Passkey } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
+import { toast } from '@/services/toast';
 
 const PASSKEYS_QUERY_KEY = ['passkeys'];
 

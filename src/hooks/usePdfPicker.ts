@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { toast } from '@/services/toast';
 
 // Any link can set a route's params. With the hash among them, the code on a forged report could name the genuine
 // report's hash and get the green check. A route therefore carries only a random `pdfId`.

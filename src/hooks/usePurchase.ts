@@ -1,13 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { DATABASE_QUERY_KEY } from '@/contexts/queryClient';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
 import type { Product } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
+import { toast } from '@/services/toast';
 
 import { usePendingPurchase } from './useAccount';
 import { useIsOffline } from './useSyncStatus';

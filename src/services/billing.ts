@@ -2,11 +2,18 @@ import { Platform } from 'react-native';
 
 import type { Product } from '@/inspection/types';
 
-import type { NativePurchase, NativePurchaseResult, StoreBillingModule } from './storeBillingModule';
-import type { Billing, StorePurchaseResult, StoreReceipt } from './types';
+import type { NativeProduct, NativePurchase, NativePurchaseResult, StoreBillingModule } from './storeBillingModule';
+import type { Billing, StoreProduct, StorePurchaseResult, StoreReceipt } from './types';
 
 const PRODUCT_IDS: Record<Product, string> = { home: 'seal_home', vehicle: 'seal_vehicle', pack3: 'seal_pack3' };
 const PRODUCTS = Object.keys(PRODUCT_IDS) as Product[];
+const PACK_CREDIT_COUNT = 3;
+
+function toStoreProduct(product: Product, { displayPrice, price, currencyCode }: NativeProduct): StoreProduct {
+  if (product !== 'pack3') return { product, displayPrice };
+  const priceFormat = new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode });
+  return { product, displayPrice, displayUnitPrice: priceFormat.format(price / PACK_CREDIT_COUNT) };
+}
 
 function toStoreReceipt({ receipt }: NativePurchase): StoreReceipt {
   return { store: Platform.OS === 'ios' ? 'app_store' : 'google_play', receipt };
@@ -55,7 +62,7 @@ export function createBilling(nativeModule: StoreBillingModule | null): Billing 
       const storeProducts = PRODUCTS.flatMap((product) =>
         nativeProducts
           .filter(({ id }) => id === PRODUCT_IDS[product])
-          .map(({ displayPrice }) => ({ product, displayPrice })),
+          .map((nativeProduct) => toStoreProduct(product, nativeProduct)),
       );
       if (storeProducts.length === 0) throw new Error('The store lists none of the product ids.');
       return storeProducts;

@@ -43,6 +43,18 @@ it('resolves a path after the container has moved', async () => {
   expect(readText(fileStorage.getUri(PHOTO_PATH))).toBe('photo');
 });
 
+describe('getByteCount', () => {
+  it('returns the size of a stored file', async () => {
+    writeStoredFile(PHOTO_PATH, 'photo');
+
+    expect(await fileStorage.getByteCount(PHOTO_PATH)).toBe(5);
+  });
+
+  it('returns null for a missing file', async () => {
+    expect(await fileStorage.getByteCount(PHOTO_PATH)).toBeNull();
+  });
+});
+
 describe('createThumbnail', () => {
   const landscapePhoto = JSON.stringify({ width: 4000, height: 3000 });
 

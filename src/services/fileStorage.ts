@@ -31,6 +31,10 @@ export const fileStorage: FileStorage = {
   },
   readBytes: async (path) => getStoredFile(path).bytes(),
   exists: async (path) => getStoredFile(path).exists,
+  async getByteCount(path) {
+    const file = getStoredFile(path);
+    return file.exists ? file.size : null;
+  },
   async listFileNames(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     const entries = directory.exists ? directory.list() : [];

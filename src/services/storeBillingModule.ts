@@ -1,5 +1,13 @@
 import { requireOptionalNativeModule } from 'expo';
 
+export interface NativeProduct {
+  id: string;
+  displayPrice: string;
+  /** In major units of `currencyCode`, which is an ISO 4217 code. */
+  price: number;
+  currencyCode: string;
+}
+
 export interface NativePurchase {
   productId: string;
   /** The signed transaction on iOS, and the purchase token on Android. */
@@ -14,7 +22,7 @@ export type NativePurchaseResult =
 
 /** The interface of modules/store-billing. It is declared here so that the app builds without that directory. */
 export interface StoreBillingModule {
-  getProducts(productIds: string[]): Promise<{ id: string; displayPrice: string }[]>;
+  getProducts(productIds: string[]): Promise<NativeProduct[]>;
   purchase(productId: string, accountId: string): Promise<NativePurchaseResult>;
   getUnfinishedPurchases(): Promise<NativePurchase[]>;
   /** iOS only. */

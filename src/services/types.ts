@@ -44,6 +44,8 @@ export interface StoreProduct {
   product: Product;
   /** The store's localized price. */
   displayPrice: string;
+  /** What each credit of a pack costs. */
+  displayUnitPrice?: string;
 }
 
 export interface StoreReceipt {
@@ -140,6 +142,8 @@ export interface FileStorage {
   createThumbnail(sourcePath: string, path: string, maxSide: number): Promise<void>;
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
   exists(path: string): Promise<boolean>;
+  /** Returns null if the file is missing. */
+  getByteCount(path: string): Promise<number | null>;
   /** Returns the names of the files in `directoryPath`, or none if it is missing. */
   listFileNames(directoryPath: string): Promise<string[]>;
   /** Deletes a file, or a directory with its content. A missing path is not an error. */

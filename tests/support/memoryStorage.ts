@@ -28,6 +28,10 @@ export class MemoryFileStorage implements FileStorage {
     return this.files.has(path);
   }
 
+  async getByteCount(path: string) {
+    return this.files.get(path)?.length ?? null;
+  }
+
   async listFileNames(directoryPath: string) {
     const paths = [...this.files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
     return paths.map((path) => path.slice(directoryPath.length + 1));

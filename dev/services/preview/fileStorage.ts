@@ -27,6 +27,7 @@ export function createPreviewFileStorage(blobStore: BlobStore): FileStorage {
       blobStore.put(path, await renderThumbnail(blobStore.get(sourcePath), maxSide)),
     readBytes: async (path) => new Uint8Array(await blobStore.get(path).arrayBuffer()),
     exists: async (path) => blobStore.listPaths().includes(path),
+    getByteCount: async (path) => (blobStore.listPaths().includes(path) ? blobStore.get(path).size : null),
     listFileNames: async (directoryPath) =>
       listDescendants(directoryPath)
         .map((path) => path.slice(directoryPath.length + 1))

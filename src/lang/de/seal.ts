@@ -51,7 +51,11 @@ export const seal: Translation['seal'] = {
       description: 'Versiegelt eine Fahrzeugakte',
       otherType: 'Für ein Fahrzeug, nicht diese Akte',
     },
-    pack3: { title: '3er-Paket', description: '3 Akten, Wohnung oder Fahrzeug' },
+    pack3: {
+      title: '3er-Paket',
+      description: '3 Akten, Wohnung oder Fahrzeug',
+      unitPrice: '3 beliebige Akten, je {{price}}',
+    },
   },
   sealsThisFile: 'Versiegelt diese Akte',
   productLabel: '{{title}}, {{description}}, {{price}}',

@@ -37,7 +37,7 @@ export const seal = {
   products: {
     home: { title: 'Home', description: 'Seals one home file', otherType: 'For a home file, not this one' },
     vehicle: { title: 'Vehicle', description: 'Seals one vehicle file', otherType: 'For a vehicle file, not this one' },
-    pack3: { title: '3-pack', description: 'Any 3 files, home or vehicle' },
+    pack3: { title: '3-pack', description: 'Any 3 files, home or vehicle', unitPrice: 'Any 3 files, {{price}} each' },
   },
   sealsThisFile: 'Seals this file',
   productLabel: '{{title}}, {{description}}, {{price}}',

@@ -47,7 +47,11 @@ export const seal: Translation['seal'] = {
       description: 'Scelle un dossier de véhicule',
       otherType: 'Pour un véhicule, pas ce dossier',
     },
-    pack3: { title: 'Pack de 3', description: '3 dossiers, logement ou véhicule' },
+    pack3: {
+      title: 'Pack de 3',
+      description: '3 dossiers, logement ou véhicule',
+      unitPrice: '3 dossiers au choix, {{price}} chacun',
+    },
   },
   sealsThisFile: 'Scelle ce dossier',
   productLabel: '{{title}}, {{description}}, {{price}}',

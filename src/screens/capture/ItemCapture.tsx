@@ -1,7 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { returnToFile } from '@/components/EditableFileLoader';
 import { useFileEdit } from '@/hooks/useFileEdit';
@@ -9,6 +8,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { getItemPhotos } from '@/inspection/checklist';
 import type { InspectionFile, Item, ItemEdit, Photo } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
+import { toast } from '@/services/toast';
 import type { CameraHandle } from '@/services/types';
 
 import { ActionBar } from './ActionBar';

@@ -1,13 +1,13 @@
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useContentChangeConfirmation } from '@/hooks/useFileEdit';
 import { getErrorText } from '@/inspection/AppError';
 import type { Acknowledgement, InspectionFile, Item } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
+import { toast } from '@/services/toast';
 import type { CameraHandle } from '@/services/types';
 
 import { useStorageCheck } from './useStorageCheck';

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { PillButton } from '@/components/PillButton';
 import { Spinner } from '@/components/Spinner';
@@ -8,6 +7,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorText } from '@/inspection/AppError';
 import { buildExportFileName } from '@/inspection/exportName';
 import type { Photo } from '@/inspection/types';
+import { toast } from '@/services/toast';
 
 export function ShareOriginalButton({ photo, name }: { photo: Photo; name: string }) {
   const { t } = useTranslation();

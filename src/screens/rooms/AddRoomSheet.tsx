@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
@@ -16,6 +15,7 @@ import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import { createRoomSchema, suggestRoomName } from '@/inspection/rooms';
 import { buildTemplateItems, ITEMS_BY_ROOM_KIND, type RoomKind } from '@/inspection/templates';
 import type { InspectionFile } from '@/inspection/types';
+import { toast } from '@/services/toast';
 
 const ROOM_OPTIONS: { kind: RoomKind; icon: IconName }[] = [
   { kind: 'bedroom', icon: 'bed-outline' },

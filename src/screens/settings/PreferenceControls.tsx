@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { ListGroup } from '@/components/ListGroup';
 import { RadioRow } from '@/components/RadioRow';
@@ -10,6 +9,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { useUser } from '@/hooks/useAccount';
 import { useEdit } from '@/hooks/useFileEdit';
 import { LANGUAGE_PREFERENCES, type Preferences } from '@/services/preferences';
+import { toast } from '@/services/toast';
 
 const LOCATION_DEFAULTS = ['ask', 'on', 'off'] as const;
 const APPEARANCES = ['system', 'light', 'dark'] as const;

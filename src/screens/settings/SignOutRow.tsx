@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { ListRow } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
@@ -8,6 +7,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useUser } from '@/hooks/useAccount';
 import { useSession } from '@/hooks/useSession';
 import { getErrorText } from '@/inspection/AppError';
+import { toast } from '@/services/toast';
 
 export function SignOutRow() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { Button } from '@/components/Button';
 import { useSession } from '@/hooks/useSession';
 import { getErrorText } from '@/inspection/AppError';
 import { playHaptic } from '@/services/haptics';
+import { toast } from '@/services/toast';
 
 export function PasskeySignInButton({ isDisabled }: { isDisabled: boolean }) {
   const { t } = useTranslation();
