@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles } from '@/hooks/createStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ExportAction, ExportDownload, ExportFormat } from '@/hooks/useFileExport';
 import { formatByteCount } from '@/lang/format';
 import { radii, sizes, spacing } from '@/theme';
@@ -29,6 +30,8 @@ export function ExportRow({ format, description, download, onExport, onCancel }:
   const styles = useStyles();
   const title = t(`report.export.${format}.title`);
 
+  useAnnouncement(download?.format === format ? `${title}. ${t('report.export.preparing')}` : undefined);
+
   if (download?.format === format) {
     const { receivedByteCount, totalByteCount } = download;
     const progressText = totalByteCount
@@ -50,7 +53,8 @@ export function ExportRow({ format, description, download, onExport, onCancel }:
           leading={<View style={styles.iconBox}>{indicator}</View>}
           style={styles.summary}
         />
-        <IconButton variant="inset" icon="stop" label={t('report.export.cancel')} onPress={onCancel} />
+        {/* Without its own key it would be the Save button, which ignores presses until its export has settled. */}
+        <IconButton key="cancel" variant="inset" icon="stop" label={t('report.export.cancel')} onPress={onCancel} />
       </View>
     );
   }

@@ -25,8 +25,9 @@ export function ExportSheet({ fileId, title, isOpen, onClose }: ExportSheetProps
   const { t } = useTranslation();
   const { download, failureReason, exportFile, cancelExport } = useFileExport(fileId, title);
   const photos = useFile(fileId).data?.photos ?? [];
-  const size = formatByteCount(photos.reduce((byteCount, photo) => byteCount + photo.sizeBytes, 0));
   const reportByteCount = useReportByteCount(fileId, isOpen);
+  // The archive holds the report too.
+  const size = formatByteCount(photos.reduce((byteCount, photo) => byteCount + photo.sizeBytes, reportByteCount ?? 0));
   const reportDescription = [t('report.export.pdf.description'), reportByteCount && formatByteCount(reportByteCount)];
   const rowProps = { download, onExport: exportFile, onCancel: cancelExport };
 

@@ -69,13 +69,24 @@ it('shares the evidence archive', async () => {
   await waitFor(() => expect(phone.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]));
 });
 
-it('aborts the download of the archive when it is cancelled', async () => {
+it.each([
+  ['Share', /^Evidence archive/],
+  ['Save', 'Save the evidence archive'],
+])('aborts the download of the archive when its %s is cancelled', async (_action, buttonName) => {
   const { services } = await openReport();
   const download = jest.spyOn(services.fileTransfer, 'download').mockReturnValue(new Promise(() => undefined));
   await pressButton('Share');
-  await pressButton(/^Evidence archive/);
+  await pressButton(buttonName);
 
   await pressButton('Cancel download');
 
   expect(download.mock.lastCall?.[0].signal.aborted).toBe(true);
+});
+
+it('shows the size of a stored report', async () => {
+  await openReport();
+
+  await pressButton('Share');
+
+  expect(await screen.findByText(/ready to print or send\. [\d.]+ [KM]B$/)).toBeOnTheScreen();
 });
