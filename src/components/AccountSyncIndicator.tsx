@@ -1,4 +1,5 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useHasPulledFiles } from '@/hooks/useFiles';
 import { useIsOffline, usePendingCount } from '@/hooks/useSyncStatus';
 
 import { SyncIndicator } from './SyncIndicator';
@@ -8,7 +9,10 @@ export function AccountSyncIndicator({ variant, isCompact }: { variant?: 'surfac
   const { engine } = useWorkspace();
   const isOffline = useIsOffline();
   const pendingCount = usePendingCount();
+  const hasPulledFiles = useHasPulledFiles();
   if (pendingCount === undefined) return null;
+  // "Synced" would be untrue before the first pull.
+  if (!hasPulledFiles && !isOffline && pendingCount === 0) return null;
   return (
     <SyncIndicator
       isOffline={isOffline}

@@ -18,7 +18,7 @@ export function AppTextInput({ variant = 'body', style, ...inputProps }: AppText
     <TextInput
       cursorColor={colors.textPrimary}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={maxFontScale.text}
+      maxFontSizeMultiplier={variant === 'title' ? maxFontScale.title : maxFontScale.text}
       placeholderTextColor={colors.textSecondary}
       style={[styles.input, { fontSize, fontWeight, color: colors.textPrimary }, style]}
       {...inputProps}

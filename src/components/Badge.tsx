@@ -4,7 +4,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { radii, sizes, spacing, type ColorToken } from '@/theme';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 
 const TONE_COLORS = {
   neutral: { background: 'surfaceStrong', foreground: 'textSecondary' },
@@ -32,7 +32,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
     // The outer row keeps the badge at its content's width in a column, without overriding a row's alignment.
     <View style={[styles.container, style]}>
       <View style={[styles.badge, icon && styles.badgeWithIcon, { backgroundColor: colors[background] }]}>
-        {icon && <Icon name={icon} size={14} color={foreground} />}
+        {icon && <InlineIcon name={icon} size={14} color={foreground} />}
         <AppText variant="footnoteStrong" color={foreground} style={styles.label}>
           {label}
         </AppText>

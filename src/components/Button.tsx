@@ -1,6 +1,7 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radii, sizes, spacing, type ColorToken } from '@/theme';
 
 import { AppText } from './AppText';
@@ -29,6 +30,7 @@ interface ButtonProps {
 
 export function Button({ label, onPress, variant = 'primary', icon, isLoading, isDisabled, style }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isInactive = isDisabled || isLoading;
   const isText = variant === 'text';
   const background = isInactive && !isText ? 'surfaceStrong' : VARIANT_COLORS[variant].background;
@@ -36,6 +38,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isLoading, i
 
   function renderIcon() {
     if (isLoading) return <Spinner color="textPrimary" />;
+    if (isLargeText) return null;
     if (icon) return <Icon name={icon} size={20} color={foreground} />;
     if (variant === 'seal' && !isDisabled) return <SealMark size={22} color={foreground} ridgeColor={background} />;
     return null;

@@ -64,6 +64,7 @@ export function CodeInput({
           ref={ref}
           aria-label={label}
           aria-invalid={!!error}
+          accessibilityHint={error}
           autoComplete="one-time-code"
           autoFocus={autoFocus}
           caretHidden

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -8,6 +9,8 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import type { PressHandler } from './Touchable';
+
+const SHORT_ICON_SIZE = 56;
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
@@ -19,15 +22,16 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 export function EmptyState({ title, message, icon, illustration, action, children }: EmptyStateProps) {
+  const isShort = useIsShortScreen();
   return (
-    <View style={styles.container}>
-      {illustration ?? (icon && <IconCircle icon={icon} />)}
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      {illustration ?? (icon && <IconCircle icon={icon} size={isShort ? SHORT_ICON_SIZE : undefined} />)}
       <View style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
           {title}
         </AppText>
         {!!message && (
-          <AppText color="textSecondary" align="center">
+          <AppText variant={isShort ? 'callout' : 'body'} color="textSecondary" align="center">
             {message}
           </AppText>
         )}
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xxl,
   },
+  shortContainer: { gap: spacing.md, paddingVertical: spacing.md },
   text: { alignSelf: 'stretch', gap: spacing.sm },
   action: { minWidth: 200, maxWidth: '100%' },
 });

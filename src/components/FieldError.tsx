@@ -4,13 +4,13 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 
 export function FieldError({ message, style }: { message: string; style?: StyleProp<ViewStyle> }) {
   useAnnouncement(message);
   return (
     <View accessible role="alert" style={[styles.row, style]}>
-      <Icon name="alert-circle" size={16} color="error" />
+      <InlineIcon name="alert-circle" size={18} color="error" />
       <AppText variant="footnote" color="error" style={styles.message}>
         {message}
       </AppText>
@@ -19,6 +19,6 @@ export function FieldError({ message, style }: { message: string; style?: StyleP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
   message: { flex: 1 },
 });

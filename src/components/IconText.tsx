@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorToken } from '@/theme';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 
 interface IconTextProps {
   icon: IconName;
@@ -15,7 +15,7 @@ interface IconTextProps {
 export function IconText({ icon, text, color }: IconTextProps) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={20} color={color} />
+      <InlineIcon name={icon} size={20} color={color} />
       <AppText variant="callout" color={color} style={styles.text}>
         {text}
       </AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { sizes, spacing, type ColorToken, type TextVariant } from '@/theme';
 
 import { AppText } from './AppText';
@@ -45,11 +46,12 @@ export function ListRow({
   style,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const foreground = isDisabled ? 'textSecondary' : color;
 
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} color={foreground} />)}
+      {leading ?? (icon && !isLargeText && <Icon name={icon} color={foreground} />)}
       <View style={styles.text}>
         <View style={styles.titles}>
           <AppText variant={titleVariant} color={foreground}>
@@ -68,7 +70,7 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {hasChevron && !isLargeText && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -8,6 +9,7 @@ import { Spinner } from './Spinner';
 
 export function LoadingState({ message }: { message?: string }) {
   const { t } = useTranslation();
+  useAnnouncement(message);
   return (
     <View accessible role="progressbar" aria-label={message ?? t('common.loading')} style={styles.container}>
       <Spinner size={32} color="textPrimary" />

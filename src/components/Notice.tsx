@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radii, spacing, type StatusTone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -29,19 +30,30 @@ interface NoticeProps {
   icon?: IconName;
   /** The first action takes the tone's colour. */
   actions?: NoticeAction[];
+  /** Screen readers speak it when it appears. A warning or an error is always spoken. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ tone, title, message, icon = TONE_ICONS[tone], actions = [], style }: NoticeProps) {
+export function Notice({
+  tone,
+  title,
+  message,
+  icon = TONE_ICONS[tone],
+  actions = [],
+  isAnnounced,
+  style,
+}: NoticeProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'error' || tone === 'warning';
-  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
+  useAnnouncement(isAlert || isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }, style]}>
-      <View accessible role={isAlert ? 'alert' : 'status'} style={styles.summary}>
+      <View accessible role={isAlert ? 'alert' : 'status'} style={!isLargeText && styles.summary}>
         <Icon name={icon} size={24} color={tone} />
-        <View style={styles.text}>
+        <View style={!isLargeText && styles.text}>
           <AppText variant="calloutStrong" color={tone}>
             {title}
           </AppText>

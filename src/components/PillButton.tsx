@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing, type ColorToken } from '@/theme';
+import { maxFontScale, spacing, type ColorToken } from '@/theme';
 
 import { AppText } from './AppText';
 import { ControlBackground, getControlForeground, type ControlVariant } from './ControlBackground';
@@ -20,6 +20,8 @@ interface PillButtonProps {
   /** Makes the button a switch, which is drawn as `primary` while it is on. */
   isChecked?: boolean;
   isDisabled?: boolean;
+  /** Limits the label's growth with the system's text size. It is the default over a camera or a photo. */
+  isCompact?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -33,6 +35,7 @@ export function PillButton({
   color,
   isChecked,
   isDisabled,
+  isCompact = variant === 'overlay',
   'aria-label': ariaLabel = label,
   style,
 }: PillButtonProps) {
@@ -42,7 +45,13 @@ export function PillButton({
   const pill = (
     <ControlBackground variant={shownVariant} isDisabled={isDisabled} style={styles.pill}>
       {leading ?? (icon && <Icon name={icon} size={18} color={foreground} />)}
-      <AppText variant="calloutStrong" color={foreground} align="center" style={styles.shrinkable}>
+      <AppText
+        variant="calloutStrong"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? maxFontScale.title : maxFontScale.text}
+        style={styles.shrinkable}
+      >
         {label}
       </AppText>
     </ControlBackground>

@@ -38,7 +38,13 @@ export function PurchaseFooter({ purchase, isSealIncluded, isDisabled, declinedM
     }
     if (pendingProduct) {
       return (
-        <Notice tone="info" icon="time-outline" title={t('seal.pending.title')} message={t('seal.pending.message')} />
+        <Notice
+          isAnnounced
+          tone="info"
+          icon="time-outline"
+          title={t('seal.pending.title')}
+          message={t('seal.pending.message')}
+        />
       );
     }
     return null;

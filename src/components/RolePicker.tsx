@@ -58,7 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
   },
-  target: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: 2 },
   chip: {
     paddingHorizontal: 6,
     paddingVertical: spacing.sm,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStyles } from '@/hooks/createStyles';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { playHaptic } from '@/services/haptics';
 import { sizes, spacing } from '@/theme';
 
@@ -26,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   function selectValue(selectedValue: Value) {
     if (selectedValue === value) return;
@@ -34,7 +36,7 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.stackedTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -44,7 +46,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             isDisabled={isDisabled}
             onPress={() => selectValue(option.value)}
-            style={styles.target}
+            style={[styles.target, !isLargeText && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -64,7 +66,9 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: sizes.touchTarget / 2, backgroundColor: colors.surface },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  stackedTrack: { flexDirection: 'column' },
+  target: { minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  equalTarget: { flex: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

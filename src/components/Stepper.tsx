@@ -24,7 +24,7 @@ export function Stepper({ label, value, min = 0, max, onChange }: StepperProps) 
 
   function changeValue(nextValue: number) {
     playHaptic('selection');
-    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
     onChange(nextValue);
   }
 

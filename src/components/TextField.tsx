@@ -60,6 +60,8 @@ export function TextField({ ref, label, hasCounter, suffix, error, onFocus, onBl
             ref={inputRef}
             aria-label={label}
             aria-invalid={!!error}
+            // Neither phone reads `aria-invalid`.
+            accessibilityHint={error}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);

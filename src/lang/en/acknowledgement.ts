@@ -14,7 +14,7 @@ export const acknowledgement = {
       sign: 'They agree, add remarks or decline, and sign with a finger.',
       seal: 'Their answer is sealed with the file and printed in the report.',
     },
-    noneSealedTitle: 'No acknowledgement',
+    noneSealedTitle: 'Not acknowledged',
     noneSealedMessage: 'Nobody acknowledged this file before it was sealed.',
     handOver: 'Hand over the phone',
     fillIn: 'Sign, or record an absence',

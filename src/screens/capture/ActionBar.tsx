@@ -20,7 +20,9 @@ export function ActionBar({ isSkipped, onToggleSkip, onAddExtra, onOpenDetails }
   const isNarrow = useIsNarrowScreen();
 
   function renderAction(label: string, icon: IconName | undefined, onPress: PressHandler) {
-    return <PillButton label={label} icon={isNarrow ? undefined : icon} onPress={onPress} style={styles.action} />;
+    return (
+      <PillButton isCompact label={label} icon={isNarrow ? undefined : icon} onPress={onPress} style={styles.action} />
+    );
   }
 
   return (

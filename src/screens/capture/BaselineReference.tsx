@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { createStyles } from '@/hooks/createStyles';
 import { usePreviewUri } from '@/hooks/usePhotoUri';
 import type { Baseline, BaselineItem } from '@/inspection/types';
-import { radii, spacing } from '@/theme';
+import { maxFontScale, radii, spacing } from '@/theme';
 
 const OVERLAY_OPACITY = 0.4;
 const INSET_HEIGHT_RATIO = 0.26;
@@ -76,7 +76,13 @@ export function BaselineControls({ photo, frameHeight, isOverlayOn, onToggleOver
           placeholderIcon={photo.isUnavailable ? 'cloud-offline-outline' : undefined}
           style={StyleSheet.absoluteFill}
         />
-        <AppText variant="caption" align="center" numberOfLines={2} style={styles.caption}>
+        <AppText
+          variant="caption"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScale.title}
+          style={styles.caption}
+        >
           {total > 1 ? t('capture.baseline.position', { contextName, position, total }) : contextName}
         </AppText>
       </Touchable>

@@ -20,7 +20,7 @@ export function ReadingPrompt({ file, item, onPress }: ReadingPromptProps) {
   const specification = getReadingSpecification(item.templateKey);
   if (!specification) return null;
 
-  const pillProps = { variant: 'primary', onPress, style: styles.prompt } as const;
+  const pillProps = { variant: 'primary', isCompact: true, onPress, style: styles.prompt } as const;
   if (!item.reading?.value) {
     return (
       <PillButton icon="keypad-outline" label={t(`capture.reading.prompts.${specification.kind}`)} {...pillProps} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { StatusBadge } from '@/components/StatusBadge';
 import { isEditable } from '@/inspection/status';
@@ -41,7 +41,7 @@ export function FileHeading({ file }: { file: InspectionFile }) {
         <StatusBadge status={file.status} />
         <View style={styles.metadata}>
           <View accessible role="img" aria-label={t(`templates.types.${file.type}`)}>
-            <Icon name={file.type === 'home' ? 'home' : 'car'} size={14} color="textSecondary" />
+            <InlineIcon name={file.type === 'home' ? 'home' : 'car'} size={14} color="textSecondary" />
           </View>
           <AppText variant="footnote" color="textSecondary" style={styles.metadataText}>
             {metadata}

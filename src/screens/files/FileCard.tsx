@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { Icon, InlineIcon } from '@/components/Icon';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
 import { SealMark } from '@/components/SealMark';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import { createStyles } from '@/hooks/createStyles';
 import { useCoverPhotos } from '@/hooks/useFiles';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { isSealable } from '@/inspection/status';
 import type { FileListEntry } from '@/inspection/types';
 import { formatDate } from '@/lang/format';
@@ -30,19 +31,20 @@ interface FileCardProps {
 export function FileCard({ file, isLarge, onPress, onDelete }: FileCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const coverPhotos = useCoverPhotos(file.id);
-  const hasTrailingMark = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_MARK;
+  const hasTrailingMark = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_MARK && !isLargeText;
   const summary = t('files.summary', { count: file.photoCount, date: formatDate(file.createdAt) });
   const reminder = isSealable(file) ? t('files.notSealedYet') : null;
   const labels = [file.title, t(`templates.types.${file.type}`), summary, t(`common.status.${file.status}`), reminder];
 
   const heading = (
     <View style={styles.heading}>
-      <AppText variant="headline" numberOfLines={2}>
+      <AppText variant="headline" numberOfLines={isLargeText ? undefined : 2}>
         {file.title}
       </AppText>
       <View style={styles.summary}>
-        <Icon name={file.type === 'home' ? 'home' : 'car'} size={14} color="textSecondary" />
+        <InlineIcon name={file.type === 'home' ? 'home' : 'car'} size={14} color="textSecondary" />
         <AppText variant="footnote" color="textSecondary" style={styles.summaryText}>
           {summary}
         </AppText>

@@ -5,6 +5,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { FileFilter } from '@/inspection/fileSearch';
 
 interface FilterSheetProps {
@@ -17,10 +18,12 @@ interface FilterSheetProps {
 
 export function FilterSheet({ isOpen, filter, resultCount, onChange, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
+  const resultText = t('files.filter.resultCount', { count: resultCount });
+  useAnnouncement(isOpen ? resultText : undefined);
   return (
     <BottomSheet
       title={t('files.filter.title')}
-      subtitle={t('files.filter.resultCount', { count: resultCount })}
+      subtitle={resultText}
       isOpen={isOpen}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}

@@ -1,6 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,9 +10,9 @@ import { SealMark } from '@/components/SealMark';
 import { DATABASE_QUERY_KEY } from '@/contexts/queryClient';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useHasPulledFiles } from '@/hooks/useFiles';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 660;
 const MARK_SIZE = 56;
 
 interface NoFilesStateProps {
@@ -24,7 +23,7 @@ interface NoFilesStateProps {
 export function NoFilesState({ onCreate }: NoFilesStateProps) {
   const { t } = useTranslation();
   const hasPulledFiles = useHasPulledFiles();
-  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const isIllustrated = !useIsShortScreen();
   if (!hasPulledFiles) return <FirstPullState onCreate={onCreate} />;
 
   return (

@@ -13,7 +13,7 @@ import { createStyles } from '@/hooks/createStyles';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { FileType } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
-import { radii, sizes, spacing } from '@/theme';
+import { maxFontScale, radii, sizes, spacing } from '@/theme';
 
 const TYPE_OPTIONS = [
   { type: 'home', icon: 'home', illustration: kitchen },
@@ -47,7 +47,13 @@ export function TypeCards({ value, onChange }: { value: FileType; onChange(type:
           </View>
           <View style={styles.caption}>
             {!isNarrow && <Icon name={icon} size={18} />}
-            <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+            <AppText
+              variant="headline"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScale.title}
+              style={styles.label}
+            >
               {t(`templates.types.${type}`)}
             </AppText>
             <StateIcon state={type === value ? 'selected' : 'todo'} />

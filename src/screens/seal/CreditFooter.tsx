@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ConnectionRequiredNotice } from '@/components/ConnectionRequiredNotice';
 import { Notice } from '@/components/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getFailureText } from '@/inspection/AppError';
 import type { FailureReason } from '@/inspection/types';
 
@@ -18,6 +19,7 @@ interface CreditFooterProps {
 
 export function CreditFooter({ isReady, isOffline, isSealing, failureReason, onSeal }: CreditFooterProps) {
   const { t } = useTranslation();
+  useAnnouncement(isSealing ? t('common.status.sealing') : undefined);
 
   function renderNotice() {
     if (isOffline) return <ConnectionRequiredNotice />;

@@ -24,8 +24,8 @@ const STANDALONE_MARK_SIZE = 80;
 export function SignInHero({ noticeCount, hasPasskeyButton }: { noticeCount: number; hasPasskeyButton: boolean }) {
   const { t } = useTranslation();
   const extraHeight = noticeCount * NOTICE_HEIGHT + (hasPasskeyButton ? PASSKEY_BUTTON_HEIGHT : 0);
-  const reservedHeight = RESERVED_HEIGHT + extraHeight + useKeyboardHeight();
-  const availableHeight = useWindowDimensions().height - reservedHeight;
+  const { height, fontScale } = useWindowDimensions();
+  const availableHeight = height - (RESERVED_HEIGHT + extraHeight) * fontScale - useKeyboardHeight();
   const stackWidth = Math.min(MAX_STACK_WIDTH, availableHeight * STACK_ASPECT_RATIO);
   const markSize = stackWidth / 4;
 

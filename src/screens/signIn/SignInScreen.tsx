@@ -11,6 +11,7 @@ import { EmailField } from '@/components/EmailField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { getFailureReason } from '@/inspection/AppError';
 import { emailSchema } from '@/inspection/email';
@@ -28,6 +29,7 @@ export function SignInScreen() {
   const { requestCode } = useCodeRequest();
   const isOffline = useIsServerUnreachable();
   const expiredEmail = useExpiredEmail();
+  const isLargeText = useIsLargeText();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const hasPasskeyButton = useServices().passkeys.isSupported() && !isKeyboardOpen;
   const { control, formState, handleSubmit, setError, setValue } = useForm({
@@ -48,34 +50,34 @@ export function SignInScreen() {
     }
   });
 
-  return (
-    <Screen
-      hasFooterSeparator={false}
-      footer={
+  const form = (
+    <>
+      <EmailField
+        control={control}
+        label={t('signIn.email')}
+        onSubmitEditing={isOffline || formState.isSubmitting ? undefined : () => void submitForm()}
+      />
+      <Button
+        label={t('signIn.sendCode')}
+        isDisabled={isOffline}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+      {hasPasskeyButton && <PasskeySignInButton isDisabled={isOffline} />}
+      {!isKeyboardOpen && (
         <>
-          <EmailField
-            control={control}
-            label={t('signIn.email')}
-            onSubmitEditing={isOffline || formState.isSubmitting ? undefined : () => void submitForm()}
-          />
-          <Button
-            label={t('signIn.sendCode')}
-            isDisabled={isOffline}
-            isLoading={formState.isSubmitting}
-            onPress={submitForm}
-          />
-          {hasPasskeyButton && <PasskeySignInButton isDisabled={isOffline} />}
-          {!isKeyboardOpen && (
-            <>
-              <Button variant="text" label={t('signIn.verifyReport')} onPress={() => router.navigate('/scan')} />
-              <AppText variant="footnote" color="textSecondary" align="center">
-                {t('signIn.promise')}
-              </AppText>
-            </>
-          )}
+          <Button variant="text" label={t('signIn.verifyReport')} onPress={() => router.navigate('/scan')} />
+          <AppText variant="footnote" color="textSecondary" align="center">
+            {t('signIn.promise')}
+          </AppText>
         </>
-      }
-    >
+      )}
+    </>
+  );
+
+  // With large text, a fixed form would leave no room for the notices, so it scrolls with them.
+  return (
+    <Screen hasFooterSeparator={false} footer={!isLargeText && form}>
       <SignInHero noticeCount={[expiredEmail, isOffline].filter(Boolean).length} hasPasskeyButton={hasPasskeyButton} />
       {!!expiredEmail && <Notice tone="info" title={t('signIn.expired.title')} message={t('signIn.expired.message')} />}
       {isOffline && (
@@ -86,6 +88,7 @@ export function SignInScreen() {
           message={t('signIn.offline.message')}
         />
       )}
+      {isLargeText && form}
     </Screen>
   );
 }
