@@ -12,9 +12,13 @@ import { registerBackgroundSync } from '@/sync/backgroundSync';
 
 import { ConfirmationHost } from './presentation';
 import { createPhoneServices } from './services/phoneServices';
+import { applyFontScale } from './services/preview/fontScale';
 import { createPreviewServices } from './services/previewServices';
+import { getSwitch } from './services/switches';
 
 function startPreview(services: Services): void {
+  const fontScale = getSwitch('fontScale');
+  if (fontScale) applyFontScale(fontScale);
   i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
   registerBackgroundSync(services);
   registerRootComponent(() => (

@@ -1,12 +1,12 @@
 import viewerAsset from '@assets/generated/pdf-viewer.html';
 import { cryptography } from '@/services/cryptography';
-import { databases } from '@/services/databases';
 import type { Services } from '@/services/types';
 
 import { previewPresentation } from '../presentation';
 import { createStandInCamera } from './camera/standInCamera';
 import { openBlobStore } from './preview/blobStore';
 import { previewConnectivity } from './preview/connectivity';
+import { previewDatabases } from './preview/databases';
 import { fetchAsset } from './preview/fetchAsset';
 import { createPreviewFileStorage } from './preview/fileStorage';
 import { createPreviewFileTransfer } from './preview/fileTransfer';
@@ -37,7 +37,7 @@ export async function createPreviewServices(): Promise<Services> {
     connectivity: previewConnectivity,
     crashReporter: standInCrashReporter,
     crypto: cryptography,
-    databases,
+    databases: previewDatabases,
     fileStorage: createPreviewFileStorage(blobStore),
     fileTransfer: createPreviewFileTransfer(blobStore),
     location: previewLocationProvider,

@@ -4,14 +4,13 @@ import { formatDecimal } from '@/lang/format';
 import type { Billing, StoreReceipt } from '@/services/types';
 
 import { readJson, writeJson } from './jsonStorage';
-import { getSwitch } from './switches';
+import { getSwitch, waitWhile } from './switches';
 
 const RECEIPTS_KEY = 'handseal.unfinishedReceipts';
-const EURO_PRICES = [
-  { product: 'home', price: '4.99' },
-  { product: 'vehicle', price: '2.99' },
-  { product: 'pack3', price: '9.99' },
-] as const;
+
+function formatPrice(euros: string): string {
+  return `${formatDecimal(euros)} €`;
+}
 
 function assertStoreAvailable(): void {
   if (getSwitch('isStoreUnavailable')) throw new Error('The isStoreUnavailable switch is on.');
@@ -25,8 +24,13 @@ function readUnfinishedReceipts(): StoreReceipt[] {
 export function createStandInBilling(apiUrl: string): Billing {
   return {
     async listProducts() {
+      await waitWhile(() => getSwitch('isStoreStalled') === true);
       assertStoreAvailable();
-      return EURO_PRICES.map(({ product, price }) => ({ product, displayPrice: `${formatDecimal(price)} €` }));
+      return [
+        { product: 'home', displayPrice: formatPrice('4.99') },
+        { product: 'vehicle', displayPrice: formatPrice('2.99') },
+        { product: 'pack3', displayPrice: formatPrice('9.99'), displayUnitPrice: formatPrice('3.33') },
+      ];
     },
     async buy(product, accountId) {
       assertStoreAvailable();

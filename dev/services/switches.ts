@@ -1,5 +1,7 @@
 import { readJson, writeJson } from './jsonStorage';
 
+const POLL_INTERVAL_MS = 100;
+
 /** Settings of the stand-ins. Each is JSON in `localStorage`, and is read again at each use. */
 export interface Switches {
   /** Overrides `EXPO_PUBLIC_API_URL` at the next launch of the browser preview. */
@@ -8,7 +10,17 @@ export interface Switches {
   cameraPermission: 'granted' | 'denied' | 'undetermined';
   /** The camera view reports an error instead of becoming ready. */
   isCameraBroken: boolean;
+  /** The camera view throws while it renders. */
+  isCameraCrashing: boolean;
+  /** The camera delivers no photo. */
+  isShutterBroken: boolean;
+  /** Each SQL statement of the browser preview rejects, or waits until the switch is cleared. */
+  databaseFault: 'failing' | 'stalled';
+  /** The system's text size, where 2 is 200%. It applies at the next launch of the browser preview. */
+  fontScale: number;
   freeByteCount: number;
+  /** The store lists its products only once the switch is cleared. */
+  isStoreStalled: boolean;
   isStoreUnavailable: boolean;
   /** The user closes the store's payment sheet. */
   isPurchaseCancelled: boolean;
@@ -26,4 +38,8 @@ export function getSwitch<Name extends keyof Switches>(name: Name): Switches[Nam
 
 export function setSwitch<Name extends keyof Switches>(name: Name, value: Switches[Name]): void {
   writeJson(getSwitchKey(name), value);
+}
+
+export async function waitWhile(condition: () => boolean): Promise<void> {
+  while (condition()) await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
 }

@@ -1,66 +1,22 @@
-import { createDemoApi } from '../../dev/demo/demoApi';
-import { CAR_FILE, CAR_PICK_UP } from '../../dev/demo/handovers';
-import { createSealedReport, editPdf } from '../../tests/support/sealedReport';
-import { getText, openTab, tapButton } from '../support/appSteps';
+import { CAR_FILE } from '../../dev/demo/handovers';
+import { getButton, tapButton } from '../support/appSteps';
 import { test } from './fixtures';
+import { openOnlyFile, scrollToText, SHORT_PICK_UP } from './steps';
 
-test('a draft and its record', async ({ page, demoFiles: { draft, ready }, t, saveScreen }) => {
-  await page.goto(`/files/${draft.id}`);
-  await saveScreen('file-draft', t('seal.title'));
-  await tapButton(page, t('fileDetail.menu.open'));
-  await saveScreen('file-menu', t('fileDetail.menu.deleteFile'));
-  await page.goto(`/files/${draft.id}/photos/${draft.photos[0]?.id}`);
-  await saveScreen('photo', t('fileDetail.upload.verified'));
-
-  await page.goto(`/files/${ready.id}`);
-  await saveScreen('file-ready', t('fileDetail.ready.title'));
-  await page.goto(`/files/${ready.id}/details`);
-  await saveScreen('details', t('record.details.introduction'));
-  await page.goto(`/files/${ready.id}/acknowledge`);
-  await saveScreen('acknowledge', t('acknowledgement.list.handOver'));
-  await tapButton(page, t('acknowledgement.list.handOver'));
-  await saveScreen('acknowledge-review', t('acknowledgement.review.introduction'));
-  await tapButton(page, t('acknowledgement.review.continue'));
-  await page.getByRole('textbox').first().fill('Rental desk');
-  await page.getByRole('radio', { name: t('record.roles.lender'), exact: true }).click();
-  await page.getByRole('radio', { name: t('acknowledgement.outcomes.agrees'), exact: true }).click();
-  await saveScreen('acknowledge-answer', t('acknowledgement.form.continue'));
-  await tapButton(page, t('acknowledgement.form.continue'));
-  await saveScreen('acknowledge-signature', t('acknowledgement.signature.prompt'));
-
-  await page.goto(`/files/${ready.id}/seal`);
-  await saveScreen('seal-credit', t('seal.useCredit'));
-  await tapButton(page, t('seal.useCredit'));
-  await saveScreen('seal-success', t('seal.sendReport'));
+test.beforeEach(async ({ demoApi, device }) => {
+  await openOnlyFile(device, await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP));
 });
 
-test('a sealed pair', async ({ page, demoFiles: { moveIn, moveOut }, t, saveScreen }) => {
-  await page.goto(`/files/${moveIn.id}`);
-  await saveScreen('file-sealed', t('fileDetail.viewReport'));
-  await tapButton(page, t('fileDetail.viewReport'));
-  await page.frameLocator('iframe').locator('.textLayer span').first().waitFor();
-  await saveScreen('report', t('common.share'));
-  await tapButton(page, t('common.share'));
-  await saveScreen('export', t('report.export.privacy'));
-  await page.goto(`/files/${moveIn.id}/acknowledge`);
-  await saveScreen('acknowledge-sealed', t('acknowledgement.list.identityNote'));
-
-  await page.goto(`/files/${moveOut.id}/compare`);
-  await saveScreen('compare', t('compare.title'));
-  await page.goto(`/files/${moveOut.id}`);
-  await tapButton(page, t('record.followUp.start.move_in'));
-  await saveScreen('follow-up', t('record.linkedFile.create'));
-  await tapButton(page, t('record.linkedFile.create'));
-  await tapButton(page, t('newFile.location.decline'));
-  await saveScreen('capture-baseline', t('capture.baseline.overlay'));
-});
-
-test('buying a credit', async ({ page, api, account, device, locale, t, saveScreen }) => {
-  const file = await createDemoApi(account).recordHandover(CAR_FILE, CAR_PICK_UP);
-  await page.goto('/');
-  await getText(page, file.title).click();
-  await tapButton(page, t('seal.title'));
+test('buying a credit', async ({ page, api, device, locale, t, saveScreen }) => {
   const payLabel = t('seal.payAndSeal', { price: locale?.startsWith('en') ? '2.99 €' : '2,99 €' });
+  await device.setSwitch('isStoreStalled', true);
+  await tapButton(page, t('seal.title'));
+  await saveScreen('seal-loading-prices', t('seal.loadingPrices'));
+  await device.setSwitch('isStoreUnavailable', true);
+  await device.setSwitch('isStoreStalled', null);
+  await saveScreen('seal-store-unavailable', t('seal.storeUnavailable.title'));
+  await device.setSwitch('isStoreUnavailable', null);
+  await tapButton(page, t('common.retry'));
   await saveScreen('seal-buy', payLabel);
 
   await api.setFaults({ paymentResult: 'declined' });
@@ -73,24 +29,36 @@ test('buying a credit', async ({ page, api, account, device, locale, t, saveScre
   await saveScreen('seal-offline', t('seal.offline.message'));
 });
 
-test('verifying', async ({ page, api, account, device, t, saveScreen }) => {
-  const report = await createSealedReport(api);
-  async function pickPdf(label: string, buffer: Buffer): Promise<void> {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, label)]);
-    await chooser.setFiles({ name: 'report.pdf', mimeType: 'application/pdf', buffer });
-  }
-  await device.storeSession(account);
-  await page.goto('/');
-  await openTab(page, t('verify.title'));
-  await saveScreen('scanner', t('verify.scanner.hint'));
+test('using a credit', async ({ page, demoApi, network, t, saveScreen }) => {
+  await demoApi.buyProduct('pack3');
+  await tapButton(page, t('seal.title'));
+  await saveScreen('seal-credit', t('seal.useCredit'));
 
-  await page.goto(report.linkPath);
-  await saveScreen('verdict-genuine', t('verify.verdicts.genuineLink.title'));
-  await pickPdf(t('verify.checkReportPdf'), report.pdf);
-  await saveScreen('verdict-valid', t('verify.verdicts.validReport.title'));
-  await page.goto('/scanner');
-  await pickPdf(t('verify.checkPdf'), editPdf(report.pdf));
-  await saveScreen('verdict-unknown', t('verify.verdicts.unknownReport.title'));
-  await page.goto(`${report.linkPath.slice(0, -8)}AAAAAAAA`);
-  await saveScreen('verdict-invalid', t('verify.verdicts.invalidSeal.title'));
+  await network.refuse('POST /files/*/seal', 503, 'service_unavailable');
+  const releaseRequest = await network.stall('POST /files/*/seal');
+  await tapButton(page, t('seal.useCredit'));
+  await saveScreen('seal-sealing', t('common.status.sealing'));
+  releaseRequest();
+  await saveScreen('seal-failed', t('seal.failed.title'));
+  await tapButton(page, t('common.close'));
+  await saveScreen('file-seal-failed', t('fileDetail.sealFailed'));
+
+  await network.clearFaults();
+  await tapButton(page, t('seal.title'));
+  await tapButton(page, t('seal.useCredit'));
+  await saveScreen('seal-success', t('seal.sendReport'));
+  await tapButton(page, t('common.done'));
+  await getButton(page, t('account.passkeys.add')).waitFor();
+  await scrollToText(page, t('account.passkeys.offer.message'));
+  await saveScreen('file-passkey-offer', t('account.passkeys.offer.title'));
+});
+
+test('a seal that does not match the photos', async ({ page, demoApi, network, t, saveScreen }) => {
+  await demoApi.buyProduct('vehicle');
+  await network.override('POST /files/*/seal', { manifestHash: '0123456789abcdef'.repeat(4) });
+  await tapButton(page, t('seal.title'));
+  await tapButton(page, t('seal.useCredit'));
+  await saveScreen('seal-mismatch', t('fileDetail.sealMismatch.title'));
+  await tapButton(page, t('common.done'));
+  await saveScreen('file-seal-mismatch', t('fileDetail.viewReport'));
 });

@@ -55,9 +55,13 @@ export function createStandInCamera(sceneSource: SceneSource): Camera {
     const scene = useCurrentScene();
     useCameraStart(onReady, onError);
     useImperativeHandle(ref, () => ({
-      // Cameras append data after the image too. Here it gives each shot its own hash.
-      takePhoto: () => sceneSource.writePhoto(scene ?? 'living-room-wall', randomUUID()),
+      async takePhoto() {
+        if (getSwitch('isShutterBroken')) throw new Error('The isShutterBroken switch is on.');
+        // Cameras append data after the image too. Here it gives each shot its own hash.
+        return sceneSource.writePhoto(scene ?? 'living-room-wall', randomUUID());
+      },
     }));
+    if (getSwitch('isCameraCrashing')) throw new Error('The isCameraCrashing switch is on.');
 
     return (
       <View style={[styles.frame, style]}>

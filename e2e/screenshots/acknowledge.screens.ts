@@ -1,0 +1,71 @@
+import { MAX_ACKNOWLEDGEMENT_COUNT } from '@/inspection/limits';
+
+import { CAR_FILE } from '../../dev/demo/handovers';
+import { getText, tapButton } from '../support/appSteps';
+import { fillField, selectOption } from '../support/recordSteps';
+import { test } from './fixtures';
+import { pullFiles, SHORT_PICK_UP } from './steps';
+
+const ABSENT_WITNESS = {
+  name: 'Alex Example',
+  role: 'witness',
+  outcome: 'absent',
+  remarks: null,
+  signatureSvgPath: null,
+} as const;
+
+test('the other party signs', async ({ page, demoApi, device, t, saveScreen }) => {
+  const file = await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP);
+  await pullFiles(device, [file]);
+  await page.goto(`/files/${file.id}/acknowledge`);
+  await saveScreen('acknowledge', t('acknowledgement.list.handOver'));
+  await tapButton(page, t('acknowledgement.list.handOver'));
+  await saveScreen('acknowledge-review', t('acknowledgement.review.introduction'));
+  await tapButton(page, t('acknowledgement.review.enlarge', { number: 1, ...file.items[0] }));
+  await saveScreen('acknowledge-photo', t('fileDetail.photo.next'));
+  await tapButton(page, t('common.close'));
+
+  await tapButton(page, t('acknowledgement.review.continue'));
+  await tapButton(page, t('acknowledgement.form.continue'));
+  await saveScreen('acknowledge-answer-invalid', t('acknowledgement.form.outcomeRequired'));
+  await tapButton(page, 'Example Car Hire');
+  await selectOption(page, t('acknowledgement.outcomes.agrees_with_remarks'));
+  await fillField(page, t('acknowledgement.form.remarks'), 'The kerb marks were there before.');
+  await saveScreen('acknowledge-answer', t('acknowledgement.form.continue'));
+
+  await tapButton(page, t('acknowledgement.form.continue'));
+  await saveScreen('acknowledge-signature', t('acknowledgement.signature.prompt'));
+  await tapButton(page, t('acknowledgement.signature.save'));
+  await saveScreen('acknowledge-signature-missing', t('acknowledgement.signature.required'));
+  const pad = page.getByRole('img', { name: t('acknowledgement.signature.pad') });
+  await pad.hover({ position: { x: 40, y: 90 } });
+  await page.mouse.down();
+  await pad.hover({ position: { x: 120, y: 30 } });
+  await pad.hover({ position: { x: 240, y: 90 } });
+  await page.mouse.up();
+  await tapButton(page, t('acknowledgement.signature.save'));
+  await saveScreen('acknowledge-hand-back', t('acknowledgement.handBack.title'));
+  await tapButton(page, t('acknowledgement.handBack.action'));
+  await saveScreen('acknowledge-list', t('acknowledgement.list.editWarning'));
+});
+
+test('a change on another phone', async ({ page, account, demoApi, device, t, saveScreen }) => {
+  const file = await demoApi.recordHandover(CAR_FILE, { ...SHORT_PICK_UP, acknowledgements: [ABSENT_WITNESS] });
+  await pullFiles(device, [file]);
+  await page.goto(`/files/${file.id}/acknowledge`);
+  await tapButton(page, t('acknowledgement.list.handOver'));
+  await getText(page, t('acknowledgement.review.introduction')).waitFor();
+  await account.client.patch(`/files/${file.id}`, { assetDescription: 'AB-123-CE, blue hatchback' });
+  await saveScreen('acknowledge-changed', t('acknowledgement.changed.title'));
+  await page.reload();
+  await saveScreen('acknowledge-outdated', t('acknowledgement.list.outdated'));
+  await page.goto(`/files/${file.id}/seal`);
+  await saveScreen('seal-outdated', t('seal.checks.outdated', { count: 1 }));
+});
+
+test('the limit', async ({ page, demoApi, t, saveScreen }) => {
+  const acknowledgements = Array.from({ length: MAX_ACKNOWLEDGEMENT_COUNT }, () => ABSENT_WITNESS);
+  const file = await demoApi.recordHandover(CAR_FILE, { ...SHORT_PICK_UP, acknowledgements });
+  await page.goto(`/files/${file.id}/acknowledge`);
+  await saveScreen('acknowledge-limit', t('acknowledgement.list.limit', { maxCount: MAX_ACKNOWLEDGEMENT_COUNT }));
+});

@@ -1,0 +1,41 @@
+import { CAR_FILE } from '../../dev/demo/handovers';
+import { getText, tapButton } from '../support/appSteps';
+import { test } from './fixtures';
+import { acceptConsoleErrors, createHomeFile, pullFiles, SHORT_PICK_UP } from './steps';
+
+test.beforeEach(({ account }) => void account);
+
+test('an unknown route', async ({ page, t, saveScreen }) => {
+  await page.goto('/unknown');
+  await saveScreen('not-found', t('errors.routeNotFound.title'));
+});
+
+test('a crash', async ({ page, device, consoleErrors, t, saveScreen }) => {
+  await device.setSwitch('isCameraCrashing', true);
+  await createHomeFile(page, t);
+  await saveScreen('crash', t('errors.crash.message'));
+  console.log((await page.evaluate(() => document.body.innerHTML)).replace(/ class="[^"]*"/g, '').slice(0, 2500));
+  acceptConsoleErrors(consoleErrors, /isCameraCrashing/);
+});
+
+test('a database that does not open', async ({ page, device, consoleErrors, t, saveScreen }) => {
+  await device.setSwitch('databaseFault', 'failing');
+  await page.goto('/');
+  await saveScreen('start-failed', t('errors.startFailed'));
+  acceptConsoleErrors(consoleErrors, /databaseFault/);
+});
+
+test('a file that cannot be read', async ({ page, demoApi, device, consoleErrors, t, saveScreen }) => {
+  const file = await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP);
+  await pullFiles(device, [file]);
+  await device.setSwitch('databaseFault', 'stalled');
+  await getText(page, file.title).click();
+  await saveScreen('file-loading', t('common.loading'));
+  await device.setSwitch('databaseFault', 'failing');
+  await saveScreen('file-unreadable', t('errors.readFailed'));
+
+  await device.setSwitch('databaseFault', null);
+  await tapButton(page, t('common.retry'));
+  await getText(page, t('fileDetail.ready.title')).waitFor();
+  acceptConsoleErrors(consoleErrors, /databaseFault|Failed query/);
+});

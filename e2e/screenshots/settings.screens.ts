@@ -1,0 +1,54 @@
+import { CAR_FILE } from '../../dev/demo/handovers';
+import { openTab, tapButton } from '../support/appSteps';
+import { selectOption } from '../support/recordSteps';
+import { test } from './fixtures';
+import { pullFiles, scrollToText, SHORT_PICK_UP } from './steps';
+
+test.beforeEach(({ account }) => void account);
+
+test('settings', async ({ page, account, demoApi, device, t, saveScreen }) => {
+  await demoApi.buyProduct('vehicle');
+  await demoApi.buyProduct('pack3');
+  await pullFiles(device, [await demoApi.sealFile(await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP))]);
+  await openTab(page, t('settings.title'));
+  await saveScreen('settings', account.user.email);
+  await scrollToText(page, t('settings.language.title'));
+  await saveScreen('settings-language', t('common.languages.de'));
+  await scrollToText(page, t('settings.legalNotice'));
+  await saveScreen('settings-end', t('settings.signOut.action'));
+
+  for (const [route, expectedText] of [
+    ['delete-account', t('settings.deleteAccount.export', { count: 1 })],
+    ['sealed-files', CAR_FILE.title],
+    ['credits', t('seal.products.pack3.title')],
+  ] as const) {
+    await page.goto(`/${route}`);
+    await saveScreen(route, expectedText);
+  }
+});
+
+test('settings without a connection', async ({ page, device, t, saveScreen }) => {
+  await page.goto('/credits');
+  await device.setOffline(true);
+  await saveScreen('credits-offline', t('seal.offline.message'));
+  await page.goto('/settings');
+  await selectOption(page, t('settings.location.on'));
+  await tapButton(page, t('settings.signOut.action'));
+  await saveScreen('sign-out-warning', t('settings.signOut.unsentTitle'));
+  await page.goto('/change-email');
+  await saveScreen('change-email-offline', t('account.email.offline'));
+  await page.goto('/delete-account');
+  await saveScreen('delete-account-offline', t('settings.deleteAccount.offline.message'));
+  await page.goto('/sealed-files');
+  await saveScreen('sealed-files-empty', t('settings.sealedFiles.empty'));
+});
+
+test('information', async ({ page, t, saveScreen }) => {
+  await page.goto('/about');
+  await saveScreen('about', t('settings.about.stepsTitle'));
+  await page.goto('/faq');
+  await tapButton(page, t('settings.faq.entries.proof.question'));
+  await saveScreen('faq', t('settings.faq.entries.proof.answer'));
+  await page.goto('/privacy');
+  await saveScreen('privacy', t('settings.privacy.subtitle'));
+});
