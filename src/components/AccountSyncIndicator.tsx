@@ -1,5 +1,4 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { useHasPulledFiles } from '@/hooks/useFiles';
 import { useIsOffline, usePendingCount } from '@/hooks/useSyncStatus';
 
 import { SyncIndicator } from './SyncIndicator';
@@ -9,10 +8,7 @@ export function AccountSyncIndicator({ variant, isCompact }: { variant?: 'surfac
   const { engine } = useWorkspace();
   const isOffline = useIsOffline();
   const pendingCount = usePendingCount();
-  const hasPulledFiles = useHasPulledFiles();
   if (pendingCount === undefined) return null;
-  // "Synced" would be untrue before the first pull.
-  if (!hasPulledFiles && !isOffline && pendingCount === 0) return null;
   return (
     <SyncIndicator
       isOffline={isOffline}

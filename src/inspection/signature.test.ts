@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_TEXT_LENGTHS } from './limits';
-import { extendStroke, isSignatureDrawn, isSignatureFull, startStroke, type Point } from './signature';
+import { extendStroke, fitSignature, isSignatureDrawn, isSignatureFull, startStroke, type Point } from './signature';
 
 function drawStrokes(strokes: [Point, ...Point[]][]): string {
   return strokes.reduce((path, [start, ...points]) => points.reduce(extendStroke, startStroke(path, start)), '');
@@ -36,14 +36,22 @@ it('stops at the length limit', () => {
   expect(path.length).toBeLessThanOrEqual(MAX_TEXT_LENGTHS.signatureSvgPath);
 });
 
-it('keeps every point of any drawing inside the box', () => {
+it('centres a drawing from the lower half of the pad at its own size', () => {
+  expect(fitSignature('M100 300 L500 400')).toBe('M100 70 L500 170');
+});
+
+it('shrinks a tall drawing in proportion', () => {
+  expect(fitSignature('M100 0 L500 480')).toBe('M50 0 L250 240');
+});
+
+it('keeps every point of any fitted drawing inside the box', () => {
   const coordinate = fc.double({ min: -2000, max: 2000, noNaN: true });
   const point = fc.record({ x: coordinate, y: coordinate });
   const stroke = fc.tuple(point, fc.array(point)).map(([start, points]): [Point, ...Point[]] => [start, ...points]);
 
   fc.assert(
     fc.property(fc.array(stroke, { minLength: 1 }), (strokes) => {
-      for (const command of drawStrokes(strokes).split(/ (?=[ML])/)) {
+      for (const command of fitSignature(drawStrokes(strokes)).split(/ (?=[ML])/)) {
         const [, x, y] = /^[ML](\d+) (\d+)$/.exec(command) ?? [];
         expect(Number(x)).toBeLessThanOrEqual(600);
         expect(Number(y)).toBeLessThanOrEqual(240);

@@ -46,7 +46,21 @@ it('saves the other party’s remarks and signature', async () => {
   );
 });
 
-it('refuses an agreement without a signature', async () => {
+it('saves the agreement of a party who cannot sign', async () => {
+  const { account, fileId } = await renderAcknowledge();
+  await giveOutcome('Hand over the phone', 'Agrees');
+  await pressButton('Continue to sign');
+
+  await pressButton('I can’t sign');
+
+  await waitFor(async () =>
+    expect((await getServerFile(account, fileId)).acknowledgements).toMatchObject([
+      { name: LANDLORD.name, outcome: 'agrees', signatureSvgPath: null },
+    ]),
+  );
+});
+
+it('refuses to save an empty pad as a signature', async () => {
   await renderAcknowledge();
   await giveOutcome('Hand over the phone', 'Agrees');
   await pressButton('Continue to sign');

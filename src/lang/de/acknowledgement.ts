@@ -23,6 +23,7 @@ export const acknowledgement: Translation['acknowledgement'] = {
     covers_one: '{{time}} · {{count}} Foto',
     covers_other: '{{time}} · {{count}} Fotos',
     signatureOf: 'Unterschrift von {{name}}',
+    noSignature: 'Keine Unterschrift',
     editWarning: 'Eine Änderung der Akte entfernt die Bestätigungen.',
     identityNote: 'Das Siegel belegt nicht, wer unterschrieben hat.',
     outdated: 'Veraltet',
@@ -71,7 +72,13 @@ export const acknowledgement: Translation['acknowledgement'] = {
   signature: {
     title: 'Unterschrift',
     pad: 'Unterschriftsfeld',
+    padHint: 'Hier wird mit dem Finger gezeichnet. Sie können auch ohne Unterschrift antworten.',
     prompt: 'Hier mit dem Finger unterschreiben',
+    skip: {
+      action: 'Ich kann nicht unterschreiben',
+      title: 'Ohne Unterschrift antworten?',
+      message: 'Im Protokoll steht die Antwort unter dem Namen {{name}}, mit dem Vermerk „Keine Unterschrift“.',
+    },
     clear: 'Löschen',
     required: 'Unterschreiben Sie zuerst.',
     full: 'Das Feld ist voll. Speichern oder löschen Sie diese Unterschrift.',

@@ -21,6 +21,7 @@ export const acknowledgement = {
     covers_one: '{{time}} · {{count}} photo',
     covers_other: '{{time}} · {{count}} photos',
     signatureOf: 'Signature of {{name}}',
+    noSignature: 'No signature',
     editWarning: 'Changing the file removes its acknowledgements.',
     identityNote: 'The seal does not prove who signed.',
     outdated: 'Outdated',
@@ -68,7 +69,13 @@ export const acknowledgement = {
   signature: {
     title: 'Signature',
     pad: 'Signature pad',
+    padHint: 'Needs drawing with a finger. You can also answer without signing.',
     prompt: 'Sign here with your finger',
+    skip: {
+      action: 'I can’t sign',
+      title: 'Answer without signing?',
+      message: 'The report shows the answer under the name {{name}}, marked “No signature”.',
+    },
     clear: 'Clear',
     required: 'Draw your signature first.',
     full: 'The pad is full. Save this signature, or clear it.',

@@ -23,6 +23,7 @@ export const acknowledgement: Translation['acknowledgement'] = {
     covers_one: '{{time}} · {{count}} photo',
     covers_other: '{{time}} · {{count}} photos',
     signatureOf: 'Signature : {{name}}',
+    noSignature: 'Pas de signature',
     editWarning: 'Modifier le dossier retire les avis recueillis.',
     identityNote: 'Le sceau ne prouve pas qui a signé.',
     outdated: 'Caduc',
@@ -69,7 +70,13 @@ export const acknowledgement: Translation['acknowledgement'] = {
   signature: {
     title: 'Signature',
     pad: 'Zone de signature',
+    padHint: 'Se trace avec le doigt. Vous pouvez aussi répondre sans signer.',
     prompt: 'Signez ici avec le doigt',
+    skip: {
+      action: 'Je ne peux pas signer',
+      title: 'Répondre sans signer ?',
+      message: 'Le rapport présente la réponse au nom de {{name}}, avec la mention « Pas de signature ».',
+    },
     clear: 'Effacer',
     required: 'Tracez d’abord votre signature.',
     full: 'La zone est pleine. Enregistrez cette signature ou effacez-la.',

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { createStyles } from '@/hooks/createStyles';
 import { useEdit } from '@/hooks/useFileEdit';
+import { requiresSignature } from '@/inspection/acknowledgement';
 import { isEditable } from '@/inspection/status';
 import type { Acknowledgement, InspectionFile } from '@/inspection/types';
 import { formatDeviceTime } from '@/lang/format';
@@ -55,6 +56,11 @@ export function AcknowledgementCard({ file, acknowledgement, isOutdated }: Ackno
           title={t('acknowledgement.list.outdated')}
           message={t('acknowledgement.list.outdatedMessage')}
         />
+      )}
+      {!signatureSvgPath && requiresSignature(acknowledgement.outcome) && (
+        <AppText variant="callout" color="textSecondary">
+          {t('acknowledgement.list.noSignature')}
+        </AppText>
       )}
       {!!signatureSvgPath && (
         <View

@@ -110,7 +110,7 @@ export function AcknowledgementFlow({ file, signer, onExit }: AcknowledgementFlo
   if (step.name === 'handBack') return <HandBackStep onExit={onExit} />;
   if (serializeContent(file) !== serializeContent(shownFile)) return <ChangedFileStep onReview={restartReview} />;
   if (step.name === 'signature') {
-    const saveSignature = (path: string) => saveAcknowledgement(step.statement, path);
+    const saveSignature = (path: string | null) => saveAcknowledgement(step.statement, path);
     return <SignatureStep file={file} statement={step.statement} onBack={goBack} onSave={saveSignature} />;
   }
   if (step.name === 'statement') {

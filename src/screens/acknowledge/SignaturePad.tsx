@@ -1,14 +1,16 @@
 import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
 import { createStyles } from '@/hooks/createStyles';
-import { extendStroke, SIGNATURE_BOX, startStroke, type Point } from '@/inspection/signature';
-import { radii, sizes, spacing } from '@/theme';
+import { DRAWING_BOX, extendStroke, startStroke, type Point } from '@/inspection/signature';
+import { maxFontScale, radii, sizes, spacing } from '@/theme';
 
 import { SignatureDrawing } from './SignatureDrawing';
+
+const MAX_HEIGHT_RATIO = 0.32;
 
 interface SignaturePadProps {
   path: string;
@@ -19,10 +21,12 @@ interface SignaturePadProps {
 export function SignaturePad({ path, onChange, hasError }: SignaturePadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [padWidth, setPadWidth] = useState<number>(SIGNATURE_BOX.width);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const [padWidth, setPadWidth] = useState<number>(DRAWING_BOX.width);
+  const scale = DRAWING_BOX.width / padWidth;
+  const height = Math.min(maxHeight, DRAWING_BOX.height / scale);
 
   const drawGesture = useMemo(() => {
-    const scale = SIGNATURE_BOX.width / padWidth;
     const scaleToBox = ({ x, y }: Point) => ({ x: x * scale, y: y * scale });
     // Without a minimum distance, the gesture claims the touch before the scroll view can.
     return Gesture.Pan()
@@ -32,7 +36,7 @@ export function SignaturePad({ path, onChange, hasError }: SignaturePadProps) {
       .runOnJS(true)
       .onBegin((event) => onChange((currentPath) => startStroke(currentPath, scaleToBox(event))))
       .onUpdate((event) => onChange((currentPath) => extendStroke(currentPath, scaleToBox(event))));
-  }, [onChange, padWidth]);
+  }, [onChange, scale]);
 
   return (
     <View style={[styles.frame, hasError && styles.errorFrame]}>
@@ -41,16 +45,17 @@ export function SignaturePad({ path, onChange, hasError }: SignaturePadProps) {
           accessible
           role="img"
           aria-label={t('acknowledgement.signature.pad')}
+          accessibilityHint={t('acknowledgement.signature.padHint')}
           collapsable={false}
           onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
-          style={styles.pad}
+          style={[styles.pad, { height }]}
         >
           <View style={styles.line}>
-            <AppText variant="footnote" color="textSecondary" align="center">
+            <AppText variant="footnote" color="textSecondary" align="center" maxFontSizeMultiplier={maxFontScale.title}>
               {t('acknowledgement.signature.prompt')}
             </AppText>
           </View>
-          {path !== '' && <SignatureDrawing path={path} />}
+          {path !== '' && <SignatureDrawing path={path} boxHeight={height * scale} />}
         </View>
       </GestureDetector>
     </View>
@@ -65,7 +70,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   errorFrame: { borderColor: colors.error },
-  pad: { aspectRatio: SIGNATURE_BOX.width / SIGNATURE_BOX.height, justifyContent: 'flex-end' },
+  pad: { justifyContent: 'flex-end' },
   line: {
     marginHorizontal: spacing.xl,
     paddingVertical: spacing.xs,

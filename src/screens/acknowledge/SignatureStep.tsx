@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
-import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
+import { useServices } from '@/contexts/ServicesContext';
 import type { Statement } from '@/inspection/acknowledgement';
-import { isSignatureDrawn, isSignatureFull } from '@/inspection/signature';
+import { fitSignature, isSignatureDrawn, isSignatureFull } from '@/inspection/signature';
 import type { InspectionFile } from '@/inspection/types';
-import { spacing } from '@/theme';
 
 import { SignaturePad } from './SignaturePad';
 import { StatementCard } from './StatementCard';
@@ -19,19 +17,31 @@ interface SignatureStepProps {
   file: InspectionFile;
   statement: Statement;
   onBack(): void;
-  onSave(signatureSvgPath: string): Promise<void>;
+  onSave(signatureSvgPath: string | null): Promise<void>;
 }
 
 /** The signature lives only as long as this step, so it never ends up under another statement. */
 export function SignatureStep({ file, statement, onBack, onSave }: SignatureStepProps) {
   const { t } = useTranslation();
+  const { presentation } = useServices();
   const [path, setPath] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isMissing = isSubmitted && !isSignatureDrawn(path);
 
   async function submitSignature() {
     setIsSubmitted(true);
-    if (isSignatureDrawn(path)) await onSave(path);
+    if (isSignatureDrawn(path)) await onSave(fitSignature(path));
+  }
+
+  /** For a person who cannot draw, such as the user of a screen reader. */
+  async function agreeWithoutSignature() {
+    const isConfirmed = await presentation.confirm({
+      title: t('acknowledgement.signature.skip.title'),
+      message: t('acknowledgement.signature.skip.message', { name: statement.name }),
+      confirmLabel: t('acknowledgement.form.save'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) await onSave(null);
   }
 
   function clearSignature() {
@@ -39,24 +49,21 @@ export function SignatureStep({ file, statement, onBack, onSave }: SignatureStep
     setIsSubmitted(false);
   }
 
-  const clearButton = (
-    <PillButton label={t('acknowledgement.signature.clear')} isDisabled={path === ''} onPress={clearSignature} />
-  );
   return (
     <Screen
       header={{ navigation: 'back', onNavigate: onBack, title: t('acknowledgement.signature.title') }}
       // In the footer, the pad stays still and in reach of the thumb, however long the remarks are.
       footer={
         <>
-          <View style={styles.toolbar}>
-            <View style={styles.message}>
-              {isMissing && <FieldError message={t('acknowledgement.signature.required')} />}
-              {isSignatureFull(path) && <FieldError message={t('acknowledgement.signature.full')} />}
-            </View>
-            {clearButton}
-          </View>
+          {isMissing && <FieldError message={t('acknowledgement.signature.required')} />}
+          {isSignatureFull(path) && <FieldError message={t('acknowledgement.signature.full')} />}
           <SignaturePad path={path} onChange={setPath} hasError={isMissing} />
           <Button label={t('acknowledgement.signature.save')} onPress={submitSignature} />
+          {path === '' ? (
+            <Button variant="text" label={t('acknowledgement.signature.skip.action')} onPress={agreeWithoutSignature} />
+          ) : (
+            <Button variant="text" label={t('acknowledgement.signature.clear')} onPress={clearSignature} />
+          )}
         </>
       }
     >
@@ -67,8 +74,3 @@ export function SignatureStep({ file, statement, onBack, onSave }: SignatureStep
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  message: { flex: 1 },
-});
