@@ -1,7 +1,7 @@
 import { MAX_ACKNOWLEDGEMENT_COUNT } from '@/inspection/limits';
 
 import { CAR_FILE } from '../../dev/demo/handovers';
-import { getText, tapButton } from '../support/appSteps';
+import { confirmDialog, getText, tapButton } from '../support/appSteps';
 import { fillField, selectOption } from '../support/recordSteps';
 import { test } from './fixtures';
 import { pullFiles, SHORT_PICK_UP } from './steps';
@@ -21,7 +21,8 @@ test('the other party signs', async ({ page, demoApi, device, t, saveScreen }) =
   await saveScreen('acknowledge', t('acknowledgement.list.handOver'));
   await tapButton(page, t('acknowledgement.list.handOver'));
   await saveScreen('acknowledge-review', t('acknowledgement.review.introduction'));
-  await tapButton(page, t('acknowledgement.review.enlarge', { number: 1, ...file.items[0] }));
+  const label = t('templates.items.vehicle.front.label');
+  await tapButton(page, t('acknowledgement.review.enlarge', { number: 1, label, zone: 'Exterior' }));
   await saveScreen('acknowledge-photo', t('fileDetail.photo.next'));
   await tapButton(page, t('common.close'));
 
@@ -37,12 +38,16 @@ test('the other party signs', async ({ page, demoApi, device, t, saveScreen }) =
   await saveScreen('acknowledge-signature', t('acknowledgement.signature.prompt'));
   await tapButton(page, t('acknowledgement.signature.save'));
   await saveScreen('acknowledge-signature-missing', t('acknowledgement.signature.required'));
+  await tapButton(page, t('acknowledgement.signature.skip.action'));
+  await saveScreen('acknowledge-cannot-sign', t('acknowledgement.signature.skip.title'));
+  await confirmDialog(page, t('common.cancel'));
   const pad = page.getByRole('img', { name: t('acknowledgement.signature.pad') });
   await pad.hover({ position: { x: 40, y: 90 } });
   await page.mouse.down();
   await pad.hover({ position: { x: 120, y: 30 } });
   await pad.hover({ position: { x: 240, y: 90 } });
   await page.mouse.up();
+  await saveScreen('acknowledge-signed', t('acknowledgement.signature.clear'));
   await tapButton(page, t('acknowledgement.signature.save'));
   await saveScreen('acknowledge-hand-back', t('acknowledgement.handBack.title'));
   await tapButton(page, t('acknowledgement.handBack.action'));

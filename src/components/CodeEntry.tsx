@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import type { CodeRequest } from '@/hooks/useCodeSender';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -10,6 +9,7 @@ import { getErrorText, getFailureReason } from '@/inspection/AppError';
 import type { FailureReason } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
 import { navigateBack } from '@/services/navigation';
+import { toast } from '@/services/toast';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';

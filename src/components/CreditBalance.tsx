@@ -8,6 +8,7 @@ export function CreditBalance({ creditCount, onPress }: { creditCount: number; o
   const { t } = useTranslation();
   return (
     <PillButton
+      isCompact
       label={t('common.credits', { count: creditCount })}
       leading={<SealMark size={20} color="textPrimary" />}
       onPress={onPress}

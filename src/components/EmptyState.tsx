@@ -27,7 +27,7 @@ export function EmptyState({ title, message, icon, illustration, action, childre
     <View style={[styles.container, isShort && styles.shortContainer]}>
       {illustration ?? (icon && <IconCircle icon={icon} size={isShort ? SHORT_ICON_SIZE : undefined} />)}
       <View style={styles.text}>
-        <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
+        <AppText role="heading" aria-level={1} variant={isShort ? 'subtitle' : 'title'} align="center">
           {title}
         </AppText>
         {!!message && (

@@ -25,7 +25,12 @@ interface ProductListProps {
 export function ProductList({ purchase, fileType }: ProductListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { products, selection, isBuying, isRestoring } = purchase;
+  const { selection, isBuying, isRestoring } = purchase;
+  // The product that seals this file comes first, so that it is in view on a short screen.
+  const products = [
+    ...purchase.products.filter(({ product }) => product === fileType),
+    ...purchase.products.filter(({ product }) => product !== fileType),
+  ];
 
   function describeProduct({ product, displayUnitPrice }: StoreProduct): string {
     if (displayUnitPrice) return t('seal.products.pack3.unitPrice', { price: displayUnitPrice });

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { z } from 'zod';
 
 import * as api from '@/api/generated/sdk.gen';
@@ -24,6 +23,7 @@ import { emailSchema } from '@/inspection/email';
 import { getAppLanguage } from '@/lang';
 import { playHaptic } from '@/services/haptics';
 import { navigateBack } from '@/services/navigation';
+import { toast } from '@/services/toast';
 
 function createFormSchema(currentEmail: string) {
   return z.object({ email: emailSchema.refine((email) => email !== currentEmail, 'account.email.unchanged') });

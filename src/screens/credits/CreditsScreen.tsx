@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { CreditSummary } from '@/components/CreditSummary';
 import { LargeTitle } from '@/components/LargeTitle';
@@ -11,6 +10,7 @@ import { usePurchase } from '@/hooks/usePurchase';
 import { getAvailableCredits } from '@/inspection/status';
 import { joinDetails } from '@/lang/format';
 import { playHaptic } from '@/services/haptics';
+import { toast } from '@/services/toast';
 
 const CREDIT_KINDS = ['home', 'vehicle', null] as const;
 

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { toast } from 'sonner-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
@@ -17,6 +16,7 @@ import { useSession } from '@/hooks/useSession';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { getErrorText } from '@/inspection/AppError';
 import { playHaptic } from '@/services/haptics';
+import { toast } from '@/services/toast';
 
 import { LossList } from './LossList';
 

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -54,7 +55,15 @@ export function SealedFilesScreen() {
           <LargeTitle title={t('settings.sealedFiles.title')} subtitle={t('settings.sealedFiles.subtitle')} />
         }
         ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={sealedFiles && <EmptyState icon="albums-outline" title={t('settings.sealedFiles.empty')} />}
+        ListEmptyComponent={
+          sealedFiles && (
+            <EmptyState
+              icon="albums-outline"
+              title={t('settings.sealedFiles.empty')}
+              action={{ label: t('common.showFiles'), onPress: () => router.dismissTo('/') }}
+            />
+          )
+        }
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom }}
       />
       {sheet}

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SectionHeader } from '@/components/SectionHeader';
 import { useSyncRefreshControl } from '@/components/useSyncRefreshControl';
@@ -9,11 +9,13 @@ import type { InspectionFile } from '@/inspection/types';
 import { joinDetails } from '@/lang/format';
 import { spacing } from '@/theme';
 
-import { buildGridRows, COLUMN_COUNT, type GridRow } from './gridRows';
+import { buildGridRows, type GridRow } from './gridRows';
 import { PhotoTile } from './PhotoTile';
 
 // A notice that appears above the photos must push them down, and not scroll out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** Below this width, at the system's text size, the words of a tile's label would break. */
+const MIN_WIDTH_FOR_THREE_COLUMNS = 330;
 
 interface PhotoGridProps extends Pick<FlashListProps<GridRow>, 'onScroll'> {
   file: InspectionFile;
@@ -25,7 +27,9 @@ export function PhotoGrid({ file, header, onScroll }: PhotoGridProps) {
   const { t } = useTranslation();
   const refreshControl = useSyncRefreshControl();
   const { items, photos } = file;
-  const rows = useMemo(() => buildGridRows({ items, photos }), [items, photos]);
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
+  const rows = useMemo(() => buildGridRows({ items, photos }, columnCount), [items, photos, columnCount]);
   const isSealed = file.seal !== null;
 
   function renderRow({ item: row }: { item: GridRow }) {
@@ -38,7 +42,7 @@ export function PhotoGrid({ file, header, onScroll }: PhotoGridProps) {
     }
     return (
       <View style={styles.row}>
-        {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => {
+        {Array.from({ length: columnCount }, (_, columnIndex) => {
           const tile = row.tiles[columnIndex];
           return (
             <View key={columnIndex} style={styles.column}>

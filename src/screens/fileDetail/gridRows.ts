@@ -1,22 +1,20 @@
 import { groupByZone } from '@/inspection/checklist';
 import type { InspectionFile, Photo } from '@/inspection/types';
 
-export const COLUMN_COUNT = 3;
-
 export type GridRow =
   | { type: 'zone'; key: string; name: string; photoCount: number; skippedCount: number }
   | { type: 'photos'; key: string; tiles: { photo: Photo; label: string }[] };
 
 /** Flattens the zones that have photos into headings and rows of tiles, so that one list virtualizes all of them. */
-export function buildGridRows(file: Pick<InspectionFile, 'items' | 'photos'>): GridRow[] {
+export function buildGridRows(file: Pick<InspectionFile, 'items' | 'photos'>, columnCount: number): GridRow[] {
   const labelsByItemId = new Map(file.items.map((item) => [item.id, item.label]));
   return groupByZone(file).flatMap(({ name, items, photos }) => {
     if (photos.length === 0) return [];
     const skippedCount = items.filter((item) => item.state === 'skipped').length;
     const rows: GridRow[] = [{ type: 'zone', key: `zone:${name}`, name, photoCount: photos.length, skippedCount }];
     const tiles = photos.map((photo) => ({ photo, label: labelsByItemId.get(photo.itemId) ?? '' }));
-    for (let index = 0; index < tiles.length; index += COLUMN_COUNT) {
-      rows.push({ type: 'photos', key: `${index}:${name}`, tiles: tiles.slice(index, index + COLUMN_COUNT) });
+    for (let index = 0; index < tiles.length; index += columnCount) {
+      rows.push({ type: 'photos', key: `${index}:${name}`, tiles: tiles.slice(index, index + columnCount) });
     }
     return rows;
   });

@@ -7,7 +7,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
 import { useExportSheet } from '@/components/useExportSheet';
 import { useCredits } from '@/hooks/useAccount';
-import { useFiles } from '@/hooks/useFiles';
+import { useFiles, useHasPulledFiles } from '@/hooks/useFiles';
 import { getAvailableCredits } from '@/inspection/status';
 import type { FileListEntry } from '@/inspection/types';
 import type { HeaderProps } from '@/services/types';
@@ -25,12 +25,16 @@ export function FilesScreen() {
   const { t } = useTranslation();
   const { data: files, isError, refetch } = useFiles();
   const creditCount = getAvailableCredits(useCredits()).length;
+  const hasPulledFiles = useHasPulledFiles();
   const { openExportSheet, sheet: exportSheet } = useExportSheet();
 
   const header: HeaderProps = {
     largeTitle: t('files.title'),
-    leading: <AccountSyncIndicator />,
-    trailing: <CreditBalance creditCount={creditCount} onPress={() => router.navigate('/credits')} />,
+    // Before the first pull, "Synced" and "0 credits" would be untrue.
+    leading: hasPulledFiles || files?.length ? <AccountSyncIndicator /> : undefined,
+    trailing: hasPulledFiles ? (
+      <CreditBalance creditCount={creditCount} onPress={() => router.navigate('/credits')} />
+    ) : undefined,
     button: { icon: 'add', label: t('newFile.title'), isProminent: true, onPress: openNewFile },
   };
 

@@ -8,6 +8,8 @@ import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UploadFailureNotice } from '@/components/UploadFailureNotice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { hasUploadFailed, isEditable } from '@/inspection/status';
@@ -22,6 +24,7 @@ import { UploadBadge } from './UploadBadge';
 
 /** The share of the window's height that a photo may take, so that its details stay in view. */
 const MAX_PHOTO_HEIGHT_RATIO = 0.555;
+const MAX_PHOTO_HEIGHT_RATIO_ON_SHORT_SCREEN = 0.42;
 
 interface PhotoViewerProps {
   file: InspectionFile;
@@ -40,7 +43,11 @@ export function PhotoViewer({ file, photo, index, onIndexChange }: PhotoViewerPr
   const photoCount = file.photos.length;
   const position = index + 1;
   const width = window.width - 2 * spacing.gutter;
-  const height = Math.round(Math.min((width * 4) / 3, window.height * MAX_PHOTO_HEIGHT_RATIO));
+  const maxHeightRatio = useIsShortScreen() ? MAX_PHOTO_HEIGHT_RATIO_ON_SHORT_SCREEN : MAX_PHOTO_HEIGHT_RATIO;
+  const height = Math.round(Math.min((width * 4) / 3, window.height * maxHeightRatio));
+
+  const subtitle = t('fileDetail.photo.position', { zone: item?.zone ?? '', position, photoCount });
+  useAnnouncement(`${label}, ${subtitle}`);
 
   async function deleteAndCloseIfEmpty() {
     if ((await deletePhoto()) && photoCount === 1) navigateBack();
@@ -50,7 +57,7 @@ export function PhotoViewer({ file, photo, index, onIndexChange }: PhotoViewerPr
     <ScreenHeader
       navigation="close"
       title={label}
-      subtitle={t('fileDetail.photo.position', { zone: item?.zone ?? '', position, photoCount })}
+      subtitle={subtitle}
       trailing={
         <IconButton
           icon="trash-outline"

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { Button } from '@/components/Button';
 import { ErrorState } from '@/components/ErrorState';
@@ -13,6 +12,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useFileExport } from '@/hooks/useFileExport';
 import { getFailureText } from '@/inspection/AppError';
 import type { InspectionFile } from '@/inspection/types';
+import { toast } from '@/services/toast';
 import { spacing } from '@/theme';
 
 export function ReportViewer({ file, path }: { file: InspectionFile; path: string }) {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,7 @@ export function Rooms({ file }: { file: InspectionFile }) {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const zones = groupByZone(file);
   const hasRooms = file.type === 'home';
+  const openChecklist = () => router.dismissTo(`/files/${file.id}/checklist`);
   const sheetProps = { file, onClosed: () => setOpenSheet(null) };
 
   return (
@@ -36,7 +38,13 @@ export function Rooms({ file }: { file: InspectionFile }) {
         title={t(`checklist.rooms.title.${file.type}`)}
         subtitle={t(`checklist.rooms.subtitle.${file.type}`)}
       />
-      {zones.length === 0 && <EmptyState icon="list" title={t('checklist.rooms.empty')} />}
+      {zones.length === 0 && (
+        <EmptyState
+          icon="list"
+          title={t('checklist.rooms.empty')}
+          action={hasRooms ? undefined : { label: t('acknowledgement.list.openChecklist'), onPress: openChecklist }}
+        />
+      )}
       {zones.map((zone) => (
         <ZoneCard
           key={zone.name}

@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { PressHandler } from '@/components/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { spacing } from '@/theme';
 
@@ -27,6 +28,7 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
   const { CodeScanner } = useServices().camera;
   const { t } = useTranslation();
   const insets = useScreenInsets();
+  const isShort = useIsShortScreen();
   const { handleScan, showRepeatedResult } = useCodeScan();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { zoom, zoomFactor, selectNextZoom } = useZoom();
@@ -63,7 +65,8 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
           onError={onError}
         />
       )}
-      <ScanFrame />
+      {/* On a short screen, the second button pushes the hint into the frame. */}
+      {!(showRepeatedResult && isShort) && <ScanFrame />}
       <View style={[styles.controls, { paddingBottom: insets.bottom + spacing.lg }]}>
         <TextBand text={t(showRepeatedResult ? 'verify.scanner.repeatedHint' : 'verify.scanner.hint')} />
         <View style={styles.actions}>

@@ -24,13 +24,13 @@ import { radii, spacing } from '@/theme';
 import { CreditFooter } from './CreditFooter';
 import { SealChecks } from './SealChecks';
 
-/** On a shorter window, the photos would push the checks under the footer. */
+/** On a shorter window, at the system's text size, the photos would push the checks under the footer. */
 const MIN_HEIGHT_FOR_PHOTOS = 700;
 
 export function SealForm({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
   const { sealFile } = useWorkspace();
-  const windowHeight = useWindowDimensions().height;
+  const { height, fontScale } = useWindowDimensions();
   const purchase = usePurchase(file.type);
   const credits = getCreditsForType(useCredits(), file.type);
   const outdatedCount = useOutdatedAcknowledgements(file).length;
@@ -74,7 +74,7 @@ export function SealForm({ file }: { file: InspectionFile }) {
 
   return (
     <Screen header={{ navigation: 'close', title: t('seal.title') }} footer={footer}>
-      {windowHeight >= MIN_HEIGHT_FOR_PHOTOS && coverPhotos.length > 0 && (
+      {height / fontScale >= MIN_HEIGHT_FOR_PHOTOS && coverPhotos.length > 0 && (
         <View style={styles.photos}>
           {coverPhotos.map((photo) => (
             <PhotoThumbnail key={photo.id} photo={photo} style={styles.photo} />
