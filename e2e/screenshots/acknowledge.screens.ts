@@ -52,6 +52,9 @@ test('the other party signs', async ({ page, demoApi, device, t, saveScreen }) =
   await saveScreen('acknowledge-hand-back', t('acknowledgement.handBack.title'));
   await tapButton(page, t('acknowledgement.handBack.action'));
   await saveScreen('acknowledge-list', t('acknowledgement.list.editWarning'));
+  await page.goto(`/files/${file.id}/capture`);
+  await tapButton(page, t('capture.shutter'));
+  await saveScreen('capture-acknowledged', t('errors.acknowledgedEdit.confirm'));
 });
 
 test('a change on another phone', async ({ page, account, demoApi, device, t, saveScreen }) => {

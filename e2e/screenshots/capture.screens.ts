@@ -49,7 +49,14 @@ test('skipping and extra damage', async ({ page, t, saveScreen }) => {
   await saveScreen('extra-damage', t('capture.extraSheet.submit'));
   await tapButton(page, `${t('capture.extraSheet.zone')}, ${t('templates.zones.meters')}`);
   await saveScreen('extra-damage-zones', t('templates.zones.entrance'));
+  await tapButton(page, t('capture.extraSheet.submit'));
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await saveScreen('capture-extra', t('templates.extraHint'));
+  await tapButton(page, t('common.details'));
+  await saveScreen('item-details-extra', t('capture.detailsSheet.remove'));
   await closeSheet(page, t);
+  await tapButton(page, t('common.close'));
+  await saveScreen('capture-empty-extra', t('capture.emptyExtra.message'));
 });
 
 test('a camera that cannot be used', async ({ page, device, t, saveScreen }) => {

@@ -19,6 +19,10 @@ test('a ready file', async ({ page, demoApi, device, t, saveScreen }) => {
   await fillField(page, t('newFile.titleLabel'), 'Hatchback');
   await saveScreen('file-title', t('common.save'));
 
+  const odometer = file.items.find((item) => item.templateKey === 'dashboard.odometer');
+  await page.goto(`/files/${file.id}/capture?itemId=${odometer?.id}`);
+  await tapButton(page, t('common.details'));
+  await saveScreen('item-details-odometer', t('capture.reading.labels.odometer'));
   await page.goto(`/files/${file.id}/details`);
   await saveScreen('details', t('record.details.introduction'));
   await scrollToText(page, t('record.details.languageHint'));

@@ -37,12 +37,17 @@ test('a new file', async ({ page, t, saveScreen }) => {
 });
 
 test('a file without photos', async ({ page, t, saveScreen }) => {
-  await createHomeFile(page, t);
+  const filePath = await createHomeFile(page, t);
   await page.goto('/');
   await saveScreen('files-no-photos', t('files.noPhotos'));
-  await getText(page, t('files.noPhotos')).click();
+  await getText(page, t('files.noPhotos')).hover();
+  await page.mouse.down();
+  await page.mouse.move(0, 300, { steps: 10 });
+  await page.mouse.up();
+  await saveScreen('files-swiped', t('common.delete'));
+  await page.goto(filePath);
   await saveScreen('file-empty', t('fileDetail.empty.action'));
-  await page.goto(`${page.url()}/seal`);
+  await page.goto(`${filePath}/seal`);
   await saveScreen('seal-no-photos', t('seal.checks.noPhotos'));
 });
 

@@ -66,6 +66,8 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
       await expect(getText(page, expectedText).or(getButton(page, expectedText)).or(progressBar).first()).toBeVisible();
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
+        // The page learns of the change only with its next frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await page.waitForTimeout(SETTLE_DELAY_MS);
         const directory = path.join(ROOT_DIRECTORY, 'screenshots', `${project.name}-${colorScheme}`);
         await page.screenshot({ path: path.join(directory, `${name}.png`) });

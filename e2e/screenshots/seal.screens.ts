@@ -1,14 +1,14 @@
 import { CAR_FILE } from '../../dev/demo/handovers';
 import { getButton, tapButton } from '../support/appSteps';
 import { test } from './fixtures';
-import { openOnlyFile, scrollToText, SHORT_PICK_UP } from './steps';
+import { formatPrice, openOnlyFile, scrollToText, SHORT_PICK_UP } from './steps';
 
 test.beforeEach(async ({ demoApi, device }) => {
   await openOnlyFile(device, await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP));
 });
 
 test('buying a credit', async ({ page, api, device, locale, t, saveScreen }) => {
-  const payLabel = t('seal.payAndSeal', { price: locale?.startsWith('en') ? '2.99 €' : '2,99 €' });
+  const payLabel = t('seal.payAndSeal', { price: formatPrice('2.99', locale) });
   await device.setSwitch('isStoreStalled', true);
   await tapButton(page, t('seal.title'));
   await saveScreen('seal-loading-prices', t('seal.loadingPrices'));
@@ -27,6 +27,8 @@ test('buying a credit', async ({ page, api, device, locale, t, saveScreen }) => 
   await saveScreen('seal-pending', t('seal.pending.title'));
   await device.setOffline(true);
   await saveScreen('seal-offline', t('seal.offline.message'));
+  await page.goto('/settings');
+  await saveScreen('settings-pending-purchase', t('settings.credits.pendingPurchase'));
 });
 
 test('using a credit', async ({ page, demoApi, network, t, saveScreen }) => {

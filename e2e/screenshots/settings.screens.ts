@@ -2,7 +2,7 @@ import { CAR_FILE } from '../../dev/demo/handovers';
 import { openTab, tapButton } from '../support/appSteps';
 import { selectOption } from '../support/recordSteps';
 import { test } from './fixtures';
-import { pullFiles, scrollToText, SHORT_PICK_UP } from './steps';
+import { formatPrice, pullFiles, scrollToText, SHORT_PICK_UP } from './steps';
 
 test.beforeEach(({ account }) => void account);
 
@@ -25,6 +25,16 @@ test('settings', async ({ page, account, demoApi, device, t, saveScreen }) => {
     await page.goto(`/${route}`);
     await saveScreen(route, expectedText);
   }
+});
+
+test('buying from Settings', async ({ page, network, locale, t, saveScreen }) => {
+  await network.refuse('POST /purchases', 400, 'invalid_receipt');
+  await page.goto('/credits');
+  await tapButton(page, t('seal.buyFor', { price: formatPrice('4.99', locale) }));
+  await saveScreen('credits-failed', t('seal.purchaseFailed'));
+  await network.clearFaults();
+  await tapButton(page, t('common.retry'));
+  await saveScreen('credits-bought', t('seal.credits.bought'));
 });
 
 test('settings without a connection', async ({ page, device, t, saveScreen }) => {

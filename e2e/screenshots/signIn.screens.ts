@@ -34,6 +34,8 @@ test('the code', async ({ page, t, saveScreen }) => {
   await saveScreen('code', t('signIn.code.title'));
   await fillField(page, t('signIn.code.label'), '000000');
   await saveScreen('code-wrong', t('errors.invalid_code'));
+  await page.clock.setFixedTime(Date.now() + 60_000);
+  await saveScreen('code-resend', t('signIn.code.resend'));
 });
 
 test('an expired session', async ({ page, account, t, saveScreen }) => {

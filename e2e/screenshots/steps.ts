@@ -18,6 +18,11 @@ export const SHORT_PICK_UP: Handover = {
     SHORT_PICK_UP_KEYS.includes(item.templateKey) ? CAR_PICK_UP.getItemRecord(item) : { skipReason: 'No access' },
 };
 
+/** Returns the stand-in store's text for a price. */
+export function formatPrice(euros: string, locale: string | undefined): string {
+  return `${locale?.startsWith('en') ? euros : euros.replace('.', ',')} €`;
+}
+
 /** Goes to the Capture of a new file, and returns that file's route. */
 export async function createHomeFile(page: Page, t: TFunction): Promise<string> {
   await page.goto('/new-file');

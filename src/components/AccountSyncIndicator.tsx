@@ -1,4 +1,5 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAreUploadsBlocked } from '@/hooks/useAreUploadsBlocked';
 import { useIsOffline, usePendingCount } from '@/hooks/useSyncStatus';
 
 import { SyncIndicator } from './SyncIndicator';
@@ -8,11 +9,13 @@ export function AccountSyncIndicator({ variant, isCompact }: { variant?: 'surfac
   const { engine } = useWorkspace();
   const isOffline = useIsOffline();
   const pendingCount = usePendingCount();
+  const isBlocked = useAreUploadsBlocked();
   if (pendingCount === undefined) return null;
   return (
     <SyncIndicator
       isOffline={isOffline}
       pendingCount={pendingCount}
+      isBlocked={isBlocked}
       variant={variant}
       isCompact={isCompact}
       onPress={() => void engine.syncNow()}

@@ -37,8 +37,8 @@ export function Stepper({ label, value, min = 0, max, onChange }: StepperProps) 
         onPress={() => changeValue(nextValue)}
         style={styles.target}
       >
-        <View style={styles.circle}>
-          <Icon name={icon} size={18} color={isDisabled ? 'separator' : 'textPrimary'} />
+        <View style={[styles.circle, isDisabled && styles.disabledCircle]}>
+          <Icon name={icon} size={18} />
         </View>
       </Touchable>
     );
@@ -67,5 +67,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceSelected,
   },
+  disabledCircle: { opacity: 0.35 },
   value: { minWidth: 22, fontVariant: ['tabular-nums'] },
 }));

@@ -11,6 +11,8 @@ import type { PressHandler } from './Touchable';
 interface SyncIndicatorProps {
   isOffline: boolean;
   pendingCount: number;
+  /** The pending photos have failed, so no spinner suggests progress. */
+  isBlocked?: boolean;
   onPress?: PressHandler;
   variant?: 'surface' | 'overlay';
   /** While photos are pending, only the icon shows that the phone is offline. */
@@ -20,6 +22,7 @@ interface SyncIndicatorProps {
 export function SyncIndicator({
   isOffline,
   pendingCount,
+  isBlocked,
   onPress,
   variant = 'surface',
   isCompact,
@@ -35,12 +38,14 @@ export function SyncIndicator({
 
   function renderIcon() {
     if (isOffline) return <Icon name="cloud-offline-outline" size={20} color={overlayColor ?? 'warning'} />;
+    if (isBlocked) return <Icon name="alert-circle-outline" size={20} color={overlayColor ?? 'error'} />;
     if (pendingCount > 0) return <Spinner color={overlayColor} trackColor={overlayColor && 'trackOnOverlay'} />;
     return <Icon name="cloud-done-outline" size={20} color={overlayColor ?? 'success'} />;
   }
 
   return (
     <PillButton
+      isCompact
       label={getLabel(isCompact || isInToolbar)}
       aria-label={getLabel()}
       leading={renderIcon()}

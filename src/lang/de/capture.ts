@@ -94,6 +94,7 @@ export const capture: Translation['capture'] = {
     addPhoto: 'Foto hinzufügen',
     name: 'Bezeichnung',
     note: 'Notiz (optional)',
+    notePlaceholder: 'Was das Foto nicht zeigt',
     remove: 'Prüfpunkt entfernen',
     removeTitle: '„{{label}}“ entfernen?',
     removeMessage: 'Der Prüfpunkt erscheint dann nicht im Protokoll.',
@@ -122,6 +123,7 @@ export const capture: Translation['capture'] = {
     decreased: 'Stand prüfen: niedriger als zuvor',
     ambiguous: 'Kommazahl oder ganze Zahl? Wählen Sie, was Sie meinen.',
     unit: 'Einheit',
+    serialNumberPlaceholder: 'Wie auf dem Zähler',
     serialNumber: 'Zählernummer (optional)',
   },
 };

@@ -90,6 +90,7 @@ export const capture = {
     addPhoto: 'Add a photo',
     name: 'Name',
     note: 'Note (optional)',
+    notePlaceholder: 'What a photo can’t show',
     remove: 'Remove item',
     removeTitle: 'Remove “{{label}}”?',
     removeMessage: 'It will not appear in the report.',
@@ -118,6 +119,7 @@ export const capture = {
     decreased: 'Check the reading: lower than before',
     ambiguous: 'With decimals, or a whole number? Choose what you mean.',
     unit: 'Unit',
+    serialNumberPlaceholder: 'As on the meter',
     serialNumber: 'Serial number (optional)',
   },
 } as const;

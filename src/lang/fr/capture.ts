@@ -94,6 +94,7 @@ export const capture: Translation['capture'] = {
     addPhoto: 'Ajouter une photo',
     name: 'Nom',
     note: 'Remarque (facultatif)',
+    notePlaceholder: 'Ce que la photo ne montre pas',
     remove: 'Retirer l’élément',
     removeTitle: 'Retirer « {{label}} » ?',
     removeMessage: 'Cet élément ne figurera pas dans le rapport.',
@@ -122,6 +123,7 @@ export const capture: Translation['capture'] = {
     decreased: 'Vérifier le relevé : il a baissé',
     ambiguous: 'Nombre décimal ou entier ? Choisissez la bonne valeur.',
     unit: 'Unité',
+    serialNumberPlaceholder: 'Comme sur le compteur',
     serialNumber: 'Numéro de compteur (facultatif)',
   },
 };

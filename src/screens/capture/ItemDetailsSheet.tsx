@@ -127,6 +127,7 @@ export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }
             control={control}
             name="serialNumber"
             label={t('capture.reading.serialNumber')}
+            placeholder={t('capture.reading.serialNumberPlaceholder')}
             maxLength={MAX_TEXT_LENGTHS.serialNumber}
             autoCapitalize="characters"
             autoCorrect={false}
@@ -137,6 +138,7 @@ export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }
           control={control}
           name="note"
           label={t('capture.detailsSheet.note')}
+          placeholder={t('capture.detailsSheet.notePlaceholder')}
           maxLength={MAX_TEXT_LENGTHS.itemNote}
           multiline
         />

@@ -50,6 +50,7 @@ export function DeleteAccountScreen() {
             control={control}
             name="confirmation"
             label={t('settings.deleteAccount.confirmationLabel', { word: CONFIRMATION_WORD })}
+            placeholder={CONFIRMATION_WORD}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -14,7 +14,7 @@ import { spacing } from '@/theme';
 import { BaselineRow } from './BaselineRow';
 import { useLinkedFileCreation } from './useLinkedFileCreation';
 
-/** The likely next step gets a row. The rest share one line, so that the photos stay in view. */
+/** The likely next step gets a row. The rest are pills, so that the photos stay in view. */
 export function SealedRecord({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();
   const { data: files = [] } = useFiles();
@@ -46,26 +46,30 @@ export function SealedRecord({ file }: { file: InspectionFile }) {
           />
         ))}
       </ListGroup>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.pills}
-      >
-        <PillButton label={t('common.details')} onPress={() => router.navigate(`/files/${file.id}/details`)} />
+      <View style={styles.pills}>
+        <PillButton
+          style={styles.pill}
+          label={t('common.details')}
+          onPress={() => router.navigate(`/files/${file.id}/details`)}
+        />
         {acknowledgementCount > 0 && (
           <PillButton
+            style={styles.pill}
             label={t('record.section.acknowledgements', { count: acknowledgementCount })}
             onPress={() => router.navigate(`/files/${file.id}/acknowledge`)}
           />
         )}
         {hasChecklist && (
-          <PillButton label={t('record.laterFinding.start')} onPress={() => offerLinkedFile('laterFinding')} />
+          <PillButton
+            style={styles.pill}
+            label={t('record.laterFinding.start')}
+            onPress={() => offerLinkedFile('laterFinding')}
+          />
         )}
         {canStartFollowUp && file.baseline && (
-          <PillButton label={followUpLabel} onPress={() => offerLinkedFile('followUp')} />
+          <PillButton style={styles.pill} label={followUpLabel} onPress={() => offerLinkedFile('followUp')} />
         )}
-      </ScrollView>
+      </View>
       {sheets}
     </View>
   );
@@ -73,7 +77,6 @@ export function SealedRecord({ file }: { file: InspectionFile }) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  // The pills scroll to the screen's edges.
-  scrollView: { marginHorizontal: -spacing.gutter },
-  pills: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pill: { flexGrow: 1 },
 });
