@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { createStyles } from '@/hooks/createStyles';
 import type { ConfirmationOptions } from '@/services/types';
-import { radii, spacing } from '@/theme';
+import { maxFontScale, radii, spacing } from '@/theme';
 
 interface Confirmation extends ConfirmationOptions {
   resolve(isConfirmed: boolean): void;
@@ -40,7 +40,7 @@ export function ConfirmationHost() {
       <View style={styles.backdrop}>
         <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
-            <AppText role="heading" aria-level={2} variant="subtitle">
+            <AppText role="heading" aria-level={2} variant="subtitle" maxFontSizeMultiplier={maxFontScale.title}>
               {confirmation.title}
             </AppText>
             <AppText variant="callout" color="textSecondary">
