@@ -51,6 +51,8 @@ const config: ExpoConfig = {
     buildNumber: String(buildNumber),
     associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
+    // "Save Image" in the share sheet of an original requires this text.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.en.ios.NSPhotoLibraryAddUsageDescription },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -102,6 +104,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-asset',
     'expo-background-task',
+    // iOS 27 ends an app at launch if it was built with Xcode 27 and has no scene. SDK 58 makes this the default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -118,7 +122,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.en.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The app never prompts for it, but App Store Connect rejects a binary that links this library without the text.
+        motionUsagePermission: PERMISSION_TEXTS.en.ios.NSMotionUsageDescription,
       },
     ],
     'expo-router',

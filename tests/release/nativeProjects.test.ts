@@ -55,12 +55,14 @@ describe('iOS', () => {
   const readInfoPlist = () => readProjectFile('ios/Handseal/Info.plist');
   const readPrivacyManifest = () => readProjectFile('ios/Handseal/PrivacyInfo.xcprivacy');
 
-  it('explains only the permissions that the app uses', () => {
+  it('explains only the permissions that the app uses or App Store Connect requires', () => {
     expect(findAll(readInfoPlist(), /<key>(\w+)UsageDescription</g)).toEqual([
       'NSCamera',
       // expo-dev-client adds this key, and a build phase that removes it from a release.
       'NSLocalNetwork',
       'NSLocationWhenInUse',
+      'NSMotion',
+      'NSPhotoLibraryAdd',
     ]);
   });
 
@@ -73,6 +75,10 @@ describe('iOS', () => {
     );
   });
 
+  it('uses the scene life cycle, without which an Xcode 27 build does not launch', () => {
+    expect(readInfoPlist()).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  });
+
   it('permits the background task', () => {
     expect(readInfoPlist()).toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>processing<\/string>\s*<\/array>/);
   });
@@ -83,8 +89,8 @@ describe('iOS', () => {
     );
   });
 
-  it("associates the API's host", () => {
-    expect(readProjectFile('ios/Handseal/Handseal.entitlements')).toContain(`applinks:${API_HOST}`);
+  it.each(['applinks', 'webcredentials'])("associates the API's host for %s", (service) => {
+    expect(readProjectFile('ios/Handseal/Handseal.entitlements')).toContain(`${service}:${API_HOST}`);
   });
 
   it('declares no tracking', () => {
@@ -96,14 +102,15 @@ describe('iOS', () => {
   });
 });
 
-it.each(['apple', 'android'])('autolinks the billing module on %s', async (platform) => {
-  const output = await runExpo(projectDirectory, [
-    'expo-modules-autolinking',
-    'resolve',
-    '--platform',
-    platform,
-    '--json',
-  ]);
+describe.each(['apple', 'android'])('autolinking for %s', (platform) => {
+  let output: string;
 
-  expect(output).toContain('StoreBillingModule');
+  beforeAll(async () => {
+    const command = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+    output = await runExpo(projectDirectory, command);
+  });
+
+  it.each(['StoreBillingModule', 'ReactNativePasskeysModule'])('finds %s', (moduleName) => {
+    expect(output).toContain(moduleName);
+  });
 });
