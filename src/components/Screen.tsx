@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useHeaderHeight } from 'expo-router/react-navigation';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsDarkThemeForced, useTheme } from '@/contexts/ThemeContext';
@@ -13,6 +12,7 @@ import { spacing } from '@/theme';
 
 import { FormScrollView } from './FormScrollView';
 import { HeaderArea } from './HeaderArea';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenProps extends PropsWithChildren {
@@ -49,14 +49,11 @@ export function Screen({
   const isDarkThemeForced = useIsDarkThemeForced();
   const insets = useScreenInsets();
   const isFocused = useIsFocused();
-  const headerHeight = useHeaderHeight();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
   const isInsetBySystem = hasLargeTitles && !!header?.largeTitle;
   const isSeparatorShown = hasFooterSeparator ?? (layout === 'fill' || contentHeight > viewportHeight + 1);
-  // KeyboardAvoidingView assumes that it starts at the top of the window. The keyboard also covers the bottom inset.
-  const keyboardOffset = (isInsetBySystem ? 0 : headerHeight) - (insets.bottom - spacing.lg);
   const bottomPadding = (isInsetBySystem ? 0 : insets.bottom) + spacing.sm;
 
   function renderHeader() {
@@ -74,13 +71,7 @@ export function Screen({
     // iOS finds the scroll view for a large title among first children, which a flattened view would reorder.
     <View role="main" collapsable={false} style={styles.screen}>
       {isFocused && <StatusBar style={statusBarStyle ?? (colorScheme === 'dark' ? 'light' : 'dark')} />}
-      {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need padding. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={layout === 'scroll'}
-        keyboardVerticalOffset={keyboardOffset}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingArea isEnabled={layout === 'scroll'} isBehindHeader={isInsetBySystem}>
         {renderHeader()}
         {layout === 'fill' ? (
           <View style={[styles.fill, contentStyle]}>{children}</View>
@@ -105,7 +96,7 @@ export function Screen({
             {footer}
           </View>
         )}
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingArea>
     </View>
   );
 }

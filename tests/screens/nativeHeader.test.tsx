@@ -1,4 +1,5 @@
 import { MenuView } from '@expo/ui/community/menu';
+import { Stack } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import type { ComponentProps } from 'react';
 import { KeyboardAvoidingView, Platform } from 'react-native';
@@ -59,6 +60,17 @@ async function chooseMenuViewAction(buttonLabel: string, title: string): Promise
   await act(async () => onPressAction?.({ nativeEvent: { event: id } }));
 }
 
+async function chooseSwiftUiMenuAction(buttonLabel: string, title: string): Promise<void> {
+  const button = await waitFor(() =>
+    screen.UNSAFE_root.find(({ props }) => props.label && props.modifiers?.[0]?.label === buttonLabel).findByProps({
+      label: title,
+    }),
+  );
+  await act(async () => fireEvent.press(button));
+}
+
+const chooseMenuAction = isIos ? chooseSwiftUiMenuAction : chooseMenuViewAction;
+
 async function chooseFileAction(title: string): Promise<void> {
   if (!isIos) return chooseMenuViewAction('More actions', title);
   const menuId = (await findBarButtonItem('More actions')).menu?.items.find((item) => item.title === title)?.menuId;
@@ -113,7 +125,7 @@ it('runs an action of the file menu', async () => {
 it('runs an action of the room menu', async () => {
   await renderWithNativeHeader(async (running) => `/files/${(await createFile(running)).id}/rooms`);
 
-  await chooseMenuViewAction('Options for Bedroom', 'Rename');
+  await chooseMenuAction('Options for Bedroom', 'Rename');
 
   expect(await screen.findByLabelText('Room name')).toHaveDisplayValue('Bedroom');
 });
@@ -175,6 +187,26 @@ it('adds the height of the header to the keyboard offset', async () => {
   act(() => fireEvent(getHeader(), 'headerHeightChange', { nativeEvent: { headerHeight: 100 } }));
 
   expect(screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1)?.props.keyboardVerticalOffset).toBe(100);
+});
+
+it('does not configure the header again when its height changes', async () => {
+  await renderWithNativeHeader(() => '/about');
+  await waitFor(() => expect(getHeader().props.title).toBe('About'));
+  const getHeaderOptions = () => screen.UNSAFE_getAllByType(Stack.Header).at(-1)?.props;
+  const expectedOptions = getHeaderOptions();
+
+  act(() => fireEvent(getHeader(), 'headerHeightChange', { nativeEvent: { headerHeight: 100 } }));
+
+  expect(getHeaderOptions()).toBe(expectedOptions);
+});
+
+it('raises New file from the bottom on Android, and leaves its transition to the system on iOS', async () => {
+  await renderWithNativeHeader(() => '/new-file');
+  await screen.findByLabelText('Title');
+
+  const nativeScreen = screen.UNSAFE_root.findAll(({ type }) => String(type) === 'RNSScreen').at(-1);
+
+  expect(nativeScreen?.props.stackAnimation).toBe(isIos ? undefined : 'slide_from_bottom');
 });
 
 it('hides the header once Seal has succeeded', async () => {
