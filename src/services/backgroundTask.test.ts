@@ -20,9 +20,15 @@ it('runs the task when the system starts it', async () => {
   const runTask = jest.fn(async () => undefined);
   await registerTask(runTask);
 
-  expect(await runRegisteredTask()).toBe(BackgroundTaskResult.Success);
+  await runRegisteredTask();
 
   expect(runTask).toHaveBeenCalledTimes(1);
+});
+
+it('tells the system that a run succeeded', async () => {
+  await registerTask(async () => undefined);
+
+  expect(await runRegisteredTask()).toBe(BackgroundTaskResult.Success);
 });
 
 it('runs the task in the stored language', async () => {

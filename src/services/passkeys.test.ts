@@ -32,13 +32,28 @@ it('is unsupported if the system says so', () => {
   expect(passkeys.isSupported()).toBe(false);
 });
 
+it("passes the server's creation options unchanged", async () => {
+  nativePasskeys.create.mockResolvedValueOnce({ id: 'id', response: {} });
+
+  await passkeys.createCredential(CREATION_OPTIONS);
+
+  expect(nativePasskeys.create).toHaveBeenLastCalledWith(CREATION_OPTIONS);
+});
+
+it("passes the server's request options unchanged", async () => {
+  nativePasskeys.get.mockResolvedValueOnce({ id: 'id', response: { userHandle: 'user' } });
+
+  await passkeys.getAssertion(REQUEST_OPTIONS);
+
+  expect(nativePasskeys.get).toHaveBeenLastCalledWith(REQUEST_OPTIONS);
+});
+
 it("converts the system's new credential to the server's attestation", async () => {
   const response = { clientDataJSON: 'client', attestationObject: 'object' };
   nativePasskeys.create.mockResolvedValueOnce({ id: 'id', response });
 
   const attestation = await passkeys.createCredential(CREATION_OPTIONS);
 
-  expect(nativePasskeys.create).toHaveBeenLastCalledWith(CREATION_OPTIONS);
   expect(attestation).toEqual({ credentialId: 'id', clientDataJson: 'client', attestationObject: 'object' });
 });
 
@@ -47,7 +62,6 @@ it("converts the system's signature to the server's assertion", async () => {
 
   const assertion = await passkeys.getAssertion(REQUEST_OPTIONS);
 
-  expect(nativePasskeys.get).toHaveBeenLastCalledWith(REQUEST_OPTIONS);
   expect(assertion).toEqual({
     credentialId: 'id',
     clientDataJson: 'client',

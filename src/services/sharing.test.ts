@@ -97,11 +97,22 @@ describe('save', () => {
 });
 
 describe('pickPdf', () => {
-  it("returns the bytes and deletes the picker's copy", async () => {
+  function preparePickedPdf(): string {
     const uri = writeCacheFile('picked.pdf', new Uint8Array([1, 2]));
     nativeDocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri }] });
+    return uri;
+  }
+
+  it('returns the bytes', async () => {
+    preparePickedPdf();
 
     expect(await sharing.pickPdf()).toEqual(new Uint8Array([1, 2]));
+  });
+
+  it("deletes the picker's copy", async () => {
+    const uri = preparePickedPdf();
+
+    await sharing.pickPdf();
 
     expect(new File(uri).exists).toBe(false);
   });
