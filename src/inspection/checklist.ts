@@ -38,7 +38,7 @@ export function findNextTodoItem(items: Item[], currentItemId?: string): Item | 
 }
 
 /** Returns the `order` that puts an item at the end of `zone`, or at the start of a new zone. */
-export function getNextOrder(items: Pick<ItemFields, 'zone' | 'order'>[], zone: string): number {
+function getNextOrder(items: Pick<ItemFields, 'zone' | 'order'>[], zone: string): number {
   const zoneOrders = items.filter((item) => item.zone === zone).map((item) => item.order);
   if (zoneOrders.length > 0) return Math.max(...zoneOrders) + 1;
   const orders = items.map((item) => item.order).filter((order) => order < CLOSING_ZONE_ORDER);

@@ -45,8 +45,8 @@ export function buildBaseline({ id: fileId, title, context, seal, items, photos 
 
 /** Shortens `title` as far as `suffix` needs. */
 function appendToTitle(title: string, suffix: string): string {
-  const tail = ` · ${suffix}`;
-  return truncateText(title, MAX_TEXT_LENGTHS.title - [...tail].length) + tail;
+  const separatedSuffix = ` · ${suffix}`;
+  return truncateText(title, MAX_TEXT_LENGTHS.title - [...separatedSuffix].length) + separatedSuffix;
 }
 
 /** Returns null unless `title` contains `phrase` as whole words, in any case. A lowercase match stays lowercase. */

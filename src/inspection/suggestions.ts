@@ -1,7 +1,8 @@
-import type { TemplateKey } from './templates';
+import { ROOM_SURFACES, VEHICLE_EXTERIOR, type TemplateKey } from './templates';
 import type { FileType, Item } from './types';
 
-const ROOM_KEYS: TemplateKey[] = ['room.walls', 'room.floor', 'room.ceiling', 'room.windows', 'room.heating'];
+const ROOM_KEYS: TemplateKey[] = [...ROOM_SURFACES, 'room.heating'];
+const HANDOVER_KEYS: TemplateKey[] = ['handover.keys', 'handover.paperwork', 'damage.existing'];
 
 interface ZoneKind {
   /** A zone is of this kind if it has one of these items. */
@@ -14,18 +15,12 @@ const ZONE_KINDS: Record<FileType, ZoneKind[]> = {
     { ownKeys: ['meter.electricity', 'meter.water', 'meter.gas', 'meter.heating'] },
     { ownKeys: ['kitchen.overview', 'kitchen.oven', 'kitchen.fridge'], sharedKeys: ROOM_KEYS },
     { ownKeys: ['bathroom.overview', 'bathroom.shower'], sharedKeys: ROOM_KEYS },
-    { ownKeys: ['handover.keys', 'handover.paperwork', 'damage.existing'] },
+    { ownKeys: HANDOVER_KEYS },
   ],
   vehicle: [
     {
       ownKeys: [
-        'vehicle.front',
-        'vehicle.windscreen',
-        'vehicle.right',
-        'vehicle.rear',
-        'vehicle.roof',
-        'vehicle.left',
-        'vehicle.wheels',
+        ...VEHICLE_EXTERIOR,
         'vehicle.wheelFrontRight',
         'vehicle.wheelRearRight',
         'vehicle.wheelRearLeft',
@@ -33,7 +28,7 @@ const ZONE_KINDS: Record<FileType, ZoneKind[]> = {
       ],
     },
     { ownKeys: ['vehicle.interior', 'vehicle.boot', 'dashboard.odometer', 'dashboard.fuel'] },
-    { ownKeys: ['handover.keys', 'handover.paperwork', 'damage.existing'] },
+    { ownKeys: HANDOVER_KEYS },
   ],
 };
 

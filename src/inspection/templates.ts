@@ -20,7 +20,18 @@ export const CONTEXTS_BY_TYPE = {
   vehicle: ['pick_up', 'return'],
 } as const satisfies Record<FileType, FileContext[]>;
 
-const ROOM_SURFACES: TemplateKey[] = ['room.walls', 'room.floor', 'room.ceiling', 'room.windows'];
+export const ROOM_SURFACES: TemplateKey[] = ['room.walls', 'room.floor', 'room.ceiling', 'room.windows'];
+
+/** In walking order round the vehicle, which ends at the driver's door. */
+export const VEHICLE_EXTERIOR: TemplateKey[] = [
+  'vehicle.front',
+  'vehicle.windscreen',
+  'vehicle.right',
+  'vehicle.rear',
+  'vehicle.roof',
+  'vehicle.left',
+  'vehicle.wheels',
+];
 
 export const ITEMS_BY_ROOM_KIND = {
   livingRoom: ROOM_SURFACES,
@@ -75,18 +86,9 @@ function buildHomeChecklist(roomCounts: RoomCounts): NewItem[] {
   ];
 }
 
-/** One lap round the vehicle, which ends at the driver's door. */
 function buildVehicleChecklist(): NewItem[] {
   return [
-    ...buildTemplateItems(i18n.t('templates.zones.exterior'), [
-      'vehicle.front',
-      'vehicle.windscreen',
-      'vehicle.right',
-      'vehicle.rear',
-      'vehicle.roof',
-      'vehicle.left',
-      'vehicle.wheels',
-    ]),
+    ...buildTemplateItems(i18n.t('templates.zones.exterior'), VEHICLE_EXTERIOR),
     ...buildTemplateItems(i18n.t('templates.zones.inside'), [
       'vehicle.interior',
       'dashboard.odometer',
