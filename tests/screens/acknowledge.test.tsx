@@ -20,7 +20,7 @@ async function renderAcknowledge(
   return app;
 }
 
-async function giveOutcome(startButtonName: string, outcome: string) {
+async function selectOutcome(startButtonName: string, outcome: string) {
   await pressButton(startButtonName);
   await pressButton('Continue');
   await pressButton(LANDLORD.name);
@@ -29,7 +29,7 @@ async function giveOutcome(startButtonName: string, outcome: string) {
 
 it('saves the other party’s remarks and signature', async () => {
   const { account, fileId } = await renderAcknowledge();
-  await giveOutcome('Hand over the phone', 'Agrees with remarks');
+  await selectOutcome('Hand over the phone', 'Agrees with remarks');
   await typeText('Remarks', 'The oven is dirty.');
   await pressButton('Continue to sign');
   await screen.findByLabelText('Signature pad');
@@ -48,7 +48,7 @@ it('saves the other party’s remarks and signature', async () => {
 
 it('saves the agreement of a party who cannot sign', async () => {
   const { account, fileId } = await renderAcknowledge();
-  await giveOutcome('Hand over the phone', 'Agrees');
+  await selectOutcome('Hand over the phone', 'Agrees');
   await pressButton('Continue to sign');
 
   await pressButton('I can’t sign');
@@ -62,7 +62,7 @@ it('saves the agreement of a party who cannot sign', async () => {
 
 it('refuses to save an empty pad as a signature', async () => {
   await renderAcknowledge();
-  await giveOutcome('Hand over the phone', 'Agrees');
+  await selectOutcome('Hand over the phone', 'Agrees');
   await pressButton('Continue to sign');
 
   await pressButton('Save signature');
@@ -72,7 +72,7 @@ it('refuses to save an empty pad as a signature', async () => {
 
 it('records an absence without a signature', async () => {
   await renderAcknowledge();
-  await giveOutcome('Sign, or record an absence', 'Absent');
+  await selectOutcome('Sign, or record an absence', 'Absent');
 
   await pressButton('Save answer');
 

@@ -38,7 +38,7 @@ describe('the shutter', () => {
     expect(await findHeading('Electricity meter')).toBeOnTheScreen();
   });
 
-  it('files a photo under the item that was showing when it was pressed', async () => {
+  it('records a photo under the item that was showing when it was pressed', async () => {
     const { phone, readStoredItem } = await renderFileRoute('capture');
     const finishExposure = delayExposure(phone);
 
@@ -64,7 +64,7 @@ describe('the shutter', () => {
     finishStoring();
 
     expect(takePhoto).toHaveBeenCalledTimes(2);
-    await findButton('Show 2 photos');
+    expect(await findButton('Show 2 photos')).toBeOnTheScreen();
   });
 
   it('keeps the camera open until the exposure ends', async () => {
@@ -135,7 +135,7 @@ describe('an expired session', () => {
     expect(session.state.getState().status).toBe('expired');
   });
 
-  it('lasts through the Checklist and back to Capture', async () => {
+  it('does not interrupt a return from the Checklist to Capture', async () => {
     await renderExpiredCapture();
 
     await pressButton('Checklist');
@@ -144,7 +144,7 @@ describe('an expired session', () => {
     expect(await findHeading('Gas meter')).toBeOnTheScreen();
   });
 
-  it('lasts through the photo viewer', async () => {
+  it('does not block the photo viewer', async () => {
     await renderExpiredCapture();
     await pressButton('Take photo');
 
@@ -247,7 +247,6 @@ describe('the camera', () => {
 
     await screen.findByText('1/16 done');
     expect(screen.queryByTestId('camera-preview')).toBeNull();
-    await changeAppState('active');
   });
 
   it('is released while the Checklist covers it', async () => {

@@ -225,6 +225,17 @@ describe('deleting a file', () => {
     await waitFor(async () => expect(await listServerFiles(account)).toEqual([]));
   });
 
+  it('keeps it when the confirmation is cancelled', async () => {
+    const { services, workspace } = await renderFileDetail(createFile);
+    services.presentation.confirm.mockResolvedValue(false);
+    const deleteFile = jest.spyOn(workspace.edits, 'deleteFile');
+
+    await chooseDeleteFile();
+
+    await waitFor(() => expect(services.presentation.confirm).toHaveBeenCalled());
+    expect(deleteFile).not.toHaveBeenCalled();
+  });
+
   it('warns of unsent photos', async () => {
     const { services } = await renderFileDetail(createFileWithQueuedPhoto);
     services.presentation.confirm.mockResolvedValue(false);

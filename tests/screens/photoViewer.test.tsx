@@ -2,14 +2,11 @@ import { screen, waitFor } from 'expo-router/testing-library';
 
 import type { InspectionFile } from '@/inspection/types';
 
-import { findButton, pressButton } from '../support/queries';
+import { findButton, findHashText, pressButton } from '../support/queries';
 import { renderApp } from '../support/renderApp';
 import { buildJpeg } from '../support/testApi';
 import { computeSha256 } from '../support/testPhone';
 import { createReadyFile, createSealedFile, type RunningPhone } from '../support/workspaces';
-
-// A hash is shown in groups.
-const HASH_MATCH_OPTIONS = { normalizer: (text: string) => text.replaceAll(' ', '') };
 
 async function openFirstPhoto(buildFile: (running: RunningPhone) => Promise<InspectionFile> = createReadyFile) {
   let sha256 = '';
@@ -25,7 +22,7 @@ async function openFirstPhoto(buildFile: (running: RunningPhone) => Promise<Insp
 it('shows the whole SHA-256', async () => {
   const { sha256 } = await openFirstPhoto();
 
-  expect(screen.getByText(sha256, HASH_MATCH_OPTIONS)).toBeOnTheScreen();
+  expect(await findHashText(sha256)).toBeOnTheScreen();
 });
 
 it('shows the coordinates of a photo that has a location', async () => {
@@ -68,7 +65,7 @@ it('shows the new photo after a retake', async () => {
   await pressButton('Retake');
   await pressButton('Take photo');
 
-  expect(await screen.findByText(computeSha256(bytes), HASH_MATCH_OPTIONS)).toBeOnTheScreen();
+  expect(await findHashText(computeSha256(bytes))).toBeOnTheScreen();
 });
 
 it('disables retake and delete once the file is sealed', async () => {

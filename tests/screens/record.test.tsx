@@ -56,7 +56,7 @@ describe('linked files', () => {
     const { account } = await renderFileDetail(async (running) => {
       const file = await createReadyFile(running);
       // The order of an item's photos is part of the baseline.
-      for (let count = 0; count < 3; count++) await capturePhoto(running, file);
+      for (let photoIndex = 0; photoIndex < 3; photoIndex++) await capturePhoto(running, file);
       const sealedFile = await sealFile(running, file.id);
       expectedBaseline = buildBaseline(sealedFile);
       return sealedFile;

@@ -1,22 +1,33 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { getReportPath } from '@/db/paths';
+import type { StoredSession } from '@/services/types';
 
 import { pressButton } from '../support/queries';
-import { renderFileRoute } from '../support/renderApp';
-import { createSealedFile } from '../support/workspaces';
+import { renderApp } from '../support/renderApp';
+import { runCleanUps } from '../support/testPhone';
+import { createSealedFile, startPhone, waitUntilIdle } from '../support/workspaces';
 
 const LOADED_SUBTITLE = 'PDF report · 4 pages';
 
+let account: StoredSession;
+let fileId: string;
+
+// Sealing and rendering are slow, and no test changes the file.
+beforeAll(async () => {
+  const running = await startPhone();
+  account = running.account;
+  fileId = (await createSealedFile(running, { title: 'Flat 3/B' })).id;
+  await running.workspace.downloads.fetchReport(fileId);
+  await runCleanUps();
+});
+
 function openReport({ isOffline = false, isStored = true } = {}) {
-  return renderFileRoute('report', async (running) => {
-    const { phone, workspace } = running;
-    const file = await createSealedFile(running, { title: 'Flat 3/B' });
-    await workspace.downloads.fetchReport(file.id);
-    if (!isStored) await phone.fileStorage.delete(workspace.resolvePath(getReportPath(file.id)));
-    phone.setOffline(isOffline);
-    return file;
-  });
+  return renderApp(async (running) => {
+    await waitUntilIdle(running);
+    if (isStored) await running.workspace.downloads.fetchReport(fileId);
+    running.phone.setOffline(isOffline);
+    return `/files/${fileId}/report`;
+  }, account);
 }
 
 it('shows a stored report offline', async () => {

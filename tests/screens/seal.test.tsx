@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import type { Product } from '@/inspection/types';
 
-import { findButton, pressButton } from '../support/queries';
+import { findButton, findHashText, pressButton } from '../support/queries';
 import { renderApp, renderFileRoute } from '../support/renderApp';
 import { createStoreReceipt, grantCredits, listServerFiles } from '../support/testApi';
 import type { TestPhone } from '../support/testPhone';
@@ -27,12 +27,25 @@ function openSeal({ ownedProduct, storeResult = 'purchased', buildFile = createR
 }
 
 describe('Seal', () => {
-  it('pays and seals with one tap', async () => {
-    await openSeal();
+  it('pays, seals and shows the timestamp and the hash with one tap', async () => {
+    const { readStoredFile } = await openSeal();
 
     await pressButton(PAY_LABEL);
 
     expect(await screen.findByText('Seal timestamp, by the server’s clock')).toBeOnTheScreen();
+    const { seal } = await readStoredFile();
+    expect(await findHashText(seal?.manifestHash ?? '')).toBeOnTheScreen();
+  });
+
+  it('offers the three products if the only credit is for the other type', async () => {
+    await openSeal({ ownedProduct: 'vehicle', buildFile: createFile });
+
+    const options = await screen.findAllByRole('radio');
+
+    expect(options).toHaveLength(3);
+    for (const name of [/^Home.*4\.99 €/, /^Vehicle.*2\.99 €/, /^3-pack.*9\.99 €/]) {
+      expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+    }
   });
 
   it('leads to File detail after sealing with a credit', async () => {
@@ -136,6 +149,24 @@ describe('Credits', () => {
     await pressButton('Buy for 4.99 €');
 
     expect(await screen.findByText('1 for a home')).toBeOnTheScreen();
+  });
+
+  it('shows a pending payment as processing', async () => {
+    await openCredits('pending');
+
+    await pressButton('Buy for 4.99 €');
+
+    await screen.findByText('Waiting for the store');
+    expect(await findButton('Processing')).toBeOnTheScreen();
+  });
+
+  it('disables buying while offline', async () => {
+    const { phone } = await openCredits('purchased');
+
+    act(() => phone.setOffline(true));
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(await findButton('Buy for 4.99 €')).toBeDisabled();
   });
 
   it('adds the credit of a restored purchase', async () => {

@@ -3,9 +3,9 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { pressButton, pressOption, typeText } from '../support/queries';
 import { renderApp, waitForPathname } from '../support/renderApp';
-import { grantCredits } from '../support/testApi';
+import { createAccountClient, grantCredits } from '../support/testApi';
 import { runCleanUps } from '../support/testPhone';
-import { createFile, createSealedFile, syncPhone } from '../support/workspaces';
+import { createFile, createSealedFile, syncPhone, waitUntilIdle } from '../support/workspaces';
 
 afterEach(() => keyValueStore.clearAsync());
 
@@ -20,12 +20,20 @@ describe('Settings', () => {
     expect(await screen.findByText('3 left')).toBeOnTheScreen();
   });
 
-  it('saves the location default', async () => {
+  it('says that the app is not legal advice', async () => {
     await renderApp(async () => '/settings');
+
+    expect(await screen.findByText(/not legal advice/)).toBeOnTheScreen();
+  });
+
+  it('saves the location default in the account', async () => {
+    const app = await renderApp(async () => '/settings');
 
     await pressOption('radio', 'Off');
 
-    expect(await screen.findByRole('radio', { name: 'Off', checked: true })).toBeOnTheScreen();
+    await screen.findByRole('radio', { name: 'Off', checked: true });
+    await waitUntilIdle(app);
+    expect((await createAccountClient(app.account).get('/account')).data).toMatchObject({ locationDefault: 'off' });
   });
 
   it('keeps the appearance for the next launch', async () => {

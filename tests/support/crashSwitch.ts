@@ -2,7 +2,7 @@ import type { Databases } from '@/services/types';
 
 import type { TestPhone } from './testPhone';
 
-const NEVER = new Promise<never>(() => undefined);
+const PENDING_PROMISE = new Promise<never>(() => undefined);
 
 /** Kills one run of the app at a chosen await: from then on, none of its calls to the device starts or returns. */
 export class CrashSwitch {
@@ -52,15 +52,15 @@ export class CrashSwitch {
 
   /** A crash can come before a call takes effect, or after it has and before the app learns so. */
   private async runCall<T>(call: () => Promise<T>): Promise<T> {
-    if (this.passAwait()) return NEVER;
+    if (this.countAwaitAndCheckCrash()) return PENDING_PROMISE;
     try {
       return await call();
     } finally {
-      if (this.passAwait()) await NEVER;
+      if (this.countAwaitAndCheckCrash()) await PENDING_PROMISE;
     }
   }
 
-  private passAwait(): boolean {
+  private countAwaitAndCheckCrash(): boolean {
     if (this.remainingAwaitCount-- <= 0) this.crashNow();
     return this.hasCrashed;
   }

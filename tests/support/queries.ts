@@ -14,6 +14,11 @@ export function findHeading(name: string) {
   return screen.findByRole('heading', { name });
 }
 
+/** A hash is shown in groups, with spaces between them. */
+export function findHashText(hash: string) {
+  return screen.findByText(hash, { normalizer: (text) => text.replaceAll(' ', '') });
+}
+
 export async function pressOption(role: 'checkbox' | 'radio' | 'switch', name: string): Promise<void> {
   const option = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(option));

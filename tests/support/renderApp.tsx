@@ -13,6 +13,7 @@ import type {
   PdfViewProps,
   Services,
   SheetProps,
+  StoredSession,
 } from '@/services/types';
 import { getSession } from '@/sync/session';
 
@@ -115,10 +116,13 @@ export async function renderSignedOutApp(initialUrl = '/') {
 
 /**
  * Signs a new account in and renders the app. `arrange` first fills the phone, with the helpers of `workspaces.ts`,
- * and may return the URL to open.
+ * and may return the URL to open. Tests that only read the server's data can share an `existingAccount`.
  */
-export async function renderApp(arrange?: (running: RunningPhone) => Promise<string | undefined>) {
-  const account = await createServerSession();
+export async function renderApp(
+  arrange?: (running: RunningPhone) => Promise<string | undefined>,
+  existingAccount?: StoredSession,
+) {
+  const account = existingAccount ?? (await createServerSession());
   const phone = await createPhone(account);
   const setUpSession = await launchSession(phone);
   const setUpPhone = { phone, account, session: setUpSession, workspace: getWorkspace(setUpSession) };
