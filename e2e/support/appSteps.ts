@@ -40,7 +40,8 @@ export async function createFile(page: Page, options: NewFileOptions): Promise<s
 
 /** Goes on to the new file's Capture, and returns that file's id. */
 export async function answerLocationQuestion(page: Page, answer = 'No thanks'): Promise<string> {
-  await tapButton(page, answer);
+  // The passkey offer on a sealed file has a button of the same name.
+  await page.getByRole('dialog').getByRole('button', { name: answer, exact: true }).click();
   await page.waitForURL(/\/capture/);
   return new URL(page.url()).pathname.split('/')[2] ?? '';
 }
