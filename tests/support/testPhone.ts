@@ -20,6 +20,8 @@ import { API_URL, buildJpeg, createStoreReceipt } from './testApi';
 
 type HeadlessServices = Omit<Services, 'camera' | 'presentation' | 'PdfView'>;
 
+export const LOCATION = { lat: 48.8583701, lng: 2.2944813, accuracyM: 8 };
+
 const PRICES: Record<Product, string> = { home: '4.99 €', vehicle: '2.99 €', pack3: '9.99 €' };
 
 /** A phone's hardware and storage, in memory. Tests arrange through its fields and assert on them. */
@@ -74,7 +76,7 @@ export class TestPhone {
       fileTransfer: this.createFileTransfer(),
       location: {
         requestPermission: async () => this.isLocationGranted,
-        getFix: async () => (this.isLocationGranted ? { lat: 48.8583701, lng: 2.2944813, accuracyM: 8 } : null),
+        getFix: async () => (this.isLocationGranted ? LOCATION : null),
       },
       passkeys: this.passkeys,
       sessionStore: {

@@ -23,7 +23,7 @@ const PHOTO_BYTE_COUNT = 400_000;
 
 const ITEMS = ['Walls', 'Floor', 'Ceiling'].map((label) => ({ zone: 'Living room', label }));
 
-function pick<T>(candidates: T[], choice: number): T | undefined {
+function selectCandidate<T>(candidates: T[], choice: number): T | undefined {
   return candidates[choice % candidates.length];
 }
 
@@ -35,14 +35,14 @@ const FILE_ACTIONS = {
     await capturePhoto(running, file, { itemIndex: choice % file.items.length, bytes: buildJpeg(PHOTO_BYTE_COUNT) });
   },
   async retake(running, file, choice, ledger) {
-    const photo = pick(file.photos, choice);
+    const photo = selectCandidate(file.photos, choice);
     if (!photo) return;
     ledger.discardedHashes.add(photo.sha256);
     const itemIndex = file.items.findIndex((item) => item.id === photo.itemId);
     await capturePhoto(running, file, { itemIndex, replacedPhotoId: photo.id });
   },
   async deletePhoto({ workspace }, file, choice, ledger) {
-    const photo = pick(file.photos, choice);
+    const photo = selectCandidate(file.photos, choice);
     if (!photo) return;
     ledger.discardedHashes.add(photo.sha256);
     await workspace.edits.deletePhoto(file.id, photo.id);
@@ -56,9 +56,11 @@ const FILE_ACTIONS = {
   addItem: ({ workspace }, file) =>
     workspace.edits.addItems(file.id, [{ zone: 'Hall', label: 'Scuff', isExtra: true }]),
   skipItem: ({ workspace }, file, choice) =>
-    workspace.edits.updateItems(file.id, [{ id: pick(file.items, choice)?.id ?? '', skipReason: 'No access' }]),
+    workspace.edits.updateItems(file.id, [
+      { id: selectCandidate(file.items, choice)?.id ?? '', skipReason: 'No access' },
+    ]),
   async removeItem({ workspace }, file, choice) {
-    const item = pick(file.items, choice);
+    const item = selectCandidate(file.items, choice);
     if (item) await workspace.edits.removeItems(file.id, [item.id]);
   },
   async seal(running, file) {
@@ -123,7 +125,7 @@ async function runStep(simulated: SimulatedPhone, ledger: Ledger, step: Step): P
     if (action === 'pause') return new Promise((resolve) => setTimeout(resolve, choice % 40));
     if (action === 'toggleNetwork') return running.phone.network.setOffline(choice % 2 === 0);
     const editableFiles = (await readAllFiles(running.session)).filter((file) => !file.seal);
-    const file = pick(editableFiles, Math.floor(choice / 10));
+    const file = selectCandidate(editableFiles, Math.floor(choice / 10));
     if (action === 'createFile' || !file) return createFile(running, { items: ITEMS });
     return FILE_ACTIONS[action](running, file, choice, ledger);
   });

@@ -1,5 +1,6 @@
 import { AxiosHeaders } from 'axios';
 
+import type { PurchaseStatus } from '@/api/generated/types.gen';
 import { readAccountValue } from '@/db/accountValues';
 
 import { createStoreReceipt, grantCredits } from '../support/testApi';
@@ -10,6 +11,18 @@ describe('a purchase', () => {
 
   function readValue(running: RunningPhone, key: 'credits' | 'pendingPurchase') {
     return running.workspace.database.read((sql) => readAccountValue(sql, key));
+  }
+
+  /** The server's `paymentResult` fault would also affect the purchases of concurrent tests. */
+  function mockPurchaseStatus({ workspace }: RunningPhone, status: PurchaseStatus): void {
+    jest.spyOn(workspace.client, 'post').mockResolvedValueOnce({
+      data: { product: 'home', status },
+      error: undefined,
+      status: 200,
+      statusText: 'OK',
+      headers: {},
+      config: { headers: new AxiosHeaders() },
+    });
   }
 
   it('of the 3-pack grants three credits', async () => {
@@ -36,6 +49,26 @@ describe('a purchase', () => {
 
     expect(outcome).toBe('pending');
     expect(finish).not.toHaveBeenCalled();
+  });
+
+  it('is not finished in the store while the server reports it as pending', async () => {
+    const running = await startPhone();
+    const finish = jest.spyOn(running.workspace.services.billing, 'finish');
+    mockPurchaseStatus(running, 'pending');
+
+    await running.workspace.purchases.buy('home');
+
+    expect(finish).not.toHaveBeenCalled();
+  });
+
+  it('does not reach the store while the server is unreachable', async () => {
+    const { phone, workspace } = await startPhone();
+    const buy = jest.spyOn(workspace.services.billing, 'buy');
+    phone.network.setOffline(true);
+
+    await expect(workspace.purchases.buy('home')).rejects.toMatchObject({ reason: 'offline' });
+
+    expect(buy).not.toHaveBeenCalled();
   });
 
   it('is submitted again 5 seconds after its receipt was lost', async () => {
@@ -71,15 +104,7 @@ describe('a purchase', () => {
     const running = await startPhone();
     running.phone.storeResult = 'pending';
     await running.workspace.purchases.buy('home');
-    // The server's `paymentResult` fault would also decline the purchases of concurrent tests.
-    jest.spyOn(running.workspace.client, 'post').mockResolvedValueOnce({
-      data: { product: 'home', status: 'failed' },
-      error: undefined,
-      status: 200,
-      statusText: 'OK',
-      headers: {},
-      config: { headers: new AxiosHeaders() },
-    });
+    mockPurchaseStatus(running, 'failed');
 
     await running.workspace.purchases.submitReceipt(await createStoreReceipt(running.account.user.id, 'home'));
 

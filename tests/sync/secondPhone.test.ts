@@ -30,7 +30,7 @@ async function startTwoPhones() {
   return { first, second: await startPhone(first.account), file };
 }
 
-async function reconnect(running: RunningPhone) {
+async function reconnectPhone(running: RunningPhone) {
   running.phone.setOffline(false);
   await syncPhone(running);
 }
@@ -80,7 +80,7 @@ it('keeps both phones’ edits to different items', async () => {
   await second.workspace.edits.updateItems(file.id, [{ id: getItemId(file, 1), note: 'Second' }]);
   await first.workspace.edits.updateItems(file.id, [{ id: getItemId(file, 0), note: 'First' }]);
   await syncPhone(first);
-  await reconnect(second);
+  await reconnectPhone(second);
 
   expect((await getFile(second, file.id)).items.slice(0, 2)).toMatchObject([{ note: 'First' }, { note: 'Second' }]);
 });
@@ -130,7 +130,7 @@ it('restores an item that the other phone removed, when its photo arrives', asyn
 
   await first.workspace.edits.removeItems(file.id, [getItemId(file, 5)]);
   await syncPhone(first);
-  await reconnect(second);
+  await reconnectPhone(second);
 
   expect((await getServerFile(first.account, file.id)).items[5]).toMatchObject({
     id: getItemId(file, 5),
@@ -144,7 +144,7 @@ it('reports an edit that was refused because the other phone sealed the file', a
   await second.workspace.edits.updateFile(file.id, { title: 'Too late' });
 
   await sealFile(first, file.id);
-  await reconnect(second);
+  await reconnectPhone(second);
 
   expect(await getFile(second, file.id)).toMatchObject({ title: file.title, changeRefusalReason: 'file_sealed' });
 });
@@ -163,21 +163,21 @@ it('removes a file that the other phone deleted, with its thumbnails', async () 
 describe.each([
   ['sealed', (running: RunningPhone, fileId: string) => sealFile(running, fileId)],
   ['deleted', (running: RunningPhone, fileId: string) => running.workspace.edits.deleteFile(fileId)],
-])('when the other phone has %s the file', (cause, endFile) => {
-  async function captureTooLate() {
+])('when the other phone has %s the file', (cause, changeFile) => {
+  async function captureBeforeRemoteChange() {
     const { first, second, file } = await startTwoPhones();
     const bytes = buildJpeg();
     second.phone.setOffline(true);
     await capturePhoto(second, file, { itemIndex: 4, bytes });
-    await endFile(first, file.id);
+    await changeFile(first, file.id);
     await syncPhone(first);
-    await reconnect(second);
+    await reconnectPhone(second);
     const newFileId = (await listServerFiles(first.account)).find(({ id }) => id !== file.id)?.id ?? '';
     return { second, file, newFileId, bytes };
   }
 
   it('uploads the unsent photos to a new file, under their item', async () => {
-    const { second, file, newFileId, bytes } = await captureTooLate();
+    const { second, file, newFileId, bytes } = await captureBeforeRemoteChange();
 
     expect(await getServerFile(second.account, newFileId)).toMatchObject({
       items: [{ label: file.items[4]?.label }],
@@ -186,7 +186,7 @@ describe.each([
   });
 
   it('marks the new file with the cause', async () => {
-    const { second, file, newFileId } = await captureTooLate();
+    const { second, file, newFileId } = await captureBeforeRemoteChange();
 
     expect((await getFile(second, newFileId)).recovery).toEqual({
       cause,
@@ -197,7 +197,7 @@ describe.each([
 });
 
 describe('live events', () => {
-  async function followServer(running: RunningPhone) {
+  async function startLiveEvents(running: RunningPhone) {
     const syncNow = jest.spyOn(running.workspace.engine, 'syncNow');
     const unsubscribe = subscribeToLiveEvents(running.workspace);
     addCleanUp(async () => unsubscribe());
@@ -212,7 +212,7 @@ describe('live events', () => {
   it('bring a file that the other phone creates', async () => {
     const first = await startPhone();
     const second = await startPhone(first.account);
-    await followServer(second);
+    await startLiveEvents(second);
 
     const file = await createFile(first);
     await waitUntil(async () => (await second.workspace.database.read(listFiles)).length > 0);
@@ -223,7 +223,7 @@ describe('live events', () => {
   it('bring a credit that the server grants', async () => {
     const running = await startPhone();
     const readCredits = () => running.workspace.database.read((sql) => readAccountValue(sql, 'credits'));
-    await followServer(running);
+    await startLiveEvents(running);
 
     await grantCredits(running.account, 'home');
     await waitUntil(async () => Boolean((await readCredits())?.length));

@@ -6,6 +6,7 @@ import type { Services } from '@/services/types';
 import { registerBackgroundSync } from '@/sync/backgroundSync';
 import { getSession } from '@/sync/session';
 
+import { isUpload } from '../support/faultProxy';
 import { createEmail, getServerFile, getSignInCode, listServerFiles, revokeServerSession } from '../support/testApi';
 import { addCleanUp } from '../support/testPhone';
 import {
@@ -92,6 +93,18 @@ it('keeps unsent photos through a sign-out', async () => {
   const signedIn = await signIn(running, running.account.user.email);
 
   expect((await getServerFile(signedIn.account, file.id)).photos).toHaveLength(1);
+});
+
+it('keeps a mismatched photo through a sign-out', async () => {
+  const running = await startPhone();
+  const file = await createFile(running);
+  running.phone.network.failOnce(isUpload, { type: 'alteredUpload' });
+  await capturePhoto(running, file);
+  await waitUntilIdle(running);
+
+  await running.session.signOut(running.workspace);
+
+  expect(running.phone.fileStorage.listOriginalPaths()).toHaveLength(1);
 });
 
 it('keeps through a sign-out a photo that a full disk left unrecorded', async () => {

@@ -1,5 +1,6 @@
 import { isUpload } from '../support/faultProxy';
-import { buildJpeg, getServerFile } from '../support/testApi';
+import { buildJpeg, createAccountClient, getServerFile } from '../support/testApi';
+import { computeSha256 } from '../support/testPhone';
 import {
   capturePhoto,
   createFile,
@@ -53,7 +54,7 @@ it('uploads at most 3 photos at once', async () => {
   expect(Math.max(...activeCounts)).toBe(3);
 });
 
-it('names a photo whose original is missing, and finishes the others', async () => {
+it('marks as refused a photo whose original is missing, and finishes the others', async () => {
   const { running, file } = await captureOffline(2);
   await running.phone.fileStorage.delete(running.phone.fileStorage.listOriginalPaths()[0] ?? '');
 
@@ -66,7 +67,7 @@ it('names a photo whose original is missing, and finishes the others', async () 
   ]);
 });
 
-it('names a photo whose original is corrupt, and finishes the others', async () => {
+it('marks as refused a photo whose original is corrupt, and finishes the others', async () => {
   const { running, file } = await captureOffline(2);
   running.phone.fileStorage.files.get(running.phone.fileStorage.listOriginalPaths()[0] ?? '')?.fill(0, 100, 200);
 
@@ -106,6 +107,29 @@ it('stores a photo once when the answer to its upload is lost', async () => {
 
   expect((await getServerFile(running.account, file.id)).photos).toHaveLength(1);
   expect(await getUploadStates(running, file.id)).toEqual(['verified']);
+});
+
+it('keeps the original when a pull lists its photo id with another hash', async () => {
+  const running = await startPhone();
+  const file = await createFile(running);
+  running.phone.network.failOnce(isUpload, { type: 'errorStatus', status: 503 });
+  await capturePhoto(running, file);
+  await waitUntilIdle(running);
+  const [photo] = (await getFile(running, file.id)).photos;
+  const otherBytes = Buffer.from(buildJpeg());
+  await createAccountClient(running.account).put(`/files/${file.id}/photos/${photo?.id}`, otherBytes, {
+    headers: {
+      'Content-Type': 'image/jpeg',
+      'X-Sha256': computeSha256(otherBytes),
+      'X-Item-Id': photo?.itemId,
+      'X-Captured-At': photo?.capturedAt,
+    },
+  });
+
+  running.workspace.engine.requestPull(file.id);
+  await waitUntilIdle(running);
+
+  expect(running.phone.fileStorage.listOriginalPaths()).toHaveLength(1);
 });
 
 it('sends less than 20% again of a 4 MB upload that was cut at 90%, after a restart', async () => {
