@@ -29,10 +29,6 @@ export function isRefusal(error: unknown): error is ApiError {
   );
 }
 
-export function isUnauthorized(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401;
-}
-
 export function createOfflineError(cause: unknown): AppError {
   return new AppError('offline', 'The request got no response.', { cause });
 }

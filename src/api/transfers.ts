@@ -49,18 +49,18 @@ export function createTransfers(apiUrl: string, fileTransfer: FileTransfer, cred
     callerSignal?: AbortSignal,
   ): Promise<TransferResponse> {
     const controller = new AbortController();
-    let idleTimer = setTimeout(abort, IDLE_TIMEOUT_MS);
-    function abort() {
+    let idleTimer = setTimeout(abortTransfer, IDLE_TIMEOUT_MS);
+    function abortTransfer() {
       clearTimeout(idleTimer);
       controller.abort();
     }
     function resetIdleTimer() {
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(abort, IDLE_TIMEOUT_MS);
+      idleTimer = setTimeout(abortTransfer, IDLE_TIMEOUT_MS);
     }
     const outerSignals = [credentials.signal, callerSignal];
-    for (const signal of outerSignals) signal?.addEventListener('abort', abort);
-    if (outerSignals.some((signal) => signal?.aborted)) abort();
+    for (const signal of outerSignals) signal?.addEventListener('abort', abortTransfer);
+    if (outerSignals.some((signal) => signal?.aborted)) abortTransfer();
 
     let response;
     try {
@@ -69,7 +69,7 @@ export function createTransfers(apiUrl: string, fileTransfer: FileTransfer, cred
       throw createOfflineError(error);
     } finally {
       clearTimeout(idleTimer);
-      for (const signal of outerSignals) signal?.removeEventListener('abort', abort);
+      for (const signal of outerSignals) signal?.removeEventListener('abort', abortTransfer);
     }
     if (response.status === 401) credentials.onUnauthorized();
     if (response.status >= 300) throw new ApiError(response.status, parseJson(response.body));

@@ -5,7 +5,7 @@ import { createCoalescedTask } from '@/sync/coalescedTask';
 import { startForegroundSync } from '@/sync/foregroundSync';
 import type { Workspace } from '@/sync/workspace';
 
-import { createQueryClient, DATABASE_QUERY_KEY } from './queryClient';
+import { createQueryClient, refreshDatabaseQueries } from './queryClient';
 
 const MAX_REFRESH_PAUSE_MS = 500;
 
@@ -18,7 +18,7 @@ export function WorkspaceProvider({ workspace, children }: { workspace: Workspac
   useEffect(() => {
     async function refreshQueries(): Promise<void> {
       const startedAtMs = performance.now();
-      await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+      await refreshDatabaseQueries(queryClient);
       // During a run of writes, such as a first pull, this leaves the sync engine most of the database's time.
       const pauseMs = Math.min(2 * (performance.now() - startedAtMs), MAX_REFRESH_PAUSE_MS);
       await new Promise((resolve) => setTimeout(resolve, pauseMs));

@@ -12,3 +12,8 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** Resolves when every mounted screen shows the committed rows. */
+export function refreshDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+}

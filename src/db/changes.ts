@@ -13,7 +13,7 @@ import type {
 import { writeAccountValue } from './accountValues';
 import type { Sql } from './database';
 import { deleteFileRows, deletePhotoRows } from './deletion';
-import { files, items, outbox, photos } from './schema';
+import { files, items, outbox, photos, type FileRow } from './schema';
 
 /** Outbox entries store these as JSON, so an existing variant's shape is part of the database schema. */
 export type Change =
@@ -33,6 +33,11 @@ export async function recordChange(sql: Sql, subjectId: string, change: Change):
   await applyChange(sql, subjectId, change);
   await markFileChanged(sql, subjectId);
   await sql.insert(outbox).values({ subjectId, change });
+}
+
+/** Queues nothing for the server. A user's edit goes through `recordChange`. */
+export async function updateFileRow(sql: Sql, fileId: string, columns: Partial<FileRow>): Promise<void> {
+  await sql.update(files).set(columns).where(eq(files.id, fileId));
 }
 
 /** Makes the file due for a pull, and voids any pull of it that is in flight. */
@@ -60,10 +65,7 @@ async function updateAcknowledgements(
   update: (acknowledgements: Acknowledgement[]) => Acknowledgement[],
 ): Promise<void> {
   const [file] = await sql.select({ acknowledgements: files.acknowledgements }).from(files).where(eq(files.id, fileId));
-  await sql
-    .update(files)
-    .set({ acknowledgements: update(file?.acknowledgements ?? []) })
-    .where(eq(files.id, fileId));
+  await updateFileRow(sql, fileId, { acknowledgements: update(file?.acknowledgements ?? []) });
 }
 
 async function applyChange(sql: Sql, fileId: string, change: Change): Promise<unknown> {
@@ -72,7 +74,7 @@ async function applyChange(sql: Sql, fileId: string, change: Change): Promise<un
       await sql.insert(files).values({ ...change.fields, baseline: change.baseline });
       return insertItems(sql, fileId, change.items);
     case 'updateFile':
-      return sql.update(files).set(change.fields).where(eq(files.id, fileId));
+      return updateFileRow(sql, fileId, change.fields);
     case 'deleteFile':
       return deleteFileRows(sql, fileId);
     case 'addItems':

@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, isNotNull, isNull, notExists, sql as sqlText } from 'drizzle-orm';
 
 import { selectCoverPhotos } from '@/inspection/checklist';
-import { getFileProgress, getFileStatus, getItemState } from '@/inspection/status';
+import { FAILED_UPLOAD_STATES, getFileProgress, getFileStatus, getItemState } from '@/inspection/status';
 import type { FileListEntry, InspectionFile, Photo } from '@/inspection/types';
 
 import type { Sql } from './database';
@@ -9,7 +9,7 @@ import { files, items, obsoletePaths, outbox, photos, type FileRow, type PhotoRo
 
 const IS_PHOTO_OF_ITEM = and(eq(photos.fileId, items.fileId), eq(photos.itemId, items.id));
 export const IS_QUEUED = eq(photos.uploadState, 'queued');
-const HAS_FAILED = inArray(photos.uploadState, ['mismatch', 'refused']);
+const HAS_FAILED = inArray(photos.uploadState, FAILED_UPLOAD_STATES);
 const CHECKLIST_ORDER = [items.order, items.id];
 // Device times carry different offsets, so they do not sort as text.
 const CAPTURE_ORDER = [sqlText`julianday(${photos.capturedAt})`, photos.id];

@@ -9,7 +9,7 @@ import type { Sql } from './database';
 import { markPathsObsolete } from './deletion';
 import { readFileRow } from './fileQueries';
 import { getThumbnailPath, type PhotoReference } from './paths';
-import { addItem, getRecoveryFileId } from './recovery';
+import { addItem, findOrCreateRecoveryFile } from './recovery';
 import { items, photos } from './schema';
 
 type CapturedPhoto = Pick<Photo, 'id' | 'fileId' | 'itemId' | 'sha256' | 'sizeBytes' | 'capturedAt' | 'originalPath'>;
@@ -25,7 +25,7 @@ export async function insertPhoto(sql: Sql, photo: CapturedPhoto, createId: () =
 
   if (!file || file.seal) {
     const cause = file ? 'sealed' : 'deleted';
-    fileId = await getRecoveryFileId(
+    fileId = await findOrCreateRecoveryFile(
       sql,
       file,
       { cause, sourceFileId: fileId, sourceTitle: file?.title ?? '' },

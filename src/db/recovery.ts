@@ -7,7 +7,7 @@ import { getDeviceTimestamp } from '@/inspection/time';
 import type { FileFields, Recovery } from '@/inspection/types';
 import { i18n } from '@/lang';
 
-import { markFileChanged, recordChange } from './changes';
+import { markFileChanged, recordChange, updateFileRow } from './changes';
 import type { Sql } from './database';
 import { markPathsObsolete } from './deletion';
 import { getThumbnailPath } from './paths';
@@ -15,8 +15,8 @@ import { files, items, photos, type FileRow } from './schema';
 
 type CreateId = () => string;
 
-/** Returns the id of the draft that takes the unsent photos of `recovery.sourceFileId`, creating it if needed. */
-export async function getRecoveryFileId(
+/** Returns the id of the draft that takes the unsent photos of `recovery.sourceFileId`. */
+export async function findOrCreateRecoveryFile(
   sql: Sql,
   source: FileRow | undefined,
   recovery: Recovery,
@@ -44,7 +44,7 @@ export async function getRecoveryFileId(
     createdAt: getDeviceTimestamp(),
   };
   await recordChange(sql, fields.id, { type: 'createFile', fields, items: [], baseline: null });
-  await sql.update(files).set({ recovery }).where(eq(files.id, fields.id));
+  await updateFileRow(sql, fields.id, { recovery });
   return fields.id;
 }
 
@@ -69,7 +69,7 @@ export async function moveUnsentPhotos(
   if (unsentPhotos.length === 0) return;
 
   const recovery = { cause, sourceFileId: source.id, sourceTitle: source.title };
-  const fileId = await getRecoveryFileId(sql, source, recovery, createId);
+  const fileId = await findOrCreateRecoveryFile(sql, source, recovery, createId);
   const sourceItems = await sql.select().from(items).where(eq(items.fileId, source.id)).orderBy(items.order);
   for (const { id, zone, label, isExtra, templateKey, condition, note, reading } of sourceItems) {
     const itemPhotos = unsentPhotos.filter((photo) => photo.itemId === id);

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { DATABASE_QUERY_KEY } from '@/contexts/queryClient';
+import { refreshDatabaseQueries } from '@/contexts/queryClient';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorText } from '@/inspection/AppError';
 import type { InspectionFile } from '@/inspection/types';
@@ -22,7 +22,7 @@ export function useEdit(): RunEdit {
       toast.error(getErrorText(error));
       return false;
     }
-    await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+    await refreshDatabaseQueries(queryClient);
     return true;
   };
 }

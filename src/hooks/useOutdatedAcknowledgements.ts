@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { serializeContent } from '@/inspection/content';
 import { isEditable } from '@/inspection/status';
 import type { Acknowledgement, InspectionFile } from '@/inspection/types';
-import { findOutdatedAcknowledgements } from '@/sync/sealing';
+import { findOutdatedAcknowledgements } from '@/sync/contentHash';
 
 /** Returns the acknowledgements that block sealing because another phone changed the file after they were given. */
 export function useOutdatedAcknowledgements(file: InspectionFile): Acknowledgement[] {

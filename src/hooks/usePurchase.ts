@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DATABASE_QUERY_KEY } from '@/contexts/queryClient';
+import { refreshDatabaseQueries } from '@/contexts/queryClient';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
 import type { Product } from '@/inspection/types';
@@ -22,7 +22,6 @@ export function usePurchase(defaultProduct: Product) {
   const isOffline = useIsOffline();
   const pendingPurchase = usePendingPurchase();
   const [chosenProduct, setChosenProduct] = useState<Product | null>(null);
-  const refreshScreens = () => queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
 
   // With `isOffline` in the key, the store is asked again when the connection returns.
   const productQuery = useQuery({
@@ -33,7 +32,7 @@ export function usePurchase(defaultProduct: Product) {
   const buying = useMutation({
     mutationFn: purchases.buy,
     onError: () => playHaptic('error'),
-    onSettled: refreshScreens,
+    onSettled: () => refreshDatabaseQueries(queryClient),
   });
   const restoring = useMutation({
     mutationFn: purchases.restore,

@@ -1,4 +1,4 @@
-import type { Credit, FileStatus, FileType, InspectionFile, ItemState, Photo } from './types';
+import type { Credit, FileStatus, FileType, InspectionFile, ItemState, Photo, UploadState } from './types';
 
 export type SealAttempt = 'pending' | 'failed';
 
@@ -16,8 +16,10 @@ export function getItemState(hasPhoto: boolean, skipReason: string | null): Item
   return skipReason === null ? 'todo' : 'skipped';
 }
 
+export const FAILED_UPLOAD_STATES: UploadState[] = ['mismatch', 'refused'];
+
 export function hasUploadFailed({ uploadState }: Pick<Photo, 'uploadState'>): boolean {
-  return uploadState === 'mismatch' || uploadState === 'refused';
+  return FAILED_UPLOAD_STATES.includes(uploadState);
 }
 
 export function getFileProgress({ items, photos }: Pick<InspectionFile, 'items' | 'photos'>): FileProgress {

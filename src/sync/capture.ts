@@ -22,7 +22,7 @@ import type { AccountContext } from './context';
 import type { SyncEngine } from './engine';
 
 const LOCATION_TIMEOUT_MS = 5_000;
-const THUMBNAIL_SIDE = 480;
+const THUMBNAIL_SIDE_PX = 480;
 
 export interface CaptureRequest {
   file: Pick<InspectionFile, 'id' | 'locationEnabled' | 'photos'>;
@@ -75,7 +75,7 @@ export function createCapture(context: AccountContext, engine: SyncEngine) {
   /** If this fails, screens show the original until the server's thumbnail arrives. */
   async function storeThumbnail(identity: CaptureIdentity, photo: PhotoReference): Promise<void> {
     const originalPath = resolvePath(getOriginalPath(identity));
-    await fileStorage.createThumbnail(originalPath, resolvePath(getThumbnailPath(photo)), THUMBNAIL_SIDE);
+    await fileStorage.createThumbnail(originalPath, resolvePath(getThumbnailPath(photo)), THUMBNAIL_SIDE_PX);
     await database.write((sql) => markThumbnailStored(sql, photo));
   }
 

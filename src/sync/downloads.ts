@@ -2,6 +2,7 @@ import { and, desc, eq, isNotNull, isNull, sql as sqlText } from 'drizzle-orm';
 
 import { isRefusal } from '@/api/client';
 import type { DownloadOptions } from '@/api/transfers';
+import { updateFileRow } from '@/db/changes';
 import { EXPORTS_DIRECTORY, getPreviewPath, getReportPath, getThumbnailPath, type PhotoReference } from '@/db/paths';
 import { markThumbnailStored } from '@/db/photoWrites';
 import { files, photos } from '@/db/schema';
@@ -84,7 +85,7 @@ export function createDownloads({ database, transfers, services, resolvePath }: 
           if (error.reason === 'not_found') break;
         }
       }
-      await database.write((sql) => sql.update(files).set({ isBaselinePrefetched: true }).where(eq(files.id, fileId)));
+      await database.write((sql) => updateFileRow(sql, fileId, { isBaselinePrefetched: true }));
     },
   };
 }

@@ -1,12 +1,9 @@
-import { eq } from 'drizzle-orm';
-
 import { readAccountValue } from '@/db/accountValues';
 import { removeAcknowledgements } from '@/db/acknowledgements';
-import { recordChange, type Change } from '@/db/changes';
+import { recordChange, updateFileRow, type Change } from '@/db/changes';
 import type { Sql } from '@/db/database';
 import { readFile } from '@/db/fileQueries';
 import { requeuePhoto } from '@/db/photoWrites';
-import { files } from '@/db/schema';
 import { AppError } from '@/inspection/AppError';
 import { pickChangedFields } from '@/inspection/changes';
 import { buildItems, type NewFile, type NewItem } from '@/inspection/checklist';
@@ -23,9 +20,9 @@ import type {
 } from '@/inspection/types';
 
 import type { Capture } from './capture';
+import { computeContentHash } from './contentHash';
 import type { AccountContext } from './context';
 import type { SyncEngine } from './engine';
-import { computeTextSha256 } from './sealCheck';
 
 export type NewAcknowledgement = Omit<Acknowledgement, 'id' | 'photoCount' | 'recordedAt' | 'contentHash'>;
 
@@ -134,16 +131,15 @@ export function createEdits(context: AccountContext, engine: SyncEngine, capture
 
     /** `shownFile` is the content that the party saw. The edit is refused if the file has changed since. */
     async addAcknowledgement(shownFile: InspectionFile, details: NewAcknowledgement): Promise<void> {
-      const shownContent = serializeContent(shownFile);
       const acknowledgement = {
         ...details,
         id: createId(),
         photoCount: shownFile.photos.length,
         recordedAt: getDeviceTimestamp(),
-        contentHash: await computeTextSha256(services.crypto, shownContent),
+        contentHash: await computeContentHash(services.crypto, shownFile),
       };
       await editFile(shownFile.id, (file) => {
-        if (serializeContent(file) !== shownContent) {
+        if (serializeContent(file) !== serializeContent(shownFile)) {
           throw new AppError('revision_changed', `File ${file.id} changed while it was being acknowledged.`);
         }
         return { type: 'addAcknowledgement', acknowledgement };
@@ -155,12 +151,7 @@ export function createEdits(context: AccountContext, engine: SyncEngine, capture
 
     /** Hides a file's notice about recovered photos or a refused change. */
     dismissNotice: (fileId: string, notice: 'recovery' | 'changeRefusalReason') =>
-      writeAndSync(async (sql) => {
-        await sql
-          .update(files)
-          .set({ [notice]: null })
-          .where(eq(files.id, fileId));
-      }),
+      writeAndSync((sql) => updateFileRow(sql, fileId, { [notice]: null })),
 
     setLocationDefault: (locationDefault: LocationDefault) =>
       writeAndSync(async (sql) => {

@@ -73,13 +73,13 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     if (!signal.aborted) for (const task of tasks) void task.request();
   }
 
-  function canAttempt(key: string): boolean {
+  function canRun(key: string): boolean {
     return !signal.aborted && !syncState.getState().isOffline && !retries.isDeferred(key);
   }
 
   /** Runs `work` unless it is backing off, and schedules its retry if it fails. */
-  async function attempt(key: string, work: () => Promise<void>): Promise<void> {
-    if (!canAttempt(key)) return;
+  async function runWithBackoff(key: string, work: () => Promise<void>): Promise<void> {
+    if (!canRun(key)) return;
     try {
       await work();
       retries.recordSuccess(key);
@@ -127,7 +127,7 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
 
   async function attemptFilePull(fileId: string, pull: () => Promise<void>): Promise<void> {
     if (isProbeDue) return;
-    await attempt(`pull:${fileId}`, async () => {
+    await runWithBackoff(`pull:${fileId}`, async () => {
       staleFileIds.delete(fileId);
       await pull().catch((error: unknown) => {
         staleFileIds.add(fileId);
@@ -165,11 +165,11 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
   async function pullStaleFiles(): Promise<void> {
     const fileIds = [...staleFileIds];
     for (let index = 0; index < fileIds.length; index += PULL_BATCH_SIZE) {
-      await attempt('newFiles', () => pullNewFiles(fileIds.slice(index, index + PULL_BATCH_SIZE)));
+      await runWithBackoff('newFiles', () => pullNewFiles(fileIds.slice(index, index + PULL_BATCH_SIZE)));
     }
     await downloadConcurrently([...staleFileIds], pullStaleFile);
     if (!isAccountPullIncomplete || staleFileIds.size > 0) return;
-    await attempt('completeAccountPull', async () => {
+    await runWithBackoff('completeAccountPull', async () => {
       await context.database.write((sql) => writeAccountValue(sql, 'hasPulledFiles', true));
       isAccountPullIncomplete = false;
     });
@@ -179,11 +179,11 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
     await probeServer();
     for (const subjectId of await listChangedSubjectIds(context)) {
       if (isProbeDue) return;
-      await attempt(`changes:${subjectId}`, () => sendChanges(context, subjectId));
+      await runWithBackoff(`changes:${subjectId}`, () => sendChanges(context, subjectId));
       await uploadTask.request();
     }
     await uploadTask.request();
-    if (isAccountPullDue) await attempt('pull', pullAccount);
+    if (isAccountPullDue) await runWithBackoff('pull', pullAccount);
     for (const fileId of await listLocallyChangedFileIds(context)) staleFileIds.add(fileId);
     await pullStaleFiles();
     void downloadTask.request();
@@ -191,7 +191,7 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
 
     // A pull can move unsent photos to a new file.
     const subjectIds = await listChangedSubjectIds(context);
-    if (subjectIds.some((subjectId) => canAttempt(`changes:${subjectId}`))) void exchangeTask.request();
+    if (subjectIds.some((subjectId) => canRun(`changes:${subjectId}`))) void exchangeTask.request();
   }
 
   function canTransfer(): boolean {
@@ -203,7 +203,7 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
   }
 
   async function runUpload({ id, fileId }: PhotoReference): Promise<void> {
-    await attempt(`upload:${id}`, () => uploadPhoto(context, id));
+    await runWithBackoff(`upload:${id}`, () => uploadPhoto(context, id));
     activeUploads.delete(id);
     if (!signal.aborted) void cleanupTask.request();
     await uploadTask.request();
@@ -218,7 +218,7 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
       for (const photo of page) {
         position = photo.position;
         const isBusy = activeUploads.has(photo.id) || activeCaptures.has(photo.id);
-        if (isBusy || !canStartUpload() || !canAttempt(`upload:${photo.id}`)) continue;
+        if (isBusy || !canStartUpload() || !canRun(`upload:${photo.id}`)) continue;
         activeUploads.set(photo.id, { fileId: photo.fileId, completion: runUpload(photo) });
       }
     }
@@ -227,10 +227,10 @@ export function createSyncEngine(context: AccountContext, downloads: Downloads):
   async function downloadImages(): Promise<void> {
     if (!canTransfer()) return;
     for (const { id, baseline } of await downloads.listFilesToPrefetch()) {
-      if (baseline) await attempt(`baseline:${id}`, () => downloads.prefetchBaseline(id, baseline));
+      if (baseline) await runWithBackoff(`baseline:${id}`, () => downloads.prefetchBaseline(id, baseline));
     }
     await downloadConcurrently(await downloads.listPhotosWithoutThumbnail(), async (photo) => {
-      if (!isProbeDue) await attempt(`thumbnail:${photo.id}`, () => downloads.storeThumbnail(photo));
+      if (!isProbeDue) await runWithBackoff(`thumbnail:${photo.id}`, () => downloads.storeThumbnail(photo));
     });
   }
 

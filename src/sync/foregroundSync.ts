@@ -7,45 +7,45 @@ import type { Workspace } from './workspace';
 
 const POLL_INTERVAL_MS = 60_000;
 
-/** Syncs at once when the app or the network returns, and follows the server while the app is in front. */
+/** Syncs at once when the app or the network returns, and listens for changes in the foreground. */
 export function startForegroundSync(workspace: Workspace): Unsubscribe {
   const { services, engine, capture, purchases } = workspace;
-  let stopFollowing: Unsubscribe | undefined;
+  let stopLiveUpdates: Unsubscribe | undefined;
 
   // An unsubmitted receipt stays with the store, so the next attempt finds it again.
   const ignorePurchaseFailure = () => undefined;
 
-  function pause(): void {
-    stopFollowing?.();
-    stopFollowing = undefined;
+  function pauseSync(): void {
+    stopLiveUpdates?.();
+    stopLiveUpdates = undefined;
   }
 
-  function resume(): void {
-    pause();
+  function resumeSync(): void {
+    pauseSync();
     capture.recoverOriginals().catch(services.crashReporter.reportError);
     void engine.syncNow();
     purchases.restore().catch(ignorePurchaseFailure);
     if (AppState.currentState === 'background') return;
     const unsubscribeFromEvents = subscribeToLiveEvents(workspace);
     const pollTimer = setInterval(() => engine.requestPull(), POLL_INTERVAL_MS);
-    stopFollowing = () => {
+    stopLiveUpdates = () => {
       unsubscribeFromEvents();
       clearInterval(pollTimer);
     };
   }
 
-  resume();
+  resumeSync();
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') resume();
-    if (appState === 'background') pause();
+    if (appState === 'active') resumeSync();
+    if (appState === 'background') pauseSync();
   });
-  const unsubscribeFromConnectivity = services.connectivity.subscribe(resume);
+  const unsubscribeFromConnectivity = services.connectivity.subscribe(resumeSync);
   const unsubscribeFromBilling = services.billing.subscribe((receipt) => {
     purchases.submitReceipt(receipt).catch(ignorePurchaseFailure);
   });
 
   return () => {
-    pause();
+    pauseSync();
     appStateSubscription.remove();
     unsubscribeFromConnectivity();
     unsubscribeFromBilling();

@@ -7,7 +7,7 @@ type LiveEvent = { type: 'ready' | 'credits_changed' } | { type: 'file_changed' 
 
 /** Listens to the server's events. They only say what to pull, so a missed one delays an update and loses none. */
 export function subscribeToLiveEvents({ services, token, engine, signal }: Workspace): Unsubscribe {
-  const reconnects = createRetrySchedule(connect);
+  const reconnects = createRetrySchedule(openSocket);
   let socket: WebSocket | undefined;
 
   function handleEvent(event: LiveEvent): void {
@@ -20,7 +20,7 @@ export function subscribeToLiveEvents({ services, token, engine, signal }: Works
     }
   }
 
-  function connect(): void {
+  function openSocket(): void {
     if (signal.aborted) return;
     const newSocket = new WebSocket(`${services.apiUrl.replace(/^http/, 'ws')}/events`);
     newSocket.onopen = () => newSocket.send(JSON.stringify({ token }));
@@ -29,7 +29,7 @@ export function subscribeToLiveEvents({ services, token, engine, signal }: Works
     socket = newSocket;
   }
 
-  connect();
+  openSocket();
   return () => {
     reconnects.reset();
     if (!socket) return;

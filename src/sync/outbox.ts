@@ -3,19 +3,23 @@ import { eq } from 'drizzle-orm';
 import { isRefusal, type ApiError } from '@/api/client';
 import type { Client } from '@/api/generated/client';
 import * as api from '@/api/generated/sdk.gen';
-import type { Change } from '@/db/changes';
-import { files, outbox, type OutboxEntry } from '@/db/schema';
+import { updateFileRow, type Change } from '@/db/changes';
+import { outbox, type OutboxEntry } from '@/db/schema';
 import type { ItemEdit, ItemFields } from '@/inspection/types';
 
 import type { AccountContext } from './context';
 
+/** A request never says `done`: only the arrival of a photo sets that state. */
+function getRequestedState(skipReason: string | null): 'todo' | 'skipped' {
+  return skipReason === null ? 'todo' : 'skipped';
+}
+
 function toNewItemBody(item: ItemFields) {
-  return { ...item, state: item.skipReason === null ? 'todo' : 'skipped' } as const;
+  return { ...item, state: getRequestedState(item.skipReason) };
 }
 
 function toItemEditBody(edit: ItemEdit) {
-  if (edit.skipReason === undefined) return edit;
-  return { ...edit, state: edit.skipReason === null ? 'todo' : 'skipped' } as const;
+  return edit.skipReason === undefined ? edit : { ...edit, state: getRequestedState(edit.skipReason) };
 }
 
 function sendChange(client: Client, fileId: string, change: Change): Promise<unknown> {
@@ -55,9 +59,7 @@ async function sendEntry({ client, database }: AccountContext, entry: OutboxEntr
   } catch (error) {
     if (!isRefusal(error)) throw error;
     refusal = error;
-    await database.write((sql) =>
-      sql.update(files).set({ changeRefusalReason: error.reason }).where(eq(files.id, entry.subjectId)),
-    );
+    await database.write((sql) => updateFileRow(sql, entry.subjectId, { changeRefusalReason: error.reason }));
   }
   // A refused change is dropped, and the next pull restores the server's state. A file's creation is kept, because
   // its photos have nowhere else to go.

@@ -4,6 +4,7 @@ import { isRefusal } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
 import type { FileDetail } from '@/api/generated/types.gen';
 import { writeAccountValue, writeCredits } from '@/db/accountValues';
+import { updateFileRow } from '@/db/changes';
 import type { Sql } from '@/db/database';
 import { readFileRow } from '@/db/fileQueries';
 import { files, outbox, photos, type FileRow } from '@/db/schema';
@@ -49,7 +50,7 @@ async function storeSnapshot(context: AccountContext, sql: Sql, snapshot: FileDe
   const isSealMismatched = await isNewSealMismatched(context, sql, snapshot, file);
   if (file) await applySnapshot(sql, snapshot, context.createId);
   else await insertSnapshot(sql, snapshot);
-  if (isSealMismatched) await sql.update(files).set({ isSealMismatched }).where(eq(files.id, snapshot.id));
+  if (isSealMismatched) await updateFileRow(sql, snapshot.id, { isSealMismatched });
 }
 
 /**

@@ -2,39 +2,24 @@ import { eq } from 'drizzle-orm';
 
 import { isRefusal } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
-import { markFileChanged } from '@/db/changes';
+import { markFileChanged, updateFileRow } from '@/db/changes';
 import { readFile, readFileRow } from '@/db/fileQueries';
 import { files } from '@/db/schema';
 import { AppError, getFailureReason } from '@/inspection/AppError';
 import { serializeContent } from '@/inspection/content';
 import { isSealable, type SealAttempt } from '@/inspection/status';
-import type { Acknowledgement, InspectionFile } from '@/inspection/types';
-import type { Cryptography } from '@/services/types';
+import type { InspectionFile } from '@/inspection/types';
 
 import type { Capture } from './capture';
+import { findOutdatedAcknowledgements } from './contentHash';
 import type { AccountContext } from './context';
 import type { Downloads } from './downloads';
 import type { SyncEngine } from './engine';
-import { computeTextSha256, isSealConsistent } from './sealCheck';
-
-/** Returns the acknowledgements that were given for other content, which happens when another phone edits the file. */
-export async function findOutdatedAcknowledgements(
-  crypto: Cryptography,
-  file: InspectionFile,
-): Promise<Acknowledgement[]> {
-  if (file.acknowledgements.length === 0) return [];
-  const contentHash = await computeTextSha256(crypto, serializeContent(file));
-  return file.acknowledgements.filter((acknowledgement) => acknowledgement.contentHash !== contentHash);
-}
+import { isSealConsistent } from './sealCheck';
 
 function serializeSealedContent(file: InspectionFile): string {
-  return (
-    serializeContent(file) +
-    file.acknowledgements
-      .map(({ id }) => id)
-      .sort()
-      .join()
-  );
+  const acknowledgementIds = file.acknowledgements.map(({ id }) => id).sort();
+  return serializeContent(file) + acknowledgementIds.join();
 }
 
 export function createSealing(context: AccountContext, engine: SyncEngine, capture: Capture, downloads: Downloads) {
@@ -57,7 +42,7 @@ export function createSealing(context: AccountContext, engine: SyncEngine, captu
       if ((await findOutdatedAcknowledgements(services.crypto, file)).length > 0) {
         throw new AppError('acknowledgement_outdated', `File ${file.id} changed after it was acknowledged.`);
       }
-      await sql.update(files).set({ sealAttempt: 'pending' }).where(eq(files.id, file.id));
+      await updateFileRow(sql, file.id, { sealAttempt: 'pending' });
       return row.serverRevision;
     });
   }
@@ -67,7 +52,7 @@ export function createSealing(context: AccountContext, engine: SyncEngine, captu
     const { data: seal } = await api.sealFile({ client, path: { fileId }, body });
     const isSealMismatched = !(await isSealConsistent(services.crypto, seal, photos));
     await database.write(async (sql) => {
-      await sql.update(files).set({ seal, isSealMismatched, sealAttempt: null }).where(eq(files.id, fileId));
+      await updateFileRow(sql, fileId, { seal, isSealMismatched, sealAttempt: null });
       await markFileChanged(sql, fileId);
     });
   }
@@ -75,7 +60,7 @@ export function createSealing(context: AccountContext, engine: SyncEngine, captu
   /** The file may be sealed all the same: by this request, if its answer was lost, or by another phone. */
   async function resolveFailedRequest(fileId: string, error: unknown): Promise<void> {
     const setSealAttempt = (sealAttempt: SealAttempt | null) =>
-      database.write((sql) => sql.update(files).set({ sealAttempt }).where(eq(files.id, fileId)));
+      database.write((sql) => updateFileRow(sql, fileId, { sealAttempt }));
 
     // The pull takes a seal that it finds during a pending attempt for this phone's own.
     if (isRefusal(error)) await setSealAttempt(null);

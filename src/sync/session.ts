@@ -26,31 +26,31 @@ export function createSession(services: Services) {
   const publicClient = createApiClient(services.apiUrl);
   const runExclusively = pLimit(1);
 
-  async function open(storedSession: StoredSession): Promise<void> {
+  async function openSession(storedSession: StoredSession): Promise<void> {
     const workspace = await openWorkspace(services, storedSession, () => {
-      runExclusively(() => expire(workspace)).catch(crashReporter.reportError);
+      runExclusively(() => expireSession(workspace)).catch(crashReporter.reportError);
     });
     state.setState({ status: 'signedIn', workspace });
   }
 
-  async function expire(workspace: Workspace): Promise<void> {
+  async function expireSession(workspace: Workspace): Promise<void> {
     if (state.getState().workspace !== workspace) return;
     state.setState({ status: 'expired', workspace });
     await sessionStore.clear();
   }
 
-  async function end(workspace: Workspace, shouldErase: boolean): Promise<void> {
+  async function endSession(workspace: Workspace, shouldErase: boolean): Promise<void> {
     await sessionStore.clear();
     state.setState({ status: 'signedOut', workspace: null });
     await (shouldErase ? workspace.erase() : workspace.close());
   }
 
-  function start(storedSession: StoredSession): Promise<void> {
+  function startSession(storedSession: StoredSession): Promise<void> {
     return runExclusively(async () => {
       const { workspace: expiredWorkspace } = state.getState();
-      if (expiredWorkspace) await end(expiredWorkspace, false);
+      if (expiredWorkspace) await endSession(expiredWorkspace, false);
       await sessionStore.write(storedSession);
-      await open(storedSession);
+      await openSession(storedSession);
     });
   }
 
@@ -65,7 +65,7 @@ export function createSession(services: Services) {
         if (!['loading', 'unreadable'].includes(state.getState().status)) return;
         try {
           const storedSession = await sessionStore.read();
-          if (storedSession) await open(storedSession);
+          if (storedSession) await openSession(storedSession);
           else state.setState({ status: 'signedOut', workspace: null });
         } catch (error) {
           crashReporter.reportError(error);
@@ -79,7 +79,7 @@ export function createSession(services: Services) {
 
     async signInWithCode(email: string, code: string): Promise<void> {
       const { data } = await api.verifyCode({ client: publicClient, body: { email, code } });
-      await start(data);
+      await startSession(data);
     },
 
     /** Does nothing if the user cancels. */
@@ -88,7 +88,7 @@ export function createSession(services: Services) {
       const assertion = await services.passkeys.getAssertion(options);
       if (!assertion) return;
       const { data } = await api.signInWithPasskey({ client: publicClient, body: assertion });
-      await start(data);
+      await startSession(data);
     },
 
     changeEmail: (workspace: Workspace, change: EmailChange): Promise<void> =>
@@ -108,7 +108,7 @@ export function createSession(services: Services) {
         const hasUnsentData = await workspace.hasUnsentData();
         // Signing out works offline too: the token is then only forgotten.
         await api.deleteSession({ client: workspace.client, timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
-        await end(workspace, !hasUnsentData);
+        await endSession(workspace, !hasUnsentData);
       }),
 
     deleteAccount: (workspace: Workspace): Promise<void> =>
@@ -116,7 +116,7 @@ export function createSession(services: Services) {
         // Another request of the workspace can get its 401 first, which would abort this one.
         const headers = { Authorization: `Bearer ${workspace.token}` };
         await api.deleteAccount({ client: publicClient, headers });
-        await end(workspace, true);
+        await endSession(workspace, true);
       }),
   };
 }
