@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:http';
 
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
 import type { StoredSession } from '@/services/types';
 
@@ -27,16 +27,27 @@ export function createEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
+/** An `AxiosError` is circular, so a Jest worker that reports one crashes and hides which test failed. */
+function throwSerializableError({ config, message, response }: AxiosError): never {
+  const error = new Error(`${config?.method} ${config?.url}: ${message} ${JSON.stringify(response?.data) ?? ''}`);
+  throw Object.assign(error, { response: response && { status: response.status, data: response.data } });
+}
+
+function createClient(baseURL: string, headers?: Record<string, string>): AxiosInstance {
+  // A reused connection would race the server's idle timeout.
+  const client = axios.create({ baseURL, headers, proxy: false, httpAgent: new Agent({ keepAlive: false }) });
+  client.interceptors.response.use(undefined, throwSerializableError);
+  return client;
+}
+
 export type StandInApi = ReturnType<typeof createStandInApi>;
 
 /** Calls the stand-in server at `url` from outside the app. */
 export function createStandInApi(url: string) {
-  // A reused connection would race the server's idle timeout.
-  const options = { baseURL: url, proxy: false, httpAgent: new Agent({ keepAlive: false }) } as const;
-  const client = axios.create(options);
+  const client = createClient(url);
 
   function createAccountClient({ token }: StoredSession): AxiosInstance {
-    return axios.create({ ...options, headers: { Authorization: `Bearer ${token}` } });
+    return createClient(url, { Authorization: `Bearer ${token}` });
   }
 
   async function listMail(email: string): Promise<Mail[]> {
