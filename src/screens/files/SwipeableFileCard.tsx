@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { createStyles } from '@/hooks/createStyles';
 import { useFileDeletion } from '@/hooks/useFileDeletion';
 import type { FileListEntry, InspectionFile } from '@/inspection/types';
-import { radii, spacing } from '@/theme';
+import { maxFontScale, radii, spacing } from '@/theme';
 
 import { FileCard } from './FileCard';
 
@@ -56,7 +56,13 @@ export const SwipeableFileCard = memo(function SwipeableFileCard({
         {isSwiped && (
           <Touchable aria-label={t('common.delete')} onPress={deleteFile} style={styles.deleteButton}>
             <Icon name="trash-outline" color="background" />
-            <AppText variant="footnoteStrong" color="background" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="footnoteStrong"
+              color="background"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScale.title}
+            >
               {t('common.delete')}
             </AppText>
           </Touchable>
