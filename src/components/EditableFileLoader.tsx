@@ -1,17 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
+import { returnToFile } from '@/services/navigation';
 
 import { EmptyState } from './EmptyState';
 import { FileLoader } from './FileLoader';
 import { Screen } from './Screen';
-
-export function returnToFile(fileId: string): void {
-  router.dismissTo(`/files/${fileId}`);
-}
 
 function LockedFileScreen({ file }: { file: InspectionFile }) {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { z } from 'zod';
 
 import { useFileEdit } from '@/hooks/useFileEdit';
 import { useFormSheet } from '@/hooks/useFormSheet';
-import { findUnusedName } from '@/inspection/checklist';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
+import { findUnusedName } from '@/inspection/names';
 import { createOptionalTextSchema } from '@/inspection/text';
 import type { InspectionFile } from '@/inspection/types';
 

@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, isNotNull, isNull, notExists, sql as sqlText } from 'drizzle-orm';
 
-import { selectCoverPhotos } from '@/inspection/checklist';
+import { selectCoverPhotos } from '@/inspection/coverPhotos';
 import { FAILED_UPLOAD_STATES, getFileProgress, getFileStatus, getItemState } from '@/inspection/status';
 import type { FileListEntry, InspectionFile, Photo } from '@/inspection/types';
 

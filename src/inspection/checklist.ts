@@ -72,37 +72,10 @@ export function buildItems(newItems: NewItem[], existingItems: ItemFields[], cre
   return items.slice(existingItems.length);
 }
 
-const COVER_PHOTO_COUNT = 4;
-
-/** Picks each item's first photo. Meters come last, because they look the same in every home. */
-export function selectCoverPhotos<T extends Pick<Photo, 'itemId'>>(
-  photos: T[],
-  items: Pick<Item, 'id' | 'templateKey'>[],
-): T[] {
-  const meterIds = new Set(items.filter((item) => item.templateKey?.startsWith('meter.')).map((item) => item.id));
-  const firstPhotos = photos.filter((photo, index) => photo.itemId !== photos[index - 1]?.itemId);
-  return [
-    ...firstPhotos.filter((photo) => !meterIds.has(photo.itemId)),
-    ...firstPhotos.filter((photo) => meterIds.has(photo.itemId)),
-  ].slice(0, COVER_PHOTO_COUNT);
-}
-
 export function getItemPhotos({ photos }: Pick<InspectionFile, 'photos'>, itemId: string): Photo[] {
   return photos.filter((photo) => photo.itemId === itemId);
 }
 
 export function findBaselineItem({ baseline }: Pick<InspectionFile, 'baseline'>, item: Item): BaselineItem | undefined {
   return baseline?.items.find(({ id }) => id === item.baselineItemId);
-}
-
-export function isNameTaken(name: string, takenNames: string[]): boolean {
-  const foldName = (text: string) => text.normalize().toLowerCase();
-  return takenNames.some((takenName) => foldName(takenName) === foldName(name));
-}
-
-/** Returns the first of `formatName(1)`, `formatName(2)` and so on that is not taken. */
-export function findUnusedName(formatName: (number: number) => string, takenNames: string[]): string {
-  let number = 1;
-  while (isNameTaken(formatName(number), takenNames)) number++;
-  return formatName(number);
 }

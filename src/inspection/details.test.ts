@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { detailsSchema, suggestRole } from './details';
+import { detailsSchema, newFileSchema, suggestRole } from './details';
 
 it('keeps exactly the parties that have a name, whatever is typed', () => {
   const names = fc.array(fc.oneof(fc.constantFrom('', ' ', '\n'), fc.string({ unit: 'grapheme-composite' })));
@@ -19,4 +19,14 @@ it('keeps exactly the parties that have a name, whatever is typed', () => {
 
 it('suggests the first role that no party has', () => {
   expect(suggestRole('vehicle', [{ role: 'renter' }])).toBe('lender');
+});
+
+it.each([
+  [80, 200, true],
+  [81, 200, false],
+  [80, 201, false],
+])('gives a new file with titleLength=%d and noteLength=%d success=%s', (titleLength, noteLength, expected) => {
+  const fields = { title: 'a'.repeat(titleLength), note: 'a'.repeat(noteLength) };
+
+  expect(newFileSchema.safeParse(fields).success).toBe(expected);
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LANGUAGES } from '@/lang';
 
 import { MAX_PARTY_COUNT, MAX_TEXT_LENGTHS } from './limits';
-import { createOptionalTextSchema } from './text';
+import { createOptionalTextSchema, createRequiredTextSchema } from './text';
 import type { FileType, PartyRole } from './types';
 
 /** The two sides of the handover come first. */
@@ -14,10 +14,16 @@ export const ROLES_BY_TYPE = {
 
 export const roleSchema = z.enum([...ROLES_BY_TYPE.home, ...ROLES_BY_TYPE.vehicle], 'record.roleRequired');
 
+export const titleSchema = z.object({ title: createRequiredTextSchema(MAX_TEXT_LENGTHS.title) });
+
+const noteSchema = createOptionalTextSchema(MAX_TEXT_LENGTHS.fileNote);
+
+export const newFileSchema = titleSchema.extend({ note: noteSchema });
+
 /** A party without a name is left out. */
 export const detailsSchema = z.object({
   assetDescription: createOptionalTextSchema(MAX_TEXT_LENGTHS.assetDescription),
-  note: createOptionalTextSchema(MAX_TEXT_LENGTHS.fileNote),
+  note: noteSchema,
   parties: z
     .array(z.object({ name: createOptionalTextSchema(MAX_TEXT_LENGTHS.personName), role: roleSchema }))
     .max(MAX_PARTY_COUNT)

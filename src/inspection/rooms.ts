@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { i18n } from '@/lang';
 
-import { findUnusedName, isNameTaken } from './checklist';
 import { MAX_TEXT_LENGTHS } from './limits';
+import { findUnusedName, isNameTaken } from './names';
 import type { RoomKind } from './templates';
 import { createRequiredTextSchema } from './text';
 

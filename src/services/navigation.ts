@@ -5,3 +5,7 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+export function returnToFile(fileId: string): void {
+  router.dismissTo(`/files/${fileId}`);
+}

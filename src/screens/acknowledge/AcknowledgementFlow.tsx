@@ -81,14 +81,14 @@ export function AcknowledgementFlow({ file, signer, onExit }: AcknowledgementFlo
     if (isConfirmed) onExit();
   }
 
-  async function goBack() {
+  async function showPreviousStep() {
     if (step.name === 'review') await confirmExit();
     if (step.name === 'statement') setStep({ name: 'review' });
     if (step.name === 'signature') setStep({ name: 'statement' });
   }
 
   // Android's back button moves between the steps, and never closes the route.
-  usePreventRemove(true, () => void goBack());
+  usePreventRemove(true, () => void showPreviousStep());
 
   async function saveAcknowledgement(statement: Statement, signatureSvgPath: string | null) {
     if (!(await runEdit((edits) => edits.addAcknowledgement(shownFile, { ...statement, signatureSvgPath })))) return;
@@ -111,10 +111,10 @@ export function AcknowledgementFlow({ file, signer, onExit }: AcknowledgementFlo
   if (serializeContent(file) !== serializeContent(shownFile)) return <ChangedFileStep onReview={restartReview} />;
   if (step.name === 'signature') {
     const saveSignature = (path: string | null) => saveAcknowledgement(step.statement, path);
-    return <SignatureStep file={file} statement={step.statement} onBack={goBack} onSave={saveSignature} />;
+    return <SignatureStep file={file} statement={step.statement} onBack={showPreviousStep} onSave={saveSignature} />;
   }
   if (step.name === 'statement') {
-    return <StatementStep file={file} form={form} onBack={goBack} onSubmit={submitStatement} />;
+    return <StatementStep file={file} form={form} onBack={showPreviousStep} onSubmit={submitStatement} />;
   }
-  return <ReviewStep file={file} onClose={goBack} onContinue={() => setStep({ name: 'statement' })} />;
+  return <ReviewStep file={file} onClose={showPreviousStep} onContinue={() => setStep({ name: 'statement' })} />;
 }

@@ -1,7 +1,7 @@
 import { groupByZone, groupPhotosByItemId } from '@/inspection/checklist';
 import type { InspectionFile, Item, Photo } from '@/inspection/types';
 
-export const PHOTOS_PER_ROW = 3;
+const PHOTOS_PER_ROW = 3;
 
 export type ReviewRow =
   | { type: 'zone'; key: string; name: string }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { formatReading } from '@/inspection/readings';
 import type { BaselineItem, FileContext } from '@/inspection/types';
+import { joinDetails } from '@/lang/format';
 
 /** What the earlier file recorded for this item. */
 export function BaselineSummary({ context, item }: { context: FileContext; item: BaselineItem }) {
@@ -19,7 +20,7 @@ export function BaselineSummary({ context, item }: { context: FileContext; item:
       tone="info"
       icon="time-outline"
       title={t(`capture.detailsSheet.earlier.${context}`)}
-      message={facts.join(' · ')}
+      message={joinDetails(facts)}
     />
   );
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { returnToFile } from '@/components/EditableFileLoader';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import type { PressHandler } from '@/components/Touchable';
 import { createStyles } from '@/hooks/createStyles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { returnToFile } from '@/services/navigation';
 
 interface CameraUnavailableProps {
   fileId: string;

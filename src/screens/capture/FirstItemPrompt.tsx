@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { returnToFile } from '@/components/EditableFileLoader';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import type { InspectionFile } from '@/inspection/types';
+import { returnToFile } from '@/services/navigation';
 
 /** Stands in for the camera in a file without items, such as a later finding. */
 export function FirstItemPrompt({ file, onAddItem }: { file: InspectionFile; onAddItem(): void }) {

@@ -2,12 +2,12 @@ import { router, type Href } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { returnToFile } from '@/components/EditableFileLoader';
 import { useFileEdit } from '@/hooks/useFileEdit';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { getItemPhotos } from '@/inspection/checklist';
 import type { InspectionFile, Item, ItemEdit, Photo } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';
+import { returnToFile } from '@/services/navigation';
 import { toast } from '@/services/toast';
 import type { CameraHandle } from '@/services/types';
 

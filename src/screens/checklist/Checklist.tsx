@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ChecklistProgress } from '@/components/ChecklistProgress';
-import { returnToFile } from '@/components/EditableFileLoader';
 import { EmptyState } from '@/components/EmptyState';
 import { ExtraDamageSheet } from '@/components/ExtraDamageSheet';
 import { LargeTitle } from '@/components/LargeTitle';
@@ -15,6 +14,7 @@ import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { findNextTodoItem } from '@/inspection/checklist';
 import type { InspectionFile } from '@/inspection/types';
+import { returnToFile } from '@/services/navigation';
 import { spacing } from '@/theme';
 
 import { ChecklistActions } from './ChecklistActions';

@@ -8,6 +8,7 @@ import { PhotoThumbnail } from '@/components/PhotoThumbnail';
 import { StateIcon } from '@/components/StateIcon';
 import { createStyles } from '@/hooks/createStyles';
 import { formatReading } from '@/inspection/readings';
+import { joinDetails } from '@/lang/format';
 import { radii, spacing } from '@/theme';
 
 import type { ItemRowData } from './entries';
@@ -38,7 +39,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
       {!isFirstInZone && <View style={styles.separator} />}
       <ListRow
         title={item.label}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(facts)}
         leading={
           <PhotoThumbnail
             photo={firstPhoto}

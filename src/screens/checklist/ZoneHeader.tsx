@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SectionHeader } from '@/components/SectionHeader';
 import type { Zone } from '@/inspection/checklist';
+import { joinDetails } from '@/lang/format';
 import { spacing } from '@/theme';
 
 export function ZoneHeader({ zone }: { zone: Zone }) {
@@ -11,7 +12,7 @@ export function ZoneHeader({ zone }: { zone: Zone }) {
     const count = zone.items.filter((item) => item.state === state).length;
     return count > 0 ? [t(`checklist.counts.${state}`, { count })] : [];
   });
-  return <SectionHeader title={zone.name} detail={counts.join(' · ')} style={styles.header} />;
+  return <SectionHeader title={zone.name} detail={joinDetails(counts)} style={styles.header} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ import { joinDetails } from '@/lang/format';
 import type { HeaderProps, MenuProps } from '@/services/types';
 import { sizes, spacing } from '@/theme';
 
-import { RecordSection } from '../fileRecord/RecordSection';
+import { DraftRecord } from '../fileRecord/DraftRecord';
 import { FileHeading } from './FileHeading';
 import { ChangeRefusalNotice, NotSealedNotice, RecoveryNotice, UploadFailureNotices } from './FileNotices';
 import { PhotoGrid } from './PhotoGrid';
@@ -87,7 +87,7 @@ export function DraftDetail({ file, menu, onDelete }: DraftDetailProps) {
           />
         </ListGroup>
       )}
-      <RecordSection file={file} />
+      <DraftRecord file={file} />
       {photoCount === 0 && (
         <EmptyState icon="images-outline" title={t('files.noPhotos')} message={t('fileDetail.empty.message')} />
       )}

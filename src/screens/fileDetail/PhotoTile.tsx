@@ -7,7 +7,6 @@ import { AppText } from '@/components/AppText';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
 import { Touchable } from '@/components/Touchable';
 import { useUploadStatus } from '@/hooks/useUploadStatus';
-import { hasUploadFailed } from '@/inspection/status';
 import type { Photo } from '@/inspection/types';
 import { radii, spacing } from '@/theme';
 
@@ -23,7 +22,6 @@ interface PhotoTileProps {
 export const PhotoTile = memo(function PhotoTile({ photo, label, isSealed }: PhotoTileProps) {
   const { t } = useTranslation();
   const status = useUploadStatus(photo);
-  const hasFailed = hasUploadFailed(photo);
   return (
     <Touchable
       aria-label={t('fileDetail.tileLabel', { label, state: status.label })}
@@ -35,8 +33,8 @@ export const PhotoTile = memo(function PhotoTile({ photo, label, isSealed }: Pho
         {!isSealed && <UploadOverlay status={status} />}
       </View>
       <AppText
-        variant={hasFailed ? 'footnoteStrong' : 'footnote'}
-        color={hasFailed ? 'error' : undefined}
+        variant={status.hasFailed ? 'footnoteStrong' : 'footnote'}
+        color={status.hasFailed ? 'error' : undefined}
         numberOfLines={2}
       >
         {label}

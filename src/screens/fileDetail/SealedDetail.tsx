@@ -9,12 +9,12 @@ import { Screen } from '@/components/Screen';
 import { SealDetails } from '@/components/SealDetails';
 import { createStyles } from '@/hooks/createStyles';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { selectCoverPhotos } from '@/inspection/checklist';
+import { selectCoverPhotos } from '@/inspection/coverPhotos';
 import type { InspectionFile, Seal } from '@/inspection/types';
 import type { HeaderProps, MenuProps } from '@/services/types';
 import { radii, sizes, spacing } from '@/theme';
 
-import { RecordSection } from '../fileRecord/RecordSection';
+import { SealedRecord } from '../fileRecord/SealedRecord';
 import { FileHeading } from './FileHeading';
 import { ChangeRefusalNotice } from './FileNotices';
 import { Mosaic } from './Mosaic';
@@ -57,7 +57,7 @@ export function SealedDetail({ file, seal, menu }: SealedDetailProps) {
         <ChangeRefusalNotice file={file} />
         <SealDetails seal={seal} isMismatched={file.isSealMismatched} timestampLabel={t('fileDetail.sealedSince')} />
         <PasskeyOffer fileId={file.id} />
-        <RecordSection file={file} />
+        <SealedRecord file={file} />
       </View>
     </View>
   );

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
@@ -9,11 +8,9 @@ import { FormTextField } from '@/components/FormTextField';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useFileEdit } from '@/hooks/useFileEdit';
+import { titleSchema } from '@/inspection/details';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
-import { createRequiredTextSchema } from '@/inspection/text';
 import type { InspectionFile } from '@/inspection/types';
-
-const titleSchema = z.object({ title: createRequiredTextSchema(MAX_TEXT_LENGTHS.title) });
 
 interface TitleSheetProps {
   file: InspectionFile;

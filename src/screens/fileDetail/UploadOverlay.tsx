@@ -13,11 +13,10 @@ import { maxFontScale, motion, radii, spacing } from '@/theme';
 const INDICATOR_SIZE = 36;
 
 /** Fills a tile. The check is always mounted, so that it fades in when the upload is verified. */
-export function UploadOverlay({ status: { state, percentage, label } }: { status: UploadStatus }) {
+export function UploadOverlay({ status: { state, percentage, label, hasFailed } }: { status: UploadStatus }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isVerified = state === 'verified';
-  const hasFailed = state === 'mismatch' || state === 'refused';
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

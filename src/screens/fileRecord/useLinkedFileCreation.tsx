@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import { useLocationChoice } from '@/components/LocationQuestion';
+import { useLocationChoice } from '@/components/useLocationChoice';
 import { useEdit } from '@/hooks/useFileEdit';
 import { buildFollowUpFile, buildLaterFindingFile } from '@/inspection/followUp';
 import type { InspectionFile } from '@/inspection/types';

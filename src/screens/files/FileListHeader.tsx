@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { EMPTY_FILTER, isFilterActive, type FileFilter } from '@/inspection/fileSearch';
+import { joinDetails } from '@/lang/format';
 import { spacing } from '@/theme';
 
 import { FilterSheet } from './FilterSheet';
@@ -49,7 +50,7 @@ export function FileListHeader({ query, filter, resultCount, onQueryChange, onFi
       {isFiltered && (
         <View style={[styles.row, styles.activeFilter]}>
           <AppText variant="callout" color="textSecondary" style={styles.fill}>
-            {filterLabels.filter(Boolean).join(' · ')}
+            {joinDetails(filterLabels)}
           </AppText>
           <Button variant="text" label={t('files.filter.clear')} onPress={() => onFilterChange(EMPTY_FILTER)} />
         </View>

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { LoadingState } from '@/components/LoadingState';
 import { PhotoStack } from '@/components/PhotoStack';
 import { SealMark } from '@/components/SealMark';
-import { DATABASE_QUERY_KEY } from '@/contexts/queryClient';
+import { refreshDatabaseQueries } from '@/contexts/queryClient';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useHasPulledFiles } from '@/hooks/useFiles';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
@@ -58,7 +58,7 @@ function FirstPullState({ onCreate }: NoFilesStateProps) {
     async queryFn() {
       await engine.syncNow();
       // A successful pull must reach the screen first, or the failure state would flash.
-      await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+      await refreshDatabaseQueries(queryClient);
       return null;
     },
   });

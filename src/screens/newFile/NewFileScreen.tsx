@@ -3,30 +3,24 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
-import { useLocationChoice } from '@/components/LocationQuestion';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useLocationChoice } from '@/components/useLocationChoice';
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useEdit } from '@/hooks/useFileEdit';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
+import { newFileSchema } from '@/inspection/details';
 import { MAX_TEXT_LENGTHS } from '@/inspection/limits';
 import { buildChecklist, CONTEXTS_BY_TYPE, DEFAULT_ROOM_COUNTS } from '@/inspection/templates';
-import { createOptionalTextSchema, createRequiredTextSchema } from '@/inspection/text';
 import type { FileContext, FileType } from '@/inspection/types';
 import { getAppLanguage } from '@/lang';
 
 import { ChecklistOptions } from './ChecklistOptions';
 import { TypeCards } from './TypeCards';
-
-const newFileSchema = z.object({
-  title: createRequiredTextSchema(MAX_TEXT_LENGTHS.title),
-  note: createOptionalTextSchema(MAX_TEXT_LENGTHS.fileNote),
-});
 
 export function NewFileScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import type { InspectionFile } from '@/inspection/types';
+import { returnToFile } from '@/services/navigation';
 
 import { PhotoViewer } from './PhotoViewer';
 
@@ -27,7 +27,7 @@ export function PhotoViewerScreen({ file, initialPhotoId }: { file: InspectionFi
           icon="image-outline"
           title={t('fileDetail.photo.gone.title')}
           message={t('fileDetail.photo.gone.message')}
-          action={{ label: t('common.showFile'), onPress: () => router.dismissTo(`/files/${file.id}`) }}
+          action={{ label: t('common.showFile'), onPress: () => returnToFile(file.id) }}
         />
       </Screen>
     );

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +9,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { getErrorText, getFailureReason } from '@/inspection/AppError';
 import type { InspectionFile } from '@/inspection/types';
+import { returnToFile } from '@/services/navigation';
 
 import { ReportViewer } from './ReportViewer';
 
@@ -39,7 +39,7 @@ export function ReportScreen({ file }: { file: InspectionFile }) {
           icon="document-text-outline"
           title={t('report.notSealed.title')}
           message={t('report.notSealed.message')}
-          action={{ label: t('common.showFile'), onPress: () => router.dismissTo(`/files/${file.id}`) }}
+          action={{ label: t('common.showFile'), onPress: () => returnToFile(file.id) }}
         />
       );
     }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { Zone } from '@/inspection/checklist';
+import { joinDetails } from '@/lang/format';
 import { spacing } from '@/theme';
 
 interface ZoneCardProps {
@@ -20,7 +21,7 @@ export function ZoneCard({ zone, onAddItems, menu }: ZoneCardProps) {
     <ListGroup>
       <ListRow
         title={zone.name}
-        subtitle={zone.items.map((item) => item.label).join(' · ')}
+        subtitle={joinDetails(zone.items.map((item) => item.label))}
         style={[styles.summary, !!menu && styles.summaryWithMenu]}
         trailing={menu}
       />

@@ -9,6 +9,7 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { StateIcon } from '@/components/StateIcon';
 import { getFileProgress, hasUploadFailed, isEditable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
+import { returnToFile } from '@/services/navigation';
 import { sizes } from '@/theme';
 
 interface CheckRowProps extends Pick<ListRowProps, 'title' | 'value' | 'onPress'> {
@@ -60,7 +61,7 @@ export function SealChecks({ file, creditCount, outdatedCount }: SealChecksProps
         <CheckRow
           state="pending"
           title={t('seal.checks.queuedPhotos', { count: queuedPhotoCount })}
-          onPress={() => router.dismissTo(filePath)}
+          onPress={() => returnToFile(file.id)}
         />
       )}
       {photoCount > 0 && verifiedPhotoCount === photoCount && (

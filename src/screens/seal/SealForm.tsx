@@ -15,7 +15,7 @@ import { useCredits } from '@/hooks/useAccount';
 import { useOutdatedAcknowledgements } from '@/hooks/useOutdatedAcknowledgements';
 import { usePurchase } from '@/hooks/usePurchase';
 import { getFailureReason } from '@/inspection/AppError';
-import { selectCoverPhotos } from '@/inspection/checklist';
+import { selectCoverPhotos } from '@/inspection/coverPhotos';
 import { getCreditsForType, isSealable } from '@/inspection/status';
 import type { InspectionFile } from '@/inspection/types';
 import { playHaptic } from '@/services/haptics';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,9 +12,10 @@ import { SealDetails } from '@/components/SealDetails';
 import { useExportSheet } from '@/components/useExportSheet';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePasskeyOfferScheduling } from '@/hooks/usePasskeyOffer';
-import { selectCoverPhotos } from '@/inspection/checklist';
+import { selectCoverPhotos } from '@/inspection/coverPhotos';
 import type { InspectionFile, Seal } from '@/inspection/types';
 import { joinDetails } from '@/lang/format';
+import { returnToFile } from '@/services/navigation';
 import { spacing } from '@/theme';
 
 // Ratios of the window's height, so that the timestamp stays in view on a short screen.
@@ -34,7 +34,7 @@ export function SealSuccess({ file, seal }: { file: InspectionFile; seal: Seal }
   const footer = (
     <>
       <Button icon="share-outline" label={t('seal.sendReport')} onPress={() => openExportSheet(file)} />
-      <Button variant="secondary" label={t('common.done')} onPress={() => router.dismissTo(`/files/${file.id}`)} />
+      <Button variant="secondary" label={t('common.done')} onPress={() => returnToFile(file.id)} />
     </>
   );
 
