@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { NewItem } from '@/inspection/checklist';
@@ -30,6 +31,21 @@ interface ScreenshotFixtures {
   /** Makes files and credits in `account`, as another phone would. Their items are in the project's language. */
   demoApi: ReturnType<typeof createDemoApi>;
   network: Network;
+}
+
+async function emulateColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  // The page learns of the change only with its next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+/** The preview can miss a change of scheme while a new screen is still rendering, so this repeats it until it shows. */
+async function switchToDark(page: Page): Promise<void> {
+  await expect(async () => {
+    await emulateColorScheme(page, 'light');
+    await emulateColorScheme(page, 'dark');
+    await expect(page.locator('main').last()).toHaveCSS('background-color', 'rgb(0, 0, 0)', { timeout: 1_000 });
+  }).toPass({ timeout: 30_000 });
 }
 
 export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
@@ -65,9 +81,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
       const progressBar = page.getByRole('progressbar', { name: expectedText, exact: true });
       await expect(getText(page, expectedText).or(getButton(page, expectedText)).or(progressBar).first()).toBeVisible();
       for (const colorScheme of colorSchemes) {
-        await page.emulateMedia({ colorScheme });
-        // The page learns of the change only with its next frame.
-        await page.evaluate(() => new Promise(requestAnimationFrame));
+        await (colorScheme === 'dark' ? switchToDark(page) : emulateColorScheme(page, colorScheme));
         await page.waitForTimeout(SETTLE_DELAY_MS);
         const directory = path.join(ROOT_DIRECTORY, 'screenshots', `${project.name}-${colorScheme}`);
         await page.screenshot({ path: path.join(directory, `${name}.png`) });
