@@ -19,7 +19,7 @@ MAX_PROGRESSIVE_SAMPLE_COUNT = 200_000_000
 PROGRESSIVE_DECODING_LOCK = Lock()
 
 # libjpeg decodes at 1/2, 1/4 or 1/8 scale. Half of a 12-megapixel photo is just under LARGE_SIDE, and accepting that
-# size is three times as fast as decoding all of it.
+# size is twice as fast as decoding all of it.
 MIN_SIZE_RATIO = 0.97
 
 SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB"))
