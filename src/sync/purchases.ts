@@ -2,7 +2,7 @@ import { isRefusal } from '@/api/client';
 import * as api from '@/api/generated/sdk.gen';
 import type { PurchaseStatus } from '@/api/generated/types.gen';
 import { readAccountValue, writeAccountValue } from '@/db/accountValues';
-import { AppError } from '@/inspection/AppError';
+import { AppError, getFailureReason } from '@/inspection/AppError';
 import type { Product } from '@/inspection/types';
 import type { StoreProduct, StoreReceipt } from '@/services/types';
 
@@ -21,9 +21,19 @@ function throwStoreUnavailable(cause: unknown): never {
 export function createPurchases(context: AccountContext) {
   const { client, database, userId, signal } = context;
   const { billing } = context.services;
-  // A retry that fails schedules the next one.
-  const retries = createRetrySchedule(() => void restore().catch(() => undefined));
+  const retries = createRetrySchedule(retryReceipts);
   signal.addEventListener('abort', retries.reset);
+
+  function scheduleRetry(): void {
+    if (!signal.aborted) retries.recordFailure(RETRY_KEY);
+  }
+
+  function retryReceipts(): void {
+    restore().catch((error: unknown) => {
+      // `submitReceipt` schedules the retry of a receipt that it got.
+      if (getFailureReason(error) === 'store_unavailable') scheduleRetry();
+    });
+  }
 
   function clearPendingPurchase(product: Product): Promise<void> {
     return database.write(async (sql) => {
@@ -47,7 +57,7 @@ export function createPurchases(context: AccountContext) {
     try {
       return await redeemReceipt(receipt);
     } catch (error) {
-      if (!isRefusal(error) && !signal.aborted) retries.recordFailure(RETRY_KEY);
+      if (!isRefusal(error)) scheduleRetry();
       throw error;
     }
   }

@@ -71,23 +71,38 @@ describe('a purchase', () => {
     expect(buy).not.toHaveBeenCalled();
   });
 
-  it('is submitted again 5 seconds after its receipt was lost', async () => {
+  /** Leaves the timers fake. `finishing` resolves when the app finishes the receipt in the store. */
+  async function buyWithLostReceipt() {
     const running = await startPhone();
     const { billing } = running.workspace.services;
     const receipt = await createStoreReceipt(running.account.user.id, 'home');
     jest.spyOn(billing, 'buy').mockResolvedValue({ status: 'purchased', receipt });
-    jest.spyOn(billing, 'restore').mockResolvedValue([receipt]);
+    const restore = jest.spyOn(billing, 'restore').mockResolvedValue([receipt]);
     const finishing = new Promise((resolve) =>
       jest.spyOn(billing, 'finish').mockImplementation(async () => resolve(0)),
     );
     running.phone.network.failOnce(({ path }) => path === '/purchases', { type: 'lostRequest' });
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     await running.workspace.purchases.buy('home');
+    return { running, restore, finishing };
+  }
+
+  it('is submitted again 5 seconds after its receipt was lost', async () => {
+    const { running, finishing } = await buyWithLostReceipt();
 
     jest.advanceTimersByTime(5_000);
     await finishing;
 
     expect(await readValue(running, 'credits')).toHaveLength(1);
+  });
+
+  it('is retried again after the store was unavailable for a retry', async () => {
+    const { restore } = await buyWithLostReceipt();
+    restore.mockRejectedValue(new Error('The store is unavailable.'));
+
+    await jest.advanceTimersByTimeAsync(5_000 + 30_000);
+
+    expect(restore).toHaveBeenCalledTimes(2);
   });
 
   it('whose receipt the server refuses is reported, and is not pending', async () => {
