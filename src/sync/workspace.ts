@@ -53,19 +53,25 @@ export async function openWorkspace(services: Services, { token, user }: StoredS
   const capture = createCapture(context, engine);
   const sealing = createSealing(context, engine, capture, downloads);
 
-  await database.write(async (sql) => {
-    if (!(await readAccountValue(sql, 'user'))) await writeAccountValue(sql, 'user', user);
-  });
-  await sealing.resetInterruptedSeals();
-  await capture.recoverOriginals();
-  engine.requestSync();
-
   async function close(): Promise<void> {
     controller.abort();
     await capture.waitUntilIdle();
     await engine.waitUntilIdle();
     await database.close();
   }
+
+  try {
+    await database.write(async (sql) => {
+      if (!(await readAccountValue(sql, 'user'))) await writeAccountValue(sql, 'user', user);
+    });
+    await sealing.resetInterruptedSeals();
+    await capture.recoverOriginals();
+  } catch (error) {
+    // expo-sqlite counts a database's open connections, and refuses to delete it while one is left.
+    await close();
+    throw error;
+  }
+  engine.requestSync();
 
   return {
     ...context,

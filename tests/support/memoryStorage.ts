@@ -62,18 +62,20 @@ const sqlJs = initSqlJs();
 export class MemoryDatabases implements Databases {
   readonly databases = new Map<string, Database>();
   isDiskFull = false;
+  openConnectionCount = 0;
 
   async open(name: string) {
     const database = this.databases.get(name) ?? new (await sqlJs).Database();
     // This undoes a transaction that a crash left open. The savepoint keeps the rollback valid if there is none.
     database.exec('SAVEPOINT reopen; ROLLBACK');
     this.databases.set(name, database);
+    this.openConnectionCount++;
     return {
       execute: async (sql: string, parameters: SqlValue[]) => {
         if (this.isDiskFull && /^commit/i.test(sql)) throw new Error('database or disk is full');
         return (database.exec(sql, parameters)[0]?.values ?? []) as SqlValue[][];
       },
-      close: async () => undefined,
+      close: async () => void this.openConnectionCount--,
     };
   }
 

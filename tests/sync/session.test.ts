@@ -130,6 +130,16 @@ it('opens the account when its exports have filled the disk', async () => {
   expect(session.state.getState().status).toBe('signedIn');
 });
 
+it('closes the database of an account that fails to open', async () => {
+  const { phone, workspace } = await startPhone();
+  await workspace.close();
+  phone.databases.isDiskFull = true;
+
+  await launchSession(phone);
+
+  expect(phone.databases.openConnectionCount).toBe(0);
+});
+
 it.each(['signOut', 'deleteAccount'] as const)('%s erases a synced account from the phone', async (method) => {
   const running = await startPhone();
   await createReadyFile(running);
