@@ -1,6 +1,5 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { useAreUploadsBlocked } from '@/hooks/useAreUploadsBlocked';
-import { useIsOffline, usePendingCount } from '@/hooks/useSyncStatus';
+import { useAreUploadsBlocked, useIsOffline, usePendingCount } from '@/hooks/useSyncStatus';
 
 import { SyncIndicator } from './SyncIndicator';
 

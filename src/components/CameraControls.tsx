@@ -14,7 +14,7 @@ import { PillButton } from './PillButton';
 const ZOOM_LEVELS = Platform.select({ ios: [0, 0.15, 0.3], default: [0, 0.25, 0.5] });
 
 /** `zoom` is the camera's prop, and `zoomFactor` the magnification that the user sees. */
-export function useZoom() {
+export function useCameraZoom() {
   const [zoomIndex, setZoomIndex] = useState(0);
   return {
     zoom: ZOOM_LEVELS[zoomIndex] ?? 0,

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValu
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { useZoom } from '@/hooks/useZoom';
+import { useZoomGesture } from '@/hooks/useZoomGesture';
 import type { Photo } from '@/inspection/types';
 import { motion, radii, spacing } from '@/theme';
 
@@ -28,7 +28,7 @@ interface PhotoPagerProps {
 export function PhotoPager({ photos, index, width, height, onIndexChange }: PhotoPagerProps) {
   const { colors } = useTheme();
   const position = useSharedValue(index);
-  const zoom = useZoom({ width, height, resetKey: photos[index]?.id });
+  const zoom = useZoomGesture({ width, height, resetKey: photos[index]?.id });
   const { scale, panBy } = zoom;
   const stride = width + spacing.sm;
   const lastIndex = photos.length - 1;

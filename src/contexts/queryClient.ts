@@ -13,7 +13,7 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Resolves when every mounted screen shows the committed rows. */
+/** Resolves when every enabled query has the committed rows. A disabled one reads them once it is enabled. */
 export function refreshDatabaseQueries(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
 }

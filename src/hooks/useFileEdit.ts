@@ -8,7 +8,7 @@ import type { InspectionFile } from '@/inspection/types';
 import { toast } from '@/services/toast';
 import type { Edits } from '@/sync/edits';
 
-/** Resolves to whether the edit was saved. By then, every screen shows it. */
+/** Resolves to whether the edit was saved. By then, the focused screen shows it. */
 export type RunEdit = (edit: (edits: Edits) => Promise<unknown>) => Promise<boolean>;
 
 /** Runs an edit and shows its failure. For an edit of a file's content, use `useFileEdit`. */

@@ -3,7 +3,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccountSyncIndicator } from '@/components/AccountSyncIndicator';
-import { TorchButton, useZoom, ZoomButton } from '@/components/CameraControls';
+import { TorchButton, useCameraZoom, ZoomButton } from '@/components/CameraControls';
 import { useServices } from '@/contexts/ServicesContext';
 import { createStyles } from '@/hooks/createStyles';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
@@ -44,7 +44,7 @@ export function Viewfinder(props: ViewfinderProps) {
   const fullHeight = useWindowDimensions().width / ASPECT_RATIO;
   const [height, setHeight] = useState(fullHeight);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { zoom, zoomFactor, selectNextZoom } = useZoom();
+  const { zoom, zoomFactor, selectNextZoom } = useCameraZoom();
   const [isOverlayOn, setIsOverlayOn] = useState(false);
   const baselinePhoto = useBaselinePhoto(baseline, baselineItem);
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TextBand, TorchButton, useZoom, ZoomButton } from '@/components/CameraControls';
+import { TextBand, TorchButton, useCameraZoom, ZoomButton } from '@/components/CameraControls';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -31,7 +31,7 @@ export function ScannerCamera({ isActive, isPickingPdf, onPickPdf, onError, onCl
   const isShort = useIsShortScreen();
   const { handleScan, showRepeatedResult } = useCodeScan();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { zoom, zoomFactor, selectNextZoom } = useZoom();
+  const { zoom, zoomFactor, selectNextZoom } = useCameraZoom();
   // A camera that is still starting ignores the torch, so the switch resets when the camera is released.
   if (!isActive && isTorchOn) setIsTorchOn(false);
 

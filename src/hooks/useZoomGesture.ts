@@ -24,7 +24,7 @@ interface ZoomOptions {
 }
 
 /** Pinch and double tap, each around the touched point. */
-export function useZoom({ width, height, resetKey }: ZoomOptions) {
+export function useZoomGesture({ width, height, resetKey }: ZoomOptions) {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
