@@ -4,10 +4,12 @@ import { expect, test } from './fixtures';
 import {
   buildZip64Records,
   CENTRAL_FIELD_OFFSETS,
+  DESCRIPTOR_FIELD_OFFSETS,
   editHeaders,
   END_FIELD_OFFSETS,
   LOCAL_FIELD_OFFSETS,
   renameBehindUnicodePath,
+  replaceLastDescriptor,
   splitArchive,
 } from './zipEdits';
 
@@ -82,6 +84,27 @@ test('an entry with two names is refused', async ({ verifyPage, evidence }) => {
 test('an entry whose local size differs from the directory is refused', async ({ verifyPage, unpackedArchive }) => {
   const archive = editHeaders(unpackedArchive.packEntries(), 'README.txt', (_central, local) =>
     local.writeUInt32LE(0, LOCAL_FIELD_OFFSETS.storedSize),
+  );
+
+  await verifyPage.chooseFile('evidence.zip', archive);
+
+  await expect(verifyPage.verdict).toHaveText(UNREADABLE);
+});
+
+test('a data descriptor whose size differs from the directory is refused', async ({ verifyPage, evidence }) => {
+  const archive = replaceLastDescriptor(evidence.archive, (descriptor) => {
+    descriptor.writeUInt32LE(1000, DESCRIPTOR_FIELD_OFFSETS.size);
+    return descriptor;
+  });
+
+  await verifyPage.chooseFile('evidence.zip', archive);
+
+  await expect(verifyPage.verdict).toHaveText(UNREADABLE);
+});
+
+test('the start of a local header behind a data descriptor is refused', async ({ verifyPage, evidence }) => {
+  const archive = replaceLastDescriptor(evidence.archive, (descriptor) =>
+    Buffer.concat([descriptor, Buffer.from('PK\x03\x04')]),
   );
 
   await verifyPage.chooseFile('evidence.zip', archive);

@@ -3,10 +3,12 @@
 const END_LENGTH = 22;
 const CENTRAL_LENGTH = 46;
 const LOCAL_LENGTH = 30;
+const DESCRIPTOR_LENGTH = 16;
 
 export const END_FIELD_OFFSETS = { diskEntryCount: 8, entryCount: 10, directoryLength: 12, directoryOffset: 16 };
 export const CENTRAL_FIELD_OFFSETS = { size: 24, extraLength: 30, localOffset: 42 };
 export const LOCAL_FIELD_OFFSETS = { storedSize: 18, size: 22 };
+export const DESCRIPTOR_FIELD_OFFSETS = { size: 12 };
 
 /** The parts share no memory with `archive`. */
 export function splitArchive(archive: Buffer): { entries: Buffer; directory: Buffer; end: Buffer } {
@@ -24,6 +26,15 @@ export function editHeaders(archive: Buffer, name: string, edit: (central: Buffe
   const localOffset = central.readUInt32LE(CENTRAL_FIELD_OFFSETS.localOffset);
   edit(central, entries.subarray(localOffset, localOffset + LOCAL_LENGTH));
   return Buffer.concat([entries, directory, end]);
+}
+
+/** Replaces the data descriptor of the last entry with what `edit` returns for it. */
+export function replaceLastDescriptor(archive: Buffer, edit: (descriptor: Buffer) => Buffer): Buffer {
+  const { entries, directory, end } = splitArchive(archive);
+  const descriptor = edit(entries.subarray(-DESCRIPTOR_LENGTH));
+  const editedEntries = Buffer.concat([entries.subarray(0, -DESCRIPTOR_LENGTH), descriptor]);
+  end.writeUInt32LE(editedEntries.length, END_FIELD_OFFSETS.directoryOffset);
+  return Buffer.concat([editedEntries, directory, end]);
 }
 
 /** Writes `newName`, of the same length, into the directory, and keeps `name` in a Unicode path field. */

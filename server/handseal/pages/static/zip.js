@@ -20,6 +20,7 @@ const CENTRAL_LENGTH = 46;
 const LOCAL_SIGNATURE = 0x04034b50;
 const LOCAL_LENGTH = 30;
 const DATA_DESCRIPTOR_FLAG = 0x08;
+const DATA_DESCRIPTOR_SIGNATURE = 0x08074b50;
 const MAX_DATA_DESCRIPTOR_LENGTH = 24;
 const MAX_DIRECTORY_LENGTH = 1_000_000;
 const METHOD_STORED = 0;
@@ -165,6 +166,22 @@ async function readLocalHeader(file, offset) {
 }
 
 /**
+ * A data descriptor is an optional signature, a checksum, and both sizes in 4 or 8 bytes each.
+ * @param {DataView} descriptor
+ * @param {EntryHeader} record
+ */
+function checkDataDescriptor(descriptor, record) {
+  const offset = descriptor.getUint32(0, true) === DATA_DESCRIPTOR_SIGNATURE ? 8 : 4;
+  const fieldLength = (descriptor.byteLength - offset) / 2;
+  const [storedSize, size] = [offset, offset + fieldLength].map((fieldOffset) =>
+    fieldLength === 8 ? readUint64(descriptor, fieldOffset) : descriptor.getUint32(fieldOffset, true),
+  );
+  if (![4, 8].includes(fieldLength) || storedSize !== record.storedSize || size !== record.size) {
+    throw new MalformedZipError(`the data descriptor of ${record.name} differs from the directory`);
+  }
+}
+
+/**
  * @param {Blob} file
  * @param {EntryHeader} record
  * @param {number} nextOffset Where the next entry, or the directory, starts.
@@ -184,6 +201,7 @@ async function locateData(file, record, nextOffset) {
     gapLength >= 0 &&
     gapLength <= (hasDataDescriptor ? MAX_DATA_DESCRIPTOR_LENGTH : 0);
   if (!isConsistent) throw new MalformedZipError(`the local header of ${record.name} differs from the directory`);
+  if (hasDataDescriptor) checkDataDescriptor(await readView(file, nextOffset - gapLength, gapLength), record);
   return { ...record, data: file.slice(dataOffset, dataOffset + record.storedSize) };
 }
 
