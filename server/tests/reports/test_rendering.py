@@ -22,7 +22,7 @@ from tests.reports.factories import (
 )
 from tests.support.api import build_acknowledgement
 from tests.support.evidence import extract_page_texts, extract_text, list_embedded_jpegs, scan_cover
-from tests.support.jpegs import build_jpeg
+from tests.support.jpegs import build_jpeg, encode_image
 
 
 @pytest.fixture(scope="module")
@@ -112,6 +112,16 @@ def test_cover_names_the_page_of_a_damaged_item(manifest, pages):
     page_number = next(number for number, text in enumerate(pages, start=1) if manifest["photos"][1]["sha256"] in text)
 
     assert f"Living room · Walls Page {page_number}" in pages[0]
+
+
+def test_cover_names_the_first_page_of_a_photo_whose_caption_continues_on_the_next():
+    manifest = build_manifest([build_item(zone="W" * 80, label="W" * 120, condition="damaged")])
+
+    pages = extract_page_texts(render_manifest(manifest, lambda request: encode_image((600, 800))))
+
+    page_number = next(number for number, text in enumerate(pages, start=1) if "Photo 1 of 1" in text)
+    assert manifest["photos"][0]["sha256"] in pages[page_number]
+    assert f"W Page {page_number} " in " ".join(pages[:2])
 
 
 def test_cover_names_the_page_of_the_disclosure(pages):

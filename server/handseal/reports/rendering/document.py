@@ -85,9 +85,18 @@ def lay_out_report(render_html: Callable[..., str], resources: ReportResources) 
         return HTML(string=html, url_fetcher=resources).render(font_config, stylesheets=STYLESHEETS)
 
     report = lay_out_html(render_html(is_cover_only=False, page_numbers={}))
-    page_numbers = {anchor: number for number, page in enumerate(report.pages, start=1) for anchor in page.anchors}
+    page_numbers = get_first_page_numbers(report)
     cover = lay_out_html(render_html(is_cover_only=True, page_numbers=page_numbers, page_count=len(report.pages)))
-    return report.copy(cover.pages + report.pages[len(cover.pages) :])
+    return report.copy(cover.pages + report.pages[page_numbers["checklist"] - 1 :])
+
+
+def get_first_page_numbers(document: Document) -> dict[str, int]:
+    """Return the page on which each element with an id starts. An element that spans pages is an anchor on each."""
+    page_numbers: dict[str, int] = {}
+    for number, page in enumerate(document.pages, start=1):
+        for anchor in page.anchors:
+            page_numbers.setdefault(anchor, number)
+    return page_numbers
 
 
 def list_image_requests(
