@@ -124,10 +124,13 @@ class Upload:
             admission = self._admit_again(session)
             if isinstance(admission, Admission):
                 result = self._insert_photo(session, file, admission)
+                has_unused_object = admission.partial_upload is not None
             else:
+                # A concurrent request has stored the same photo.
                 result = admission
                 schedule_object_deletion(session, [self._spool.storage_key])
-        if result is admission or self._saved_bytes:
+                has_unused_object = True
+        if has_unused_object:
             delete_scheduled_objects(self._context, self._key_prefix)
         self._context.enqueue_job(RenditionJob(user_id=file.user_id, file_id=file.id, photo_id=self._photo_id))
         self._context.publish_event(file.user_id, FileChanged(file_id=file.id))

@@ -53,6 +53,15 @@ def test_completed_upload_leaves_no_partial_object(account, photo, offset):
     assert account.get_usage()["objectCount"] == 1
 
 
+def test_completed_upload_deletes_the_partial_object_of_a_concurrent_request(account, photo, server_port):
+    with open_upload(server_port, photo) as connection:
+        cut_upload(server_port, photo, 1_000_000)
+        connection.sendall(photo.content)
+
+        assert read_status_code(connection) == 200
+    assert account.get_usage()["objectCount"] == 1
+
+
 def test_stalled_connection_can_be_resumed_on_another(photo, server_port, set_limits):
     set_limits(upload_checkpoint_idle_seconds=0.1)
 
