@@ -57,5 +57,4 @@ class ImageLoader:
         stored_keys_by_side = {THUMBNAIL_SIDE: rendition.thumbnail_key, PREVIEW_SIDE: rendition.preview_key}
         if storage_key := stored_keys_by_side.get(request.max_side):
             return read_object(self._context, data_key, storage_key)
-        source_key = rendition.preview_key if request.max_side < PREVIEW_SIDE else original_key
-        return create_rendition(read_object(self._context, data_key, source_key), request.max_side)
+        return create_rendition(read_object(self._context, data_key, original_key), request.max_side)

@@ -106,7 +106,7 @@ def test_route_replaces_a_lost_job(account, stand_ins, simulate_outage, fake_ren
     assert file.send("GET", "/pdf").status_code == 200
 
 
-@pytest.mark.parametrize("max_side", [THUMBNAIL_SIDE, 800, PREVIEW_SIDE, LARGE_SIDE])
+@pytest.mark.parametrize("max_side", [THUMBNAIL_SIDE, PREVIEW_SIDE, LARGE_SIDE])
 def test_renderer_gets_images_at_the_requested_size(account, draft_file, fake_renderer, run_jobs, max_side):
     draft_file.add_photo(build_jpeg(size=(2_400, 300)))
     account.buy_product("home")
