@@ -8,28 +8,25 @@ VERIFY_ARCHIVE_PATH is an independent verifier that takes an archive and a trust
 """
 
 import argparse
-import os
 import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from uuid import uuid4
 
 import pypdfium2
 from fastapi.testclient import TestClient
 from PIL import Image, ImageChops, ImageOps, ImageStat
 from pypdfium2.raw import FPDF_PAGEOBJ_IMAGE
-from sqlalchemy import make_url
 
 ROOT_DIRECTORY = Path(__file__).resolve().parent.parent
 sys.path[:0] = [str(ROOT_DIRECTORY / "server"), str(ROOT_DIRECTORY / "dev/server")]
 
 from stand_in_server.app import create_stand_in_app, create_stand_in_settings  # noqa: E402
-from stand_in_server.database import drop_database, prepare_database  # noqa: E402
 from stand_in_server.stand_ins import StandIns  # noqa: E402
 from tests.support.api import File, build_item, compute_sha256, get_json, sign_in  # noqa: E402
+from tests.support.database import create_temporary_database  # noqa: E402
 from tests.support.evidence import download_rendered  # noqa: E402
 
 REFUSED_FORMATS_BY_SUFFIX = {".png": "PNG", ".heic": "HEIC"}
@@ -43,15 +40,10 @@ class CheckError(Exception):
 
 @contextmanager
 def start_server(data_directory: Path) -> Iterator[TestClient]:
-    server_url = make_url(os.environ["DATABASE_URL"])
-    database_url = server_url.set(database=f"handseal_samples_{uuid4().hex}").render_as_string(hide_password=False)
-    prepare_database(database_url)
-    try:
+    with create_temporary_database() as database_url:
         settings = create_stand_in_settings(database_url, "https://handseal.example.com", data_directory)
         with TestClient(create_stand_in_app(settings, StandIns(data_directory))) as client:
             yield client
-    finally:
-        drop_database(database_url)
 
 
 def check_refusal(file: File, path: Path) -> None:
