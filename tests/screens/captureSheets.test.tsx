@@ -98,7 +98,17 @@ describe('Details', () => {
 
     await pressButton('Enter the reading');
 
-    expect(await screen.findByLabelText('Meter reading')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Meter reading')).toHaveProp('autoFocus', true);
+  });
+
+  it('leaves the saved reading visible over the camera', async () => {
+    await renderFileRoute('capture');
+    await pressButton('Take photo');
+
+    await submitReading('Meter reading', '4821.6');
+
+    await waitForSheetToClose();
+    expect(await screen.findByText('4821.6 kWh')).toBeOnTheScreen();
   });
 
   it('stores the chosen meaning of an ambiguous reading', async () => {

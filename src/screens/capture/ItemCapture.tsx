@@ -39,7 +39,7 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
   const cameraRef = useRef<CameraHandle>(null);
   const shutter = useShutter(file, cameraRef);
   const leaveItem = useItemExit(file, item, shutter);
-  const [openSheet, setOpenSheet] = useState<'skip' | 'details' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'skip' | 'details' | 'reading' | null>(null);
 
   async function openRoute(href: Href) {
     await shutter.waitForExposure();
@@ -72,7 +72,6 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
 
   useHardwareBack(closeCapture);
 
-  const openDetails = () => setOpenSheet('details');
   const closeSheet = () => setOpenSheet(null);
   return (
     <>
@@ -92,7 +91,7 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
         band={
           item.state === 'done' ? (
             <>
-              <ReadingPrompt file={file} item={item} onPress={openDetails} />
+              <ReadingPrompt file={file} item={item} onPress={() => setOpenSheet('reading')} />
               <ConditionBand
                 key={item.id}
                 condition={item.condition}
@@ -110,17 +109,18 @@ export function ItemCapture({ file, item, nextItem, onShowItem, onAddExtra }: It
             isSkipped={item.state === 'skipped'}
             onToggleSkip={toggleSkip}
             onAddExtra={onAddExtra}
-            onOpenDetails={openDetails}
+            onOpenDetails={() => setOpenSheet('details')}
           />
         }
         onShutter={() => shutter.fireShutter(item)}
       />
       {openSheet === 'skip' && <SkipSheet file={file} item={item} onSkipped={showNextItem} onClosed={closeSheet} />}
-      {openSheet === 'details' && (
+      {(openSheet === 'details' || openSheet === 'reading') && (
         <ItemDetailsSheet
           key={item.id}
           file={file}
           item={item}
+          shouldFocusReading={openSheet === 'reading'}
           onOpenPhoto={openPhoto}
           onRemove={removeItem}
           onClosed={closeSheet}

@@ -33,13 +33,21 @@ import { ReadingField } from './ReadingField';
 interface ItemDetailsSheetProps {
   file: InspectionFile;
   item: Item;
+  shouldFocusReading: boolean;
   /** This and `onRemove` are called once the sheet has closed. */
   onOpenPhoto(photo: Photo): unknown;
   onRemove(): unknown;
   onClosed(): void;
 }
 
-export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }: ItemDetailsSheetProps) {
+export function ItemDetailsSheet({
+  file,
+  item,
+  shouldFocusReading,
+  onOpenPhoto,
+  onRemove,
+  onClosed,
+}: ItemDetailsSheetProps) {
   const { t } = useTranslation();
   const { presentation } = useServices();
   const runFileEdit = useFileEdit(file);
@@ -121,7 +129,9 @@ export function ItemDetailsSheet({ file, item, onOpenPhoto, onRemove, onClosed }
             enterKeyHint="done"
           />
         )}
-        {specification && <ReadingField control={control} specification={specification} />}
+        {specification && (
+          <ReadingField control={control} specification={specification} autoFocus={shouldFocusReading} />
+        )}
         {specification?.kind === 'meter' && (
           <FormTextField
             control={control}

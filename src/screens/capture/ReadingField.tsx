@@ -16,9 +16,10 @@ import { spacing } from '@/theme';
 interface ReadingFieldProps {
   control: Control<ItemDetailsValues, unknown, ItemDetails>;
   specification: ReadingSpecification;
+  autoFocus: boolean;
 }
 
-export function ReadingField({ control, specification }: ReadingFieldProps) {
+export function ReadingField({ control, specification, autoFocus }: ReadingFieldProps) {
   const { t } = useTranslation();
   const {
     field: { ref, value: entry, onChange },
@@ -40,6 +41,7 @@ export function ReadingField({ control, specification }: ReadingFieldProps) {
         error={errorKey && t(errorKey, { defaultValue: t('common.invalidValue') })}
         maxLength={MAX_READING_LENGTH}
         inputMode={kind === 'count' ? 'numeric' : 'decimal'}
+        autoFocus={autoFocus}
         enterKeyHint="done"
         onChangeText={(text) => onChange(editReadingEntry(entry, text, specification))}
       />
