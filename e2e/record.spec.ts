@@ -3,7 +3,15 @@ import type { Page } from '@playwright/test';
 import type { FileDetail } from '@/api/generated/types.gen';
 
 import type { TestAccount } from '../dev/server/standInApi';
-import { createFile, getText, payAndSeal, skipRemainingItems, takePhotos, tapButton } from './support/appSteps';
+import {
+  createFile,
+  getButton,
+  getText,
+  payAndSeal,
+  skipRemainingItems,
+  takePhotos,
+  tapButton,
+} from './support/appSteps';
 import { expect, test } from './support/fixtures';
 import {
   drawSignature,
@@ -77,7 +85,7 @@ test('an offline move-out shows the new scuff and the consumption', async ({ pag
     await selectOption(page, 'Damaged');
     await saveItemDetails(page, { 'Note (optional)': scuffNote });
     await skipRemainingItems(page);
-    await expect(getText(page, 'Offline · 2 pending')).toBeVisible();
+    await expect(getButton(page, 'Offline · 2 pending')).toBeVisible();
   });
 
   await device.setOffline(false);
@@ -153,7 +161,7 @@ test('an offline return shows the new scratch and the distance', async ({ page, 
     await expect(page.getByRole('heading', { name: scratchLabel })).toBeVisible();
     await takePhotos(page, 1);
     await skipRemainingItems(page);
-    await expect(getText(page, 'Offline · 2 pending')).toBeVisible();
+    await expect(getButton(page, 'Offline · 2 pending')).toBeVisible();
   });
 
   await device.setOffline(false);

@@ -23,7 +23,6 @@ import { PhotoGrid } from './PhotoGrid';
 
 /** What the gutters and the three buttons take of the header's width. */
 const HEADER_CONTROLS_WIDTH = 2 * spacing.gutter + 3 * (sizes.touchTarget + spacing.sm);
-const MIN_FULL_INDICATOR_WIDTH = 190;
 
 interface DraftDetailProps {
   file: InspectionFile;
@@ -42,7 +41,7 @@ export function DraftDetail({ file, menu, onDelete }: DraftDetailProps) {
     navigation: 'back',
     trailing: (
       <View style={{ maxWidth: indicatorWidth }}>
-        <AccountSyncIndicator isCompact={indicatorWidth < MIN_FULL_INDICATOR_WIDTH} />
+        <AccountSyncIndicator isCompact />
       </View>
     ),
     button: {
