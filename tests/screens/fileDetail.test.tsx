@@ -15,6 +15,7 @@ import {
   createReadyFile,
   createSealedFile,
   getFile,
+  getItemId,
   sealFile,
   startPhone,
   syncPhone,
@@ -44,6 +45,18 @@ async function chooseDeleteFile() {
 }
 
 describe('a draft', () => {
+  it('shows an item’s reading and condition with its photo', async () => {
+    await renderFileDetail(async (running) => {
+      const reading = { value: '4821.6', unit: 'kWh', serialNumber: null };
+      const file = await createFile(running);
+      await capturePhoto(running, file);
+      await running.workspace.edits.updateItems(file.id, [{ id: getItemId(file, 0), condition: 'damaged', reading }]);
+      return file;
+    });
+
+    expect(await findButton(/^Electricity meter · 4821.6 kWh · Damaged/)).toBeOnTheScreen();
+  });
+
   it('without photos leads to Capture', async () => {
     await renderFileDetail(createFile);
 
