@@ -72,11 +72,21 @@ it('refuses to save an empty pad as a signature', async () => {
 
 it('records an absence without a signature', async () => {
   await renderAcknowledge();
-  await selectOutcome('Sign, or record an absence', 'Absent');
+  await selectOutcome('Sign yourself, or record an absence', 'Absent');
 
   await pressButton('Save answer');
 
   expect(await findButton(/Remove the acknowledgement of Example/)).toBeOnTheScreen();
+});
+
+it('returns to the file with Done once an answer is recorded', async () => {
+  await renderAcknowledge();
+  await selectOutcome('Sign yourself, or record an absence', 'Absent');
+  await pressButton('Save answer');
+
+  await pressButton('Done');
+
+  expect(await findButton('Seal file')).toBeOnTheScreen();
 });
 
 it('keeps the other party in the review when the back button is pressed', async () => {

@@ -17,7 +17,7 @@ export const acknowledgement = {
     noneSealedTitle: 'Not acknowledged',
     noneSealedMessage: 'Nobody acknowledged this file before it was sealed.',
     handOver: 'Hand over the phone',
-    fillIn: 'Sign, or record an absence',
+    fillIn: 'Sign yourself, or record an absence',
     covers_one: '{{time}} · {{count}} photo',
     covers_other: '{{time}} · {{count}} photos',
     signatureOf: 'Signature of {{name}}',

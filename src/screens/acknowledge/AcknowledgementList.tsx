@@ -66,8 +66,10 @@ export function AcknowledgementList({ file, onStart }: { file: InspectionFile; o
   const outdatedIds = useOutdatedAcknowledgements(file).map(({ id }) => id);
   const isOpen = isEditable(file);
   const isEmpty = file.acknowledgements.length === 0;
+  // With an answer to the current content, the main action is to finish, and no longer to add one.
+  const isAnswered = isOpen && file.acknowledgements.length > outdatedIds.length;
 
-  function renderFooter() {
+  function renderStartActions() {
     if (!isOpen) return null;
     if (file.acknowledgements.length >= MAX_ACKNOWLEDGEMENT_COUNT) {
       return <Notice tone="info" title={t('acknowledgement.list.limit', { maxCount: MAX_ACKNOWLEDGEMENT_COUNT })} />;
@@ -76,6 +78,7 @@ export function AcknowledgementList({ file, onStart }: { file: InspectionFile; o
       <>
         <Button variant="text" label={t('acknowledgement.list.fillIn')} onPress={() => onStart('owner')} />
         <Button
+          variant={isAnswered ? 'secondary' : 'primary'}
           icon="phone-portrait-outline"
           label={t('acknowledgement.list.handOver')}
           onPress={() => onStart('otherParty')}
@@ -87,7 +90,7 @@ export function AcknowledgementList({ file, onStart }: { file: InspectionFile; o
   return (
     <Screen
       header={{ navigation: 'close', title: t('acknowledgement.title'), subtitle: file.title }}
-      footer={renderFooter()}
+      footer={isAnswered ? <Button label={t('common.done')} onPress={navigateBack} /> : renderStartActions()}
     >
       {isOpen && <UnfinishedWorkNotice file={file} />}
       {isEmpty && isOpen && <Introduction />}
@@ -112,6 +115,7 @@ export function AcknowledgementList({ file, onStart }: { file: InspectionFile; o
           {t(isOpen ? 'acknowledgement.list.editWarning' : 'acknowledgement.list.identityNote')}
         </AppText>
       )}
+      {isAnswered && renderStartActions()}
     </Screen>
   );
 }
