@@ -14,10 +14,9 @@ import { ComparisonList } from './ComparisonList';
 function BaselineComparison({ file, baseline }: { file: InspectionFile; baseline: Baseline }) {
   const { t } = useTranslation();
   const { data: earlierFile, isError, refetch } = useFile(baseline.fileId);
-  const dates = t('compare.dates', {
-    before: formatDate(earlierFile?.createdAt ?? baseline.serverTimestamp),
-    after: formatDate(file.createdAt),
-  });
+  const before = formatDate(earlierFile?.createdAt ?? baseline.serverTimestamp);
+  const after = formatDate(file.createdAt);
+  const dates = before === after ? after : t('compare.dates', { before, after });
 
   if (earlierFile === undefined) {
     return (
