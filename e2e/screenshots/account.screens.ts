@@ -42,6 +42,8 @@ test('passkeys', async ({ page, device, network, t, saveScreen }) => {
   await device.setOffline(false);
   await tapButton(page, t('account.passkeys.add'));
   await saveScreen('passkeys-exists', t('errors.passkey_exists'));
+  await tapButton(page, new RegExp(t('account.passkeys.remove', { name: '.+', date: '.+' })));
+  await saveScreen('passkeys-remove', t('account.passkeys.removal.title'));
 });
 
 test('changing the address', async ({ page, account, t, saveScreen }) => {
@@ -53,6 +55,14 @@ test('changing the address', async ({ page, account, t, saveScreen }) => {
   await fillField(page, t('account.email.label'), createEmail());
   await tapButton(page, t('signIn.sendCode'));
   await saveScreen('change-email-code', t('account.email.confirm'));
+});
+
+test('leaving an address change', async ({ page, account, t, saveScreen }) => {
+  await page.goto('/settings');
+  await getText(page, account.user.email).click();
+  await fillField(page, t('account.email.label'), createEmail());
+  await tapButton(page, t('common.back'));
+  await saveScreen('change-email-discard', t('account.email.discard.title'));
 });
 
 test('deleting the account', async ({ page, network, t, saveScreen }) => {

@@ -1,4 +1,4 @@
-import { MAX_ACKNOWLEDGEMENT_COUNT } from '@/inspection/limits';
+import { MAX_ACKNOWLEDGEMENT_COUNT, MAX_TEXT_LENGTHS } from '@/inspection/limits';
 
 import { CAR_FILE } from '../../dev/demo/handovers';
 import { confirmDialog, getText, tapButton } from '../support/appSteps';
@@ -13,6 +13,20 @@ const ABSENT_WITNESS = {
   remarks: null,
   signatureSvgPath: null,
 } as const;
+
+const FULL_PAD_POINT_COUNT = MAX_TEXT_LENGTHS.signatureSvgPath / ' L10 10'.length;
+
+/** Runs in the page, because `page.mouse` takes a frame for each point. It continues the mouse's current stroke. */
+function dispatchScribble(pad: Element, pointCount: number): void {
+  const { x, y, width, height } = pad.getBoundingClientRect();
+  for (let index = 0; index < pointCount; index++) {
+    const clientX = x + width * (0.5 + 0.4 * Math.sin(index / 7));
+    const clientY = y + height * (0.4 + 0.3 * Math.cos(index / 3));
+    pad.dispatchEvent(
+      new PointerEvent('pointermove', { pointerId: 1, pointerType: 'mouse', buttons: 1, clientX, clientY }),
+    );
+  }
+}
 
 test('the other party signs', async ({ page, demoApi, device, t, saveScreen }) => {
   const file = await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP);
@@ -55,6 +69,34 @@ test('the other party signs', async ({ page, demoApi, device, t, saveScreen }) =
   await page.goto(`/files/${file.id}/capture`);
   await tapButton(page, t('capture.shutter'));
   await saveScreen('capture-acknowledged', t('errors.acknowledgedEdit.confirm'));
+});
+
+test('a full signature pad', async ({ page, demoApi, t, saveScreen }) => {
+  const file = await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP);
+  await page.goto(`/files/${file.id}/acknowledge`);
+  await tapButton(page, t('acknowledgement.list.handOver'));
+  await tapButton(page, t('acknowledgement.review.continue'));
+  await tapButton(page, 'Example Car Hire');
+  await selectOption(page, t('acknowledgement.outcomes.agrees'));
+  await tapButton(page, t('acknowledgement.form.continue'));
+
+  const pad = page.getByRole('img', { name: t('acknowledgement.signature.pad') });
+  await pad.hover();
+  await page.mouse.down();
+  await pad.evaluate(dispatchScribble, FULL_PAD_POINT_COUNT);
+  await page.mouse.up();
+  await saveScreen('acknowledge-signature-full', t('acknowledgement.signature.full'));
+});
+
+test('leaving and removing an answer', async ({ page, demoApi, t, saveScreen }) => {
+  const file = await demoApi.recordHandover(CAR_FILE, { ...SHORT_PICK_UP, acknowledgements: [ABSENT_WITNESS] });
+  await page.goto(`/files/${file.id}/acknowledge`);
+  await tapButton(page, t('acknowledgement.list.handOver'));
+  await tapButton(page, t('common.close'));
+  await saveScreen('acknowledge-leave', t('acknowledgement.leave.title'));
+  await confirmDialog(page, t('common.leave'));
+  await tapButton(page, t('acknowledgement.remove.label', { name: ABSENT_WITNESS.name }));
+  await saveScreen('acknowledge-remove', t('acknowledgement.remove.title'));
 });
 
 test('a change on another phone', async ({ page, account, demoApi, device, t, saveScreen }) => {

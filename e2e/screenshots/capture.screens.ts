@@ -54,6 +54,9 @@ test('skipping and extra damage', async ({ page, t, saveScreen }) => {
   await saveScreen('capture-extra', t('templates.extraHint'));
   await tapButton(page, t('common.details'));
   await saveScreen('item-details-extra', t('capture.detailsSheet.remove'));
+  await tapButton(page, t('capture.detailsSheet.remove'));
+  await saveScreen('item-remove', t('capture.detailsSheet.removeMessage'));
+  await confirmDialog(page, t('common.cancel'));
   await closeSheet(page, t);
   await tapButton(page, t('common.close'));
   await saveScreen('capture-empty-extra', t('capture.emptyExtra.message'));

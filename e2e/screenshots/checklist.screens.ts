@@ -60,3 +60,11 @@ test('rooms', async ({ page, t, saveScreen }) => {
   await tapButton(page, t('common.save'));
   await saveScreen('rooms-rename', t('checklist.rooms.nameTaken'));
 });
+
+test('removing a room', async ({ page, t, saveScreen }) => {
+  const zone = t('templates.zones.meters');
+  await page.goto(`${await createHomeFile(page, t)}/rooms`);
+  await tapButton(page, t('checklist.rooms.options', { zone }));
+  await getText(page, t('checklist.rooms.remove')).click();
+  await saveScreen('rooms-remove', t('checklist.rooms.removeTitle', { zone }));
+});

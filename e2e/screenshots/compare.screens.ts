@@ -2,10 +2,10 @@ import type { FileDetail } from '@/api/generated/types.gen';
 import { buildFollowUpFile } from '@/inspection/followUp';
 
 import { FLAT_FILE, FLAT_MOVE_IN, FLAT_MOVE_OUT } from '../../dev/demo/handovers';
-import { getButton, tapButton } from '../support/appSteps';
+import { getButton, getText, tapButton } from '../support/appSteps';
 import { fillField, selectOption } from '../support/recordSteps';
 import { test as base } from './fixtures';
-import { openOnlyFile, pullFiles, scrollToText } from './steps';
+import { acceptConsoleErrors, openOnlyFile, pullFiles, scrollToText } from './steps';
 
 const TEMPLATE_KEYS: unknown[] = ['meter.electricity', 'meter.water', 'room.walls'];
 const ITEMS = FLAT_FILE.items.filter((item) => TEMPLATE_KEYS.includes(item.templateKey)).slice(0, 3);
@@ -68,6 +68,33 @@ test('capture against the earlier file', async ({ page, device, moveIn, t, saveS
   await tapButton(page, t('common.save'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await saveScreen('capture-reading-decreased', t('capture.reading.decreased'));
+  await tapButton(page, t('capture.reading.decreased'));
+  await fillField(page, t('capture.reading.labels.meter'), '6930');
+  await tapButton(page, t('common.save'));
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await saveScreen('capture-reading', t('capture.reading.valueWithUnit', { value: '6930', unit: 'kWh' }));
+});
+
+test('an earlier file that cannot be read', async ({ page, demoApi, device, moveIn, consoleErrors, t, saveScreen }) => {
+  const moveOut = await demoApi.recordHandover(buildFollowUpFile(moveIn), FLAT_MOVE_OUT);
+  await pullFiles(device, [moveIn, moveOut]);
+  await getText(page, moveOut.title).click();
+  await getButton(page, t('record.section.compare.move_in')).waitFor();
+  await device.setSwitch('databaseFault', 'failing');
+  await tapButton(page, t('record.section.compare.move_in'));
+  await saveScreen('compare-unreadable', t('errors.readFailed'));
+
+  await device.setSwitch('databaseFault', null);
+  await tapButton(page, t('common.retry'));
+  await getText(page, t('common.condition.damaged')).first().waitFor();
+  acceptConsoleErrors(consoleErrors, /databaseFault|Failed query/);
+});
+
+test('an earlier photo that cannot be downloaded', async ({ page, demoApi, moveIn, network, t, saveScreen }) => {
+  const moveOut = await demoApi.recordHandover(buildFollowUpFile(moveIn), { daysAgo: 0, getItemRecord: () => ({}) });
+  await network.refuse('GET /files/*/photos/*/*', 503, 'service_unavailable');
+  await page.goto(`/files/${moveOut.id}/capture`);
+  await saveScreen('capture-baseline-unavailable', t('capture.baseline.hints.move_in'));
 });
 
 test('a later finding', async ({ page, device, moveIn, t, saveScreen }) => {

@@ -1,5 +1,5 @@
 import { CAR_FILE } from '../../dev/demo/handovers';
-import { getText, tapButton } from '../support/appSteps';
+import { getButton, getText, openTab, tapButton } from '../support/appSteps';
 import { test } from './fixtures';
 import { acceptConsoleErrors, createHomeFile, pullFiles, SHORT_PICK_UP } from './steps';
 
@@ -36,5 +36,18 @@ test('a file that cannot be read', async ({ page, demoApi, device, consoleErrors
   await device.setSwitch('databaseFault', null);
   await tapButton(page, t('common.retry'));
   await getText(page, t('fileDetail.ready.title')).waitFor();
+  acceptConsoleErrors(consoleErrors, /databaseFault|Failed query/);
+});
+
+test('a file list that cannot be read', async ({ page, device, consoleErrors, t, saveScreen }) => {
+  await page.goto('/settings');
+  await getButton(page, t('settings.credits.buy')).waitFor();
+  await device.setSwitch('databaseFault', 'failing');
+  await openTab(page, t('files.title'));
+  await saveScreen('files-unreadable', t('errors.readFailed'));
+
+  await device.setSwitch('databaseFault', null);
+  await tapButton(page, t('common.retry'));
+  await getText(page, t('errors.readFailed')).waitFor({ state: 'hidden' });
   acceptConsoleErrors(consoleErrors, /databaseFault|Failed query/);
 });

@@ -1,7 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { CAR_FILE } from '../../dev/demo/handovers';
 import { getButton, tapButton } from '../support/appSteps';
 import { test } from './fixtures';
 import { formatPrice, openOnlyFile, scrollToText, SHORT_PICK_UP } from './steps';
+
+/** A reload would end a pending seal attempt. */
+async function navigateWithoutReload(page: Page, url: string): Promise<void> {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
+}
 
 test.beforeEach(async ({ demoApi, device }) => {
   await openOnlyFile(device, await demoApi.recordHandover(CAR_FILE, SHORT_PICK_UP));
@@ -53,6 +63,18 @@ test('using a credit', async ({ page, demoApi, network, t, saveScreen }) => {
   await getButton(page, t('account.passkeys.add')).waitFor();
   await scrollToText(page, t('account.passkeys.offer.message'));
   await saveScreen('file-passkey-offer', t('account.passkeys.offer.title'));
+});
+
+test('a file that is being sealed', async ({ page, demoApi, network, t, saveScreen }) => {
+  const fileUrl = page.url();
+  await demoApi.buyProduct('vehicle');
+  await network.stall('POST /files/*/seal');
+  await tapButton(page, t('seal.title'));
+  await tapButton(page, t('seal.useCredit'));
+  await tapButton(page, t('common.close'));
+  await saveScreen('file-sealing', t('common.status.sealing'));
+  await navigateWithoutReload(page, `${fileUrl}/capture`);
+  await saveScreen('capture-sealing', t('capture.locked.sealing'));
 });
 
 test('a seal that does not match the photos', async ({ page, demoApi, network, t, saveScreen }) => {

@@ -1,3 +1,5 @@
+import type { Credit } from '@/inspection/types';
+
 import { CAR_FILE } from '../../dev/demo/handovers';
 import { openTab, tapButton } from '../support/appSteps';
 import { selectOption } from '../support/recordSteps';
@@ -25,6 +27,17 @@ test('settings', async ({ page, account, demoApi, device, t, saveScreen }) => {
     await page.goto(`/${route}`);
     await saveScreen(route, expectedText);
   }
+});
+
+test('a refunded purchase', async ({ page, account, demoApi, network, t, saveScreen }) => {
+  await demoApi.buyProduct('home');
+  await demoApi.buyProduct('pack3');
+  const { data: credits } = await account.client.get<Credit[]>('/credits');
+  const json = credits.map((credit) => (credit.source === 'pack3' ? { ...credit, state: 'refunded' } : credit));
+  await network.intercept('GET /credits', (route) => route.fulfill({ json }));
+  await page.goto('/settings');
+  await scrollToText(page, t('settings.credits.refunded'));
+  await saveScreen('settings-refunded', t('settings.credits.refunded'));
 });
 
 test('buying from Settings', async ({ page, network, locale, t, saveScreen }) => {
