@@ -4,7 +4,7 @@ import { CAR_FILE } from '../../dev/demo/handovers';
 import { confirmDialog, getText, tapButton } from '../support/appSteps';
 import { fillField, selectOption } from '../support/recordSteps';
 import { test } from './fixtures';
-import { pullFiles, SHORT_PICK_UP } from './steps';
+import { pullFiles, scrollToText, SHORT_PICK_UP } from './steps';
 
 const ABSENT_WITNESS = {
   name: 'Alex Example',
@@ -117,5 +117,7 @@ test('the limit', async ({ page, demoApi, t, saveScreen }) => {
   const acknowledgements = Array.from({ length: MAX_ACKNOWLEDGEMENT_COUNT }, () => ABSENT_WITNESS);
   const file = await demoApi.recordHandover(CAR_FILE, { ...SHORT_PICK_UP, acknowledgements });
   await page.goto(`/files/${file.id}/acknowledge`);
-  await saveScreen('acknowledge-limit', t('acknowledgement.list.limit', { maxCount: MAX_ACKNOWLEDGEMENT_COUNT }));
+  const limitText = t('acknowledgement.list.limit', { maxCount: MAX_ACKNOWLEDGEMENT_COUNT });
+  await scrollToText(page, limitText);
+  await saveScreen('acknowledge-limit', limitText);
 });
