@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { confirmDialog, createReadyFile, getButton, getText, openTab, payAndSeal, tapButton } from './support/appSteps';
+import { addAuthenticator, type VirtualAuthenticator } from './support/authenticator';
 import { expect, test as base } from './support/fixtures';
 
 const SIGN_IN_LABEL = 'Sign in with a passkey';
@@ -9,27 +10,8 @@ const REMOVE_LABEL = /^Remove Passkey, added/;
 const OTHER_ORIGIN_URL = 'http://localhost:8799/';
 const INVALID_PASSKEY = { status: 400, data: { reason: 'invalid_passkey' } };
 
-const test = base.extend<{ authenticator: { skipUserVerification(): Promise<unknown> } }>({
-  authenticator: [
-    async ({ page }, use) => {
-      const cdpSession = await page.context().newCDPSession(page);
-      await cdpSession.send('WebAuthn.enable');
-      const { authenticatorId } = await cdpSession.send('WebAuthn.addVirtualAuthenticator', {
-        options: {
-          protocol: 'ctap2',
-          transport: 'internal',
-          hasResidentKey: true,
-          hasUserVerification: true,
-          isUserVerified: true,
-        },
-      });
-      await use({
-        skipUserVerification: () =>
-          cdpSession.send('WebAuthn.setResponseOverrideBits', { authenticatorId, isBadUV: true }),
-      });
-    },
-    { auto: true },
-  ],
+const test = base.extend<{ authenticator: VirtualAuthenticator }>({
+  authenticator: [async ({ page }, use) => use(await addAuthenticator(page)), { auto: true }],
 });
 
 async function addPasskey(page: Page): Promise<void> {

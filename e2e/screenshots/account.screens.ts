@@ -1,23 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { createEmail } from '../../dev/server/standInApi';
 import { getText, tapButton } from '../support/appSteps';
+import { addAuthenticator } from '../support/authenticator';
 import { fillField } from '../support/recordSteps';
 import { test } from './fixtures';
-
-async function addAuthenticator(page: Page): Promise<void> {
-  const cdpSession = await page.context().newCDPSession(page);
-  await cdpSession.send('WebAuthn.enable');
-  await cdpSession.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-}
 
 test.beforeEach(({ account }) => void account);
 
